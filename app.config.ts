@@ -1,0 +1,47 @@
+import type { ExpoConfig } from 'expo/config';
+
+const blue = '#2563eb';
+const appId = process.env.APP_ID ?? 'org.chalkline.app';
+const cameraPermission = 'Chalkline uses the camera to scan library barcodes and to photograph attachments.';
+
+/** `root` is the way from the Expo project to this folder. */
+export function chalklineConfig(root: string): ExpoConfig {
+  const image = (name: string) => `${root}/assets/images/${name}.png`;
+  return {
+    name: 'Chalkline',
+    slug: 'chalkline',
+    scheme: 'chalkline',
+    version: '1.0.0',
+    platforms: ['android', 'ios', 'web'],
+    icon: image('icon'),
+    userInterfaceStyle: 'automatic',
+    ios: { bundleIdentifier: appId, supportsTablet: true },
+    android: {
+      package: appId,
+      allowBackup: false,
+      adaptiveIcon: { foregroundImage: image('mark'), backgroundColor: blue },
+    },
+    web: { favicon: image('logo'), output: 'single', themeColor: blue },
+    plugins: [
+      'expo-font',
+      'expo-image',
+      'expo-sharing',
+      '@react-native-community/datetimepicker',
+      ['expo-secure-store', { faceIDPermission: false }],
+      ['expo-splash-screen', { image: image('mark'), imageWidth: 220, backgroundColor: blue }],
+      ['expo-camera', { cameraPermission, microphonePermission: false, recordAudioAndroid: false }],
+      [
+        'expo-image-picker',
+        {
+          cameraPermission,
+          photosPermission: 'Chalkline opens your photos so that you can attach one.',
+          microphonePermission: false,
+        },
+      ],
+    ],
+    experiments: { baseUrl: '/app', reactCompiler: true },
+    extra: { serverUrl: process.env.SERVER_URL },
+  };
+}
+
+export default chalklineConfig('.');

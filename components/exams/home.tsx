@@ -1,0 +1,3 @@
+import type { HomePart } from '@/components/home/part';
+
+export const examsPart: HomePart = () => ({});

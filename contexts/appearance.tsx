@@ -1,0 +1,28 @@
+import { createContext, use, type PropsWithChildren } from 'react';
+import { StyleSheet, useColorScheme, useWindowDimensions } from 'react-native';
+import { deskWidth, palettes, type Colors } from '@/constants/theme';
+
+const ColorsContext = createContext(palettes.light);
+const WideContext = createContext(false);
+
+export function AppearanceProvider({ children }: PropsWithChildren) {
+  const colors = useColorScheme() === 'dark' ? palettes.dark : palettes.light;
+  const wide = useWindowDimensions().width >= deskWidth;
+  return (
+    <ColorsContext value={colors}>
+      <WideContext value={wide}>{children}</WideContext>
+    </ColorsContext>
+  );
+}
+
+export const useColors = () => use(ColorsContext);
+export const useWide = () => use(WideContext);
+
+/** A hook for a style sheet that follows the theme. */
+export function themedStyles<Styles extends StyleSheet.NamedStyles<Styles>>(describe: (colors: Colors) => Styles) {
+  const light = StyleSheet.create(describe(palettes.light));
+  const dark = StyleSheet.create(describe(palettes.dark));
+  return function useStyles() {
+    return useColors() === palettes.dark ? dark : light;
+  };
+}

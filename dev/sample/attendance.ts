@@ -1,0 +1,3 @@
+import type { Campus } from './campus';
+
+export async function sampleAttendance(_campus: Campus): Promise<void> {}

@@ -1,0 +1,3 @@
+import type { Campus } from './campus';
+
+export async function samplePayroll(_campus: Campus): Promise<void> {}

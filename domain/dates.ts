@@ -1,0 +1,39 @@
+// Calendar dates as YYYY-MM-DD. They carry no zone, so nothing here needs a phone's zone data.
+const dayLength = 86_400_000;
+
+export const dayNames = ['Monday', 'Tuesday', 'Wednesday', 'Thursday', 'Friday', 'Saturday', 'Sunday'];
+const monthNames =
+  'January February March April May June July August September October November December'.split(' ');
+
+export const addDays = (date: string, days: number) =>
+  new Date(Date.parse(date) + days * dayLength).toISOString().slice(0, 10);
+export const daysBetween = (from: string, to: string) => (Date.parse(to) - Date.parse(from)) / dayLength;
+/** Monday is 1 and Sunday 7. */
+export const weekday = (date: string) => new Date(date).getUTCDay() || 7;
+export const weekStart = (date: string) => addDays(date, 1 - weekday(date));
+export const dayName = (day: number) => dayNames[day - 1] ?? '';
+
+export function addMonths(month: string, months: number): string {
+  const first = new Date(`${month}-01`);
+  first.setUTCMonth(first.getUTCMonth() + months);
+  return first.toISOString().slice(0, 7);
+}
+export const daysInMonth = (month: string) => daysBetween(`${month}-01`, `${addMonths(month, 1)}-01`);
+
+export const monthName = (dateOrMonth: string) => monthNames[Number(dateOrMonth.slice(5, 7)) - 1] ?? '';
+/** July 2026 */
+export const formatMonth = (month: string) => `${monthName(month)} ${month.slice(0, 4)}`;
+/** 15 Jul */
+export const formatShortDate = (date: string) => `${Number(date.slice(8, 10))} ${monthName(date).slice(0, 3)}`;
+/** 15 Jul 2026 */
+export const formatDate = (date: string) => `${formatShortDate(date)} ${date.slice(0, 4)}`;
+/** Wednesday, 15 Jul */
+export const formatDay = (date: string) => `${dayName(weekday(date))}, ${formatShortDate(date)}`;
+
+/** 14:05 as 2:05 pm */
+export function formatTime(time: string): string {
+  const hour = Number(time.slice(0, 2));
+  return `${hour % 12 || 12}:${time.slice(3, 5)} ${hour < 12 ? 'am' : 'pm'}`;
+}
+/** A wall-clock time from the server, YYYY-MM-DDTHH:MM, as 15 Jul 2026, 2:05 pm */
+export const formatLocalTime = (local: string) => `${formatDate(local)}, ${formatTime(local.slice(11))}`;

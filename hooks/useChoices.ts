@@ -1,0 +1,43 @@
+import { listCourses } from '@chalkline/domain/courses';
+import { listSections, type Section } from '@chalkline/domain/sections';
+import { listPeople } from '@chalkline/domain/users';
+import { useInstitution } from './useProfile';
+import { useAll, type Read } from './useRead';
+
+/** The caller's sections of this year, then of later ones, whose labels name their year. */
+export function useSections(): Read<Section[]> {
+  const { currentYear } = useInstitution();
+  const read = useAll(listSections, {});
+  const data = read.data && [
+    ...read.data.filter(({ year }) => year === currentYear),
+    ...read.data.filter(({ year }) => year > currentYear).map((each) => ({ ...each, label: `${each.label} (${each.year})` })),
+  ];
+  return { ...read, data };
+}
+
+/** Props for a Select, which say why it is empty when it is. */
+function choicesOf<Item>(read: Read<Item[]>, whenNone: string, describe: (item: Item) => [value: string, label: string]) {
+  return {
+    options: [...new Map(read.data?.map(describe))].map(([value, label]) => ({ value, label })),
+    hint: read.data?.length === 0 ? whenNone : undefined,
+    error: read.data ? undefined : read.error?.message,
+  };
+}
+
+const noSections = 'There are no sections yet.';
+
+export function useSectionChoices() {
+  return choicesOf(useSections(), noSections, ({ id, label }) => [id, label]);
+}
+
+export function useClassChoices() {
+  return choicesOf(useSections(), noSections, ({ className }) => [className, className]);
+}
+
+export function useCourseChoices() {
+  return choicesOf(useAll(listCourses, {}), 'Add a course under Curriculum first.', ({ id, title, code }) => [id, `${title} (${code})`]);
+}
+
+export function useStaffChoices() {
+  return choicesOf(useAll(listPeople, { role: 'staff' }), 'Add staff under People first.', ({ id, name }) => [id, name]);
+}

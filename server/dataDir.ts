@@ -1,0 +1,30 @@
+import { randomBytes } from 'node:crypto';
+import { existsSync, mkdirSync, readFileSync, renameSync, writeFileSync } from 'node:fs';
+import path from 'node:path';
+import { Db } from './db/db';
+import { migrate } from './db/migrate';
+
+export const dataPaths = (dataDir: string) => ({
+  database: path.join(dataDir, 'chalkline.db'),
+  uploads: path.join(dataDir, 'uploads'),
+  signingKey: path.join(dataDir, 'signing.key'),
+});
+
+/** Opens the database of a data folder, creating and migrating as needed. */
+export function openData(dataDir: string): Db {
+  const paths = dataPaths(dataDir);
+  mkdirSync(paths.uploads, { recursive: true, mode: 0o700 });
+  const db = new Db(paths.database);
+  migrate(db);
+  return db;
+}
+
+export function signingKeyOf(dataDir: string): string {
+  const file = dataPaths(dataDir).signingKey;
+  if (!existsSync(file)) {
+    // Renamed into place, so that a crash never leaves an empty key.
+    writeFileSync(`${file}.new`, randomBytes(32).toString('hex'), { mode: 0o600, flush: true });
+    renameSync(`${file}.new`, file);
+  }
+  return readFileSync(file, 'utf8');
+}

@@ -1,0 +1,47 @@
+import type { Page } from '@chalkline/domain/endpoint';
+import { z } from 'zod';
+import type { Db } from '../db/db';
+import { invalid } from './errors';
+
+interface Listing {
+  select: string;
+  from: string;
+  /** Joined with AND. Falsy entries are dropped, which suits optional filters. */
+  where: (string | false | 0 | null | undefined)[];
+  /** Never null, and unique together: end with an id. */
+  orderBy: string[];
+  descending?: boolean;
+  /** Adds to the query's own fields, which are bound by name too. */
+  params?: object;
+}
+
+const cursorValues = z.array(z.union([z.string(), z.number()]));
+
+function readCursor(after: string, length: number) {
+  try {
+    const values = cursorValues.length(length).parse(JSON.parse(Buffer.from(after, 'base64url').toString()));
+    return Object.fromEntries(values.map((value, index) => [`after${index}`, value]));
+  } catch {
+    throw invalid('after', 'Use the `next` value of the page before.');
+  }
+}
+
+/** One page by keyset, so the last page costs what the first does. */
+export function page<Item>(db: Db, query: { limit?: number; after?: string }, listing: Listing): Page<Item> {
+  const { select, from, orderBy, descending } = listing;
+  const { limit = 50, after } = query;
+  const keys = orderBy.join();
+  const past = `(${keys}) ${descending ? '<' : '>'} (${orderBy.map((_, index) => `@after${index}`).join()})`;
+  const where = [...listing.where, after && past].filter(Boolean).map((condition) => `(${condition})`);
+  // Without the CAST, SQLite prepares the statement again for each bound LIMIT.
+  const rows = db.all<Item & { cursor: string }>(
+    `SELECT ${select}, json_array(${keys}) AS cursor FROM ${from} WHERE ${where.join(' AND ') || 'true'}
+     ORDER BY ${orderBy.map((key) => (descending ? `${key} DESC` : key)).join()} LIMIT CAST(@limit AS INTEGER)`,
+    { ...query, ...listing.params, ...(after ? readCursor(after, orderBy.length) : {}), limit: limit + 1 },
+  );
+  const last = rows.length > limit ? rows[limit - 1] : undefined;
+  return { items: rows.slice(0, limit), next: last ? Buffer.from(last.cursor).toString('base64url') : null };
+}
+
+/** A list that is short by nature, in the shape of a page. */
+export const whole = <Item>(items: Item[]): Page<Item> => ({ items, next: null });

@@ -1,0 +1,47 @@
+import { createHash } from 'node:crypto';
+import type { FastifyRequest } from 'fastify';
+import type { Core, SignedIn } from '../context';
+import { days, instant } from '../time';
+import { conflict, invalid } from './errors';
+
+/**
+ * Runs a request's change in one transaction. With an `Idempotency-Key`, the reply is stored in
+ * that same transaction, and a repeat gets it back without the change being made again.
+ */
+export function commitOnce<Result>(
+  ctx: Core | SignedIn,
+  request: FastifyRequest,
+  change: () => Result,
+  upload?: Buffer,
+): Result {
+  const { db } = ctx;
+  const key = request.headers['idempotency-key'];
+  const userId = 'user' in ctx ? ctx.user?.id : undefined;
+  if (!key || !userId || request.method !== 'POST' || request.routeOptions.url?.startsWith('/auth/')) {
+    return db.transaction(change);
+  }
+  if (key.length > 200) throw invalid('Idempotency-Key', 'Use at most 200 characters');
+
+  const fingerprint = createHash('sha256')
+    .update(request.url)
+    .update(upload ?? JSON.stringify(request.body ?? {}))
+    .digest('base64url');
+  return db.transaction(() => {
+    const first = db.get<{ fingerprint: string; reply: Result }>(
+      'SELECT fingerprint, reply AS "reply:json" FROM repeatKeys WHERE userId = ? AND key = ?',
+      userId,
+      key,
+    );
+    if (first?.fingerprint === fingerprint) return first.reply;
+    if (first) {
+      throw conflict('An earlier try was saved, with other contents. Check it before saving again.', 'key_reused');
+    }
+    const reply = change();
+    db.insert('repeatKeys', { userId, key, fingerprint, reply, at: instant(ctx) });
+    return reply;
+  });
+}
+
+export function forgetOldRepeats(core: Core): void {
+  core.db.run('DELETE FROM repeatKeys WHERE at < ? LIMIT 2000', instant(core, -days(90)));
+}

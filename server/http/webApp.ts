@@ -1,0 +1,34 @@
+import { existsSync } from 'node:fs';
+import path from 'node:path';
+import helmet from '@fastify/helmet';
+import staticFiles from '@fastify/static';
+import type { FastifyInstance } from 'fastify';
+
+const hidden = { schema: { hide: true } };
+
+/** Serves the browser build under /app/, if there is one. */
+export async function webApp(app: FastifyInstance, { root }: { root: string }) {
+  if (!existsSync(path.join(root, 'index.html'))) return;
+
+  await app.register(helmet, {
+    contentSecurityPolicy: {
+      directives: {
+        scriptSrc: ["'self'", "'wasm-unsafe-eval'"],
+        styleSrc: ["'self'", "'unsafe-inline'"],
+        fontSrc: ["'self'", 'data:'],
+        imgSrc: ["'self'", 'data:', 'blob:'],
+        connectSrc: ["'self'", 'data:', 'blob:'],
+        upgradeInsecureRequests: null,
+      },
+    },
+  });
+  await app.register(staticFiles, { root, serve: false });
+
+  for (const entrance of ['/', '/app']) app.get(entrance, hidden, (_, reply) => reply.redirect('/app/'));
+  app.get<{ Params: { '*': string } }>('/app/*', hidden, (request, reply) => {
+    const file = request.params['*'];
+    const namedByContent = /^(_expo|assets)\//.test(file);
+    if (namedByContent) return reply.sendFile(file, { maxAge: '1y', immutable: true });
+    return reply.sendFile(path.extname(file) ? file : 'index.html');
+  });
+}

@@ -1,0 +1,25 @@
+import type { Core } from '../../context';
+import { instant } from '../../time';
+
+interface Change {
+  /** Record and verb, such as `invoice.waived`. */
+  action: string;
+  recordId: string;
+  /** The record as a person would name it when searching the trail. */
+  subject: string;
+  before?: object;
+  after?: object;
+  reason?: string | null;
+}
+
+export type Auditable = Core & { user?: { id: string } | null; institution?: { id: string } | null };
+
+/** Call inside the change's own transaction. */
+export function audit(ctx: Auditable, change: Change): void {
+  ctx.db.insert('auditTrail', {
+    institutionId: ctx.institution?.id,
+    actorId: ctx.user?.id,
+    at: instant(ctx),
+    ...change,
+  });
+}

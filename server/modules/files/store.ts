@@ -1,0 +1,44 @@
+import { isUtf8 } from 'node:buffer';
+import { rm } from 'node:fs/promises';
+import path from 'node:path';
+import { fileTypeFromBuffer } from 'file-type';
+import type { Core } from '../../context';
+import { dataPaths } from '../../dataDir';
+import { invalid } from '../../http/errors';
+import type { Upload } from '../../http/upload';
+import { days, instant } from '../../time';
+
+const accepted = new Set('pdf png jpg gif webp heic avif docx xlsx pptx odt ods odp rtf'.split(' '));
+const oldOfficeTypes = new Map([
+  ['doc', 'application/msword'],
+  ['xls', 'application/vnd.ms-excel'],
+  ['ppt', 'application/vnd.ms-powerpoint'],
+]);
+
+export const storedPath = ({ settings }: Core, id: string) => path.join(dataPaths(settings.DATA_DIR).uploads, id);
+
+const isPlainText = (bytes: Buffer) =>
+  isUtf8(bytes) && !bytes.includes(0) && !/^\s*<(\?xml|svg|html|script|!)/i.test(bytes.toString('utf8', 0, 1000));
+
+/** The file's type by its content, and a name whose ending agrees, so that it opens as what it is. */
+export async function identify({ name, bytes }: Upload): Promise<{ type: string; name: string }> {
+  const ending = path.extname(name).slice(1).toLowerCase();
+  const endingIn = (...endings: string[]) => (endings.includes(ending) ? name : `${name}.${endings[0]}`);
+  const detected = await fileTypeFromBuffer(bytes).catch(() => undefined);
+  if (detected && accepted.has(detected.ext)) {
+    return { type: detected.mime, name: detected.ext === 'jpg' ? endingIn('jpg', 'jpeg') : endingIn(detected.ext) };
+  }
+  const oldOffice = detected?.ext === 'cfb' && oldOfficeTypes.get(ending);
+  if (oldOffice) return { type: oldOffice, name };
+  if (isPlainText(bytes)) return { type: 'text/plain; charset=utf-8', name: endingIn('txt', 'csv', 'md') };
+  throw invalid('file', 'Choose a PDF, a photo, an office document or a UTF-8 text file.');
+}
+
+/** Deletes uploads that no record has held for a week. */
+export async function removeLooseFiles(core: Core): Promise<void> {
+  const ids = core.db.column(
+    'DELETE FROM files WHERE holderId IS NULL AND looseSince < ? RETURNING id',
+    instant(core, -days(7)),
+  );
+  for (const id of ids) await rm(storedPath(core, id), { force: true });
+}

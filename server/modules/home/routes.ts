@@ -1,0 +1,41 @@
+import { isFamily } from '@chalkline/domain/access';
+import { getHome } from '@chalkline/domain/home';
+import { isMember, type Caller } from '../../context';
+import { route } from '../../http/route';
+import { today } from '../../time';
+import { attendanceForHome } from '../attendance/home';
+import { diaryForHome } from '../diary/home';
+import { examsForHome } from '../exams/home';
+import { feesForHome } from '../fees/home';
+import { trustTimezone } from '../institutions/trust';
+import { libraryForHome } from '../library/home';
+import { messagesForHome } from '../messages/home';
+import { payrollForHome } from '../payroll/home';
+import { ownStudents, visibleStudent } from '../students/scope';
+import { lessonsForHome } from '../timetable/home';
+import { firstSteps, headcount, openApplications } from './office';
+
+function shownStudent(ctx: Caller, studentId?: string) {
+  if (!isMember(ctx) || !isFamily(ctx.user)) return undefined;
+  return studentId ? visibleStudent(ctx, studentId) : ownStudents(ctx)[0];
+}
+
+export const homeRoutes = [
+  route(getHome, (ctx, { studentId }) => {
+    const student = shownStudent(ctx, studentId);
+    return {
+      today: today({ clock: ctx.clock, institution: ctx.institution ?? { timezone: trustTimezone(ctx) } }),
+      lessons: lessonsForHome(ctx, student),
+      newDiary: diaryForHome(ctx, student),
+      headcount: headcount(ctx),
+      openApplications: openApplications(ctx),
+      firstSteps: firstSteps(ctx),
+      attendance: attendanceForHome(ctx, student),
+      exams: examsForHome(ctx, student),
+      fees: feesForHome(ctx, student),
+      library: libraryForHome(ctx, student),
+      messages: messagesForHome(ctx, student),
+      payroll: payrollForHome(ctx, student),
+    };
+  }),
+];

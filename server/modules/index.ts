@@ -1,0 +1,31 @@
+import type { Route } from '../http/route';
+import { housekeepingJobs } from '../jobs/housekeeping';
+import type { Job } from '../jobs/timer';
+import { admissionRoutes } from './admissions/routes';
+import { attendanceRoutes } from './attendance/routes';
+import { authRoutes } from './auth/routes';
+import { courseRoutes } from './courses/routes';
+import { diaryRoutes } from './diary/routes';
+import { examsRoutes } from './exams/routes';
+import { feesJobs } from './fees/jobs';
+import { feesRoutes } from './fees/routes';
+import { fileRoutes } from './files/routes';
+import { homeRoutes } from './home/routes';
+import { importsJobs } from './imports/jobs';
+import { importsRoutes } from './imports/routes';
+import { institutionRoutes } from './institutions/routes';
+import { libraryJobs } from './library/jobs';
+import { libraryRoutes } from './library/routes';
+import { messagesRoutes } from './messages/routes';
+import { oversightJobs } from './oversight/jobs';
+import { oversightRoutes } from './oversight/routes';
+import { payrollRoutes } from './payroll/routes';
+import { sectionRoutes } from './sections/routes';
+import { studentRoutes } from './students/routes';
+import { systemRoutes } from './system/routes';
+import { timetableRoutes } from './timetable/routes';
+import { userRoutes } from './users/routes';
+
+export const routes: Route[] = [admissionRoutes, attendanceRoutes, authRoutes, courseRoutes, diaryRoutes, examsRoutes, feesRoutes, fileRoutes, homeRoutes, importsRoutes, institutionRoutes, libraryRoutes, messagesRoutes, oversightRoutes, payrollRoutes, sectionRoutes, studentRoutes, systemRoutes, timetableRoutes, userRoutes].flat();
+
+export const jobs: Job[] = [housekeepingJobs, feesJobs, importsJobs, libraryJobs, oversightJobs].flat();

@@ -1,0 +1,3 @@
+import type { Job } from '../../jobs/timer';
+
+export const libraryJobs: Job[] = [];

@@ -1,0 +1,7 @@
+import type { Home } from '@chalkline/domain/home';
+import type { Student } from '@chalkline/domain/students';
+import type { Caller } from '../../context';
+
+export function messagesForHome(_ctx: Caller, _student?: Student): Home['messages'] {
+  return undefined;
+}

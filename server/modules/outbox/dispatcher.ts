@@ -1,0 +1,103 @@
+import { setImmediate as nextTurn } from 'node:timers/promises';
+import { SendFailure } from '../../adapters/senders';
+import type { Core } from '../../context';
+import { days, hours, instant, minutes } from '../../time';
+import { codeWording } from '../auth/codes';
+import { resetWording } from '../auth/links';
+import { noticeWording } from '../messages/notices';
+import { inviteWording } from '../users/invites';
+import { channels, type Channel, type Outgoing, type Purpose, type Wording } from './queue';
+
+interface Queued extends Outgoing {
+  id: number;
+  tries: number;
+  queuedAt: string;
+}
+
+const purposes: Record<Purpose, { giveUpAfter: number; word(core: Core, message: Outgoing): Wording }> = {
+  code: { giveUpAfter: minutes(10), word: codeWording },
+  reset: { giveUpAfter: hours(6), word: resetWording },
+  invite: { giveUpAfter: days(3), word: inviteWording },
+  notice: { giveUpAfter: days(3), word: noticeWording },
+};
+
+const retryDelay = (tries: number) => Math.min(2000 * 2 ** tries, minutes(10));
+
+function deliver(core: Core, message: Queued) {
+  const { channel, purpose, recipient: to } = message;
+  const { subject, text, values } = purposes[purpose].word(core, message);
+  if (channel === 'email' || purpose === 'reset') return core.email?.send({ to, subject, text });
+  if (channel === 'sms') return core.sms?.send({ to, purpose, text, values });
+  return core.push?.send({ token: to, title: subject, body: text, data: values });
+}
+
+async function attempt(core: Core, message: Queued) {
+  const outcome = { id: message.id, dueAt: instant(core, retryDelay(message.tries)) };
+  try {
+    await deliver(core, message);
+    return { ...outcome, status: 'sent', lastError: null };
+  } catch (error) {
+    const failure = error instanceof SendFailure ? error : new SendFailure('The message could not be sent');
+    const tooOld = message.queuedAt < instant(core, -purposes[message.purpose].giveUpAfter);
+    return { ...outcome, status: failure.permanent || tooOld ? 'failed' : 'waiting', lastError: failure.message };
+  }
+}
+
+/**
+ * Sends what is queued, at least once. Each channel and purpose has a lane of its own, so a code
+ * never waits behind an announcement, nor an SMS behind a dead mail server.
+ */
+export function createDispatcher(core: Core) {
+  const { db } = core;
+  const lanes = new Map<string, Promise<void>>();
+  let stopped = false;
+
+  async function drain(channel: Channel, purpose: Purpose) {
+    for (await nextTurn(); !stopped; await nextTurn()) {
+      const batch = db.all<Queued>(
+        `SELECT * FROM outbox WHERE status = 'waiting' AND channel = ? AND purpose = ? AND dueAt <= ?
+         ORDER BY dueAt LIMIT 8`,
+        channel,
+        purpose,
+        instant(core),
+      );
+      if (!batch.length) return;
+      const outcomes = await Promise.all(batch.map((message) => attempt(core, message)));
+      db.transaction(() => {
+        for (const outcome of outcomes) {
+          db.run(
+            `UPDATE outbox SET status = @status, lastError = @lastError, dueAt = @dueAt, tries = tries + 1
+             WHERE id = @id AND status = 'waiting'`,
+            outcome,
+          );
+        }
+      });
+    }
+  }
+
+  function wake() {
+    for (const purpose of Object.keys(purposes) as Purpose[]) {
+      for (const channel of channels) {
+        const lane = `${channel} ${purpose}`;
+        if (!core[channel] || lanes.has(lane)) continue;
+        const draining = drain(channel, purpose)
+          .catch((err: unknown) => core.log.error({ err, lane }, 'Sending stopped'))
+          .finally(() => lanes.delete(lane));
+        lanes.set(lane, draining);
+      }
+    }
+  }
+
+  return {
+    wake,
+    /** Resolves when everything that is due has been tried. */
+    async flush() {
+      wake();
+      await Promise.all(lanes.values());
+    },
+    async stop() {
+      stopped = true;
+      await Promise.all(lanes.values());
+    },
+  };
+}

@@ -1,0 +1,3 @@
+import type { Job } from '../../jobs/timer';
+
+export const oversightJobs: Job[] = [];

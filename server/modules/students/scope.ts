@@ -1,0 +1,56 @@
+import { isFamily, type Role } from '@chalkline/domain/access';
+import type { Student } from '@chalkline/domain/students';
+import type { Caller, Core, Member } from '../../context';
+import { found, invalid } from '../../http/errors';
+import { taughtSections } from '../sections/scope';
+
+/** For `students s JOIN users u`. */
+export const studentColumns = `s.id, s.userId, u.name, s.admissionNo, s.sectionId, s.dob, s.version,
+  (SELECT label FROM sections WHERE id = s.sectionId) AS sectionLabel,
+  (SELECT p.phone FROM guardians g JOIN users p ON p.id = g.userId WHERE g.studentId = s.id ORDER BY g.id) AS guardianPhone`;
+
+const selectStudents = `SELECT ${studentColumns} FROM students s JOIN users u ON u.id = s.userId`;
+
+const conditionByRole: Record<Role, string> = {
+  student: 's.userId = @me',
+  parent: 's.id IN (SELECT studentId FROM guardians WHERE userId = @me)',
+  faculty: `s.sectionId IN (${taughtSections})`,
+  admin: 'true',
+  trustAdmin: 'false',
+};
+
+/** A SQL condition on `students s`, needing `@me`: within the institution, whom the caller may see. */
+export const maySeeStudent = ({ user }: Pick<Caller, 'user'>) => conditionByRole[user.role];
+
+/** A parent's children, or a student's own record. Empty for everyone else. */
+export const ownStudents = (ctx: Pick<Caller, 'db' | 'user'>) =>
+  isFamily(ctx.user)
+    ? ctx.db.all<Student>(`${selectStudents} WHERE ${maySeeStudent(ctx)} ORDER BY s.id`, { me: ctx.user.id })
+    : [];
+
+/** A student whom the caller may see, or 404. */
+export const visibleStudent = (ctx: Member, id: string) =>
+  found(
+    ctx.db.get<Student>(`${selectStudents} WHERE s.id = @id AND s.institutionId = @scope AND ${maySeeStudent(ctx)}`, {
+      id,
+      scope: ctx.institution.id,
+      me: ctx.user.id,
+    }),
+    'Student',
+  );
+
+/** The student that a family acts for. A parent of several must say which. */
+export function actingStudent(ctx: Member, studentId?: string): Student {
+  if (studentId) return visibleStudent(ctx, studentId);
+  const [only, another] = ownStudents(ctx);
+  if (!only || another) throw invalid('studentId', 'Say which child this is for');
+  return only;
+}
+
+/** The User ids of these students and their guardians, each once. */
+export const familyUserIds = ({ db }: Core, studentIds: string[]) =>
+  db.column(
+    `SELECT userId FROM students WHERE id IN (SELECT value FROM json_each(@ids))
+     UNION SELECT userId FROM guardians WHERE studentId IN (SELECT value FROM json_each(@ids))`,
+    { ids: JSON.stringify(studentIds) },
+  );

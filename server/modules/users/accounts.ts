@@ -1,0 +1,82 @@
+import type { User } from '@chalkline/domain/users';
+import type { Scope } from '../../context';
+import { newId } from '../../db/db';
+import { deleteUnused, saveChanges } from '../../db/records';
+import { conflict, taken } from '../../http/errors';
+import { audit, type Auditable } from '../audit/trail';
+import { revokeSecrets } from '../auth/expiry';
+import { cancelWaiting } from '../outbox/queue';
+import { checkContacts, readPhone, type ContactFields } from './contacts';
+import { userById } from './records';
+import { indexUser } from './search';
+
+/** The institution is the account's own, and null for the trust administrator's. */
+type Office = Auditable & { institution: Scope | null };
+type Details = Partial<Pick<User, 'name' | 'email' | 'phone' | 'active' | 'duties' | 'staffNo' | 'designation'>>;
+
+function checkStaffNo({ db, institution }: Office, id: string, staffNo?: string | null) {
+  const holder =
+    staffNo &&
+    db.value('SELECT name FROM users WHERE institutionId = ? AND staffNo = ? AND id <> ?', institution?.id, staffNo, id);
+  if (holder) throw taken('staffNo', `${holder} already has this staff number.`);
+}
+
+function checkSomeoneManages({ db }: Office, { role, institutionId }: User) {
+  if (role !== 'admin') return;
+  const someone = db.has(
+    `SELECT 1 FROM users WHERE institutionId = ? AND role = 'admin' AND active AND duties IS NULL
+     AND coalesce(email, phone) IS NOT NULL`,
+    institutionId,
+  );
+  if (!someone) throw conflict('The institution needs one administrator with full access who can sign in.');
+}
+
+/** Creates a User and sends nothing. */
+export function addAccount(ctx: Office, details: Details & Pick<User, 'role' | 'name'>, fields?: ContactFields): User {
+  const { role, name, email, active, staffNo, designation } = details;
+  const id = newId();
+  const phone = readPhone(details.phone, ctx.institution?.country, fields?.phone);
+  const duties = role === 'admin' ? details.duties : null;
+  const institutionId = ctx.institution?.id ?? null;
+  const row = { id, institutionId, role, name, email, phone, active, duties, staffNo, designation };
+  checkContacts(ctx, row, fields);
+  checkStaffNo(ctx, id, staffNo);
+  ctx.db.insert('users', row);
+  indexUser(ctx.db, id);
+  audit(ctx, { action: 'account.created', recordId: id, subject: name, after: { role, email, phone, duties } });
+  return userById(ctx, id);
+}
+
+export function changeAccount(ctx: Office, before: User, changes: Details & { version?: number }): User {
+  const { db } = ctx;
+  checkStaffNo(ctx, before.id, changes.staffNo);
+  saveChanges(db, 'users', before, {
+    ...changes,
+    phone: readPhone(changes.phone, ctx.institution?.country),
+    duties: before.role === 'admin' ? changes.duties : null,
+  });
+  const after = userById(ctx, before.id);
+  if (after.active) checkContacts(ctx, after);
+  checkSomeoneManages(ctx, after);
+
+  for (const kind of ['email', 'phone'] as const) {
+    const old = before[kind];
+    if (!old || (old === after[kind] && after.active)) continue;
+    cancelWaiting(ctx, after.id, old);
+    if (old !== after[kind]) revokeSecrets(ctx, old);
+  }
+  const children = db.column(
+    'SELECT s.userId FROM guardians g JOIN students s ON s.id = g.studentId WHERE g.userId = ?',
+    after.id,
+  );
+  for (const userId of [after.id, ...children]) indexUser(db, userId);
+  audit(ctx, { action: 'account.changed', recordId: after.id, subject: after.name, before, after });
+  return after;
+}
+
+export function removeAccount(ctx: Office, user: User): void {
+  ctx.db.run('DELETE FROM userSearch WHERE rowid = (SELECT searchId FROM users WHERE id = ?)', user.id);
+  audit(ctx, { action: 'account.deleted', recordId: user.id, subject: user.name, before: user });
+  deleteUnused(ctx.db, 'users', user.id, `Records refer to ${user.name}. Deactivate the account instead.`);
+  checkSomeoneManages(ctx, user);
+}

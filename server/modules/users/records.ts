@@ -1,0 +1,26 @@
+import type { User } from '@chalkline/domain/users';
+import type { Caller, Core, Scoped } from '../../context';
+import { found, notFound } from '../../http/errors';
+
+export const userColumns = `u.id, u.institutionId, u.role, u.name, u.email, u.phone, u.active AS "active:bool",
+  u.duties AS "duties:json", u.staffNo, u.designation, u.version,
+  (SELECT json_group_array(studentId) FROM guardians WHERE userId = u.id) AS "studentIds:json"`;
+
+/** Checks no scope: for ids that come from the database or the token. */
+export const userById = ({ db }: Pick<Core, 'db'>, id: string) =>
+  found(db.get<User>(`SELECT ${userColumns} FROM users u WHERE u.id = ?`, id), 'Person');
+
+/** A User of the caller's institution, or 404. */
+export function userInScope(ctx: Scoped, id: string): User {
+  const user = userById(ctx, id);
+  if (user.institutionId !== ctx.institution.id) throw notFound('Person');
+  return user;
+}
+
+/** An account that the caller manages: their institution's or, for the trust, any administrator's. */
+export function managedUser(ctx: Caller, id: string): User {
+  const user = userById(ctx, id);
+  const managed = ctx.institution ? user.institutionId === ctx.institution.id : user.role === 'admin';
+  if (!managed) throw notFound('Person');
+  return user;
+}

@@ -1,0 +1,110 @@
+import * as api from '@chalkline/domain/users';
+import type { Caller } from '../../context';
+import { matchEveryWord } from '../../db/search';
+import { conflict, found, invalid, notSetUp } from '../../http/errors';
+import { page, whole } from '../../http/paging';
+import { ok, route } from '../../http/route';
+import { setPushToken } from '../auth/sessions';
+import { institutionInScope } from '../institutions/records';
+import { taughtSections } from '../sections/scope';
+import { addAccount, changeAccount, removeAccount } from './accounts';
+import { invite, invitesOf } from './invites';
+import { managedUser, userById, userColumns } from './records';
+import { asSearchedFor, hasRole, usersMatching } from './search';
+
+/** The caller, acting in the institution that an account belongs to. */
+function officeOf(ctx: Caller, institutionId?: string | null) {
+  const institution = institutionId ? institutionInScope(ctx, institutionId) : ctx.institution;
+  if (!institution) throw invalid('institutionId', 'Choose an institution');
+  return { ...ctx, institution };
+}
+
+function ownAccount(ctx: Caller) {
+  const notifications = ctx.db.get<Record<'push' | 'sms' | 'email', boolean>>(
+    'SELECT wantsPush AS "push:bool", wantsSms AS "sms:bool", wantsEmail AS "email:bool" FROM users WHERE id = ?',
+    ctx.user.id,
+  );
+  const pushToken = ctx.db.value('SELECT pushToken FROM sessions WHERE id = ?', ctx.session.id) ?? null;
+  return { ...userById(ctx, ctx.user.id), notifications: found(notifications, 'Person'), pushToken };
+}
+
+const children = 'guardians g JOIN students s ON s.id = g.studentId';
+
+export const userRoutes = [
+  route(api.listUsers, (ctx, query) => {
+    const scope = query.institutionId || query.q ? officeOf(ctx, query.institutionId).institution : ctx.institution;
+    return page<api.User>(ctx.db, query, {
+      select: userColumns,
+      from: usersMatching(query.q),
+      where: [
+        scope ? 'u.institutionId = @scope' : 'u.institutionId IN (SELECT id FROM institutions)',
+        !ctx.institution && hasRole.admin,
+        query.role && hasRole[query.role],
+        query.active !== undefined && (query.active ? 'u.active' : 'NOT u.active'),
+      ],
+      orderBy: ['u.name', 'u.id'],
+      params: scope ? { scope: scope.id, match: matchEveryWord(scope.id, asSearchedFor(query.q)) } : {},
+    });
+  }),
+
+  route(api.listPeople, ({ db, institution, user }, query) =>
+    page<api.Person>(db, query, {
+      select: `u.id, u.name, u.role, CASE u.role
+        WHEN 'student' THEN (SELECT concat_ws(' · ', (SELECT label FROM sections WHERE id = sectionId), 'No. ' || admissionNo)
+                             FROM students WHERE userId = u.id)
+        WHEN 'parent' THEN (SELECT 'Parent of ' || group_concat(c.name, ', ')
+                            FROM ${children} JOIN users c ON c.id = s.userId WHERE g.userId = u.id)
+        ELSE u.designation END AS detail`,
+      from: usersMatching(query.q),
+      where: [
+        'u.institutionId = @scope AND u.active',
+        query.role && hasRole[query.role],
+        user.role === 'faculty' &&
+          `${hasRole.staff} OR u.id IN (SELECT userId FROM students WHERE sectionId IN (${taughtSections})
+            UNION ALL SELECT g.userId FROM ${children} WHERE s.sectionId IN (${taughtSections}))`,
+      ],
+      orderBy: ['u.name', 'u.id'],
+      params: { scope: institution.id, me: user.id, match: matchEveryWord(institution.id, asSearchedFor(query.q)) },
+    }),
+  ),
+
+  route(api.createUser, (ctx, { institutionId, ...details }) => {
+    if (!ctx.institution && details.role !== 'admin') throw invalid('role', 'The trust adds administrators only.');
+    const user = addAccount(officeOf(ctx, institutionId), details);
+    invite(ctx, user);
+    return user;
+  }),
+
+  route(api.getUser, (ctx, { id }) => managedUser(ctx, id)),
+
+  route(api.updateUser, (ctx, { id, ...changes }) => {
+    const user = managedUser(ctx, id);
+    return changeAccount(officeOf(ctx, user.institutionId), user, changes);
+  }),
+
+  route(api.deleteUser, (ctx, { id }) => {
+    const user = managedUser(ctx, id);
+    removeAccount(officeOf(ctx, user.institutionId), user);
+    return ok;
+  }),
+
+  route(api.listInvites, (ctx, { id }) => whole(invitesOf(ctx, managedUser(ctx, id)))),
+
+  route(api.sendInvite, (ctx, { id }) => {
+    const user = managedUser(ctx, id);
+    if (!user.active) throw conflict('This account is deactivated.');
+    if (!(user.email && ctx.email) && !(user.phone && ctx.sms)) {
+      throw notSetUp(`This server has no way to reach ${user.name}.`);
+    }
+    invite(ctx, user);
+    return whole(invitesOf(ctx, user));
+  }),
+
+  route(api.getMe, ownAccount),
+
+  route(api.updateMe, (ctx, { pushToken, notifications: wants = {} }) => {
+    if (pushToken !== undefined) setPushToken(ctx, pushToken);
+    ctx.db.update('users', ctx.user.id, { wantsPush: wants.push, wantsSms: wants.sms, wantsEmail: wants.email });
+    return ownAccount(ctx);
+  }),
+];

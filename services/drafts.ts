@@ -1,0 +1,93 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { onlineManager } from '@tanstack/react-query';
+import { create } from 'zustand';
+import { createDiaryEntry } from '@chalkline/domain/diary';
+import type { Endpoint } from '@chalkline/domain/endpoint';
+import { request, upload } from './api/client';
+import { isRefusal } from './api/http';
+import { reloadReads } from './api/queries';
+import { discardCopy, keepCopy } from './files/device';
+import { pickedFilesIn, replacePickedFiles } from './files/pick';
+import { currentUserId } from './session';
+
+const endpoints = { diary: createDiaryEntry } satisfies Record<string, Endpoint>;
+
+/** Stored on devices: a later release must still read this shape. */
+export interface Draft {
+  /** Also its Idempotency-Key, so it lands once however often it is sent. */
+  key: string;
+  kind: keyof typeof endpoints;
+  userId: string;
+  queuedAt: number;
+  input: Record<string, unknown>;
+  /** Why the server turned it down. It then waits to be edited or discarded. */
+  refusal?: string;
+}
+
+/** The signed-in User's unsent drafts, oldest first. */
+export const useDrafts = create<{ drafts: Draft[] }>(() => ({ drafts: [] }));
+
+const prefixOf = (userId: string) => `draft:1:${userId}:`;
+const store = (draft: Draft) => AsyncStorage.setItem(prefixOf(draft.userId) + draft.key, JSON.stringify(draft));
+
+export async function draftsOf(userId: string): Promise<Draft[]> {
+  const keys = (await AsyncStorage.getAllKeys()).filter((key) => key.startsWith(prefixOf(userId)));
+  return (await AsyncStorage.multiGet(keys))
+    .flatMap(([, text]) => (text ? [JSON.parse(text) as Draft] : []))
+    .sort((one, other) => one.queuedAt - other.queuedAt);
+}
+
+async function show(userId: string) {
+  const drafts = await draftsOf(userId);
+  if (userId === currentUserId()) useDrafts.setState({ drafts });
+  return drafts;
+}
+
+export async function queueDraft({ input, ...draft }: Pick<Draft, 'key' | 'kind' | 'userId'> & { input: object }) {
+  await store({ ...draft, queuedAt: Date.now(), input: await replacePickedFiles(input, keepCopy) });
+  await show(draft.userId);
+}
+
+export async function discardDraft({ key, userId, input }: Draft): Promise<void> {
+  await AsyncStorage.removeItem(prefixOf(userId) + key);
+  const stillHeld = (await show(userId)).flatMap((draft) => pickedFilesIn(draft.input)).map((file) => file.key);
+  await Promise.allSettled(pickedFilesIn(input).filter((file) => !stillHeld.includes(file.key)).map(discardCopy));
+}
+
+async function sendDraft(draft: Draft) {
+  const { key, kind, userId } = draft;
+  try {
+    const input = await replacePickedFiles(draft.input, (file) => upload(file, userId));
+    await request<Endpoint>(endpoints[kind], input, { key, asUserId: userId });
+    await reloadReads();
+    await discardDraft(draft);
+  } catch (error) {
+    if (!isRefusal(error)) return;
+    await store({ ...draft, refusal: error.message });
+    await show(userId);
+  }
+}
+
+let sending = Promise.resolve();
+
+export function sendDrafts(userId: string): Promise<void> {
+  const sendWaiting = async () => {
+    for (const draft of await show(userId)) {
+      if (!draft.refusal && onlineManager.isOnline()) await sendDraft(draft);
+    }
+  };
+  return (sending = sending.then(sendWaiting, sendWaiting));
+}
+
+/** Sends a User's drafts now, when the connection returns, and every half minute. Returns a way to stop. */
+export function keepSendingDrafts(userId: string): () => void {
+  const send = () => void sendDrafts(userId);
+  send();
+  const stopListening = onlineManager.subscribe(send);
+  const timer = setInterval(() => useDrafts.getState().drafts.length && send(), 30_000);
+  return () => {
+    stopListening();
+    clearInterval(timer);
+    useDrafts.setState({ drafts: [] });
+  };
+}

@@ -1,0 +1,4 @@
+import { getRandomBytes } from 'expo-crypto';
+
+// Not randomUUID, which a browser offers only over HTTPS.
+export const newKey = () => Array.from(getRandomBytes(16), (byte) => byte.toString(16).padStart(2, '0')).join('');
