@@ -15,11 +15,18 @@ export function AppearanceProvider({ children }: PropsWithChildren) {
   );
 }
 
+/** Applies the phone layout to its children, for a narrow panel on a wide screen. */
+export function NarrowLayout({ children }: PropsWithChildren) {
+  return <WideContext value={false}>{children}</WideContext>;
+}
+
 export const useColors = () => use(ColorsContext);
 export const useWide = () => use(WideContext);
 
 /** A hook for a style sheet that follows the theme. */
-export function themedStyles<Styles extends StyleSheet.NamedStyles<Styles>>(describe: (colors: Colors) => Styles) {
+export function themedStyles<Styles extends StyleSheet.NamedStyles<Styles>>(
+  describe: (colors: Colors) => Styles,
+) {
   const light = StyleSheet.create(describe(palettes.light));
   const dark = StyleSheet.create(describe(palettes.dark));
   return function useStyles() {

@@ -1,6 +1,18 @@
 import { z } from 'zod';
 import { endpoint } from './endpoint';
-import { blankable, changes, date, done, email, id, listQuery, pageOf, phone, searchText, text } from './fields';
+import {
+  blankable,
+  changes,
+  date,
+  done,
+  email,
+  id,
+  listQuery,
+  pageOf,
+  phone,
+  searchText,
+  text,
+} from './fields';
 import { fileUrl } from './files';
 
 export const applicationStatus = z.enum(['submitted', 'review', 'accepted', 'rejected', 'enrolled']);

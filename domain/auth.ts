@@ -24,7 +24,7 @@ const signIn = z.object({
   role: z.enum(roles).nullable(),
   institution: institution.nullable(),
   user: user.nullable(),
-  profiles: z.array(z.object({ userId: z.string(), role: z.enum(roles), place: z.string() })),
+  profiles: z.array(z.object({ userId: z.string(), role: z.enum(roles), organizationName: z.string() })),
   /** A parent's children, or a student's own record. */
   students: z.array(ownStudent),
   /** Which services this server has been given. */

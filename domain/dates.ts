@@ -24,7 +24,8 @@ export const monthName = (dateOrMonth: string) => monthNames[Number(dateOrMonth.
 /** July 2026 */
 export const formatMonth = (month: string) => `${monthName(month)} ${month.slice(0, 4)}`;
 /** 15 Jul */
-export const formatShortDate = (date: string) => `${Number(date.slice(8, 10))} ${monthName(date).slice(0, 3)}`;
+export const formatShortDate = (date: string) =>
+  `${Number(date.slice(8, 10))} ${monthName(date).slice(0, 3)}`;
 /** 15 Jul 2026 */
 export const formatDate = (date: string) => `${formatShortDate(date)} ${date.slice(0, 4)}`;
 /** Wednesday, 15 Jul */

@@ -48,7 +48,12 @@ export const date = z.iso
 export const month = z.string().regex(/^(19|20|21)\d\d-(0[1-9]|1[0-2])$/, 'Enter a month as YYYY-MM');
 export const time = z.string().regex(/^([01]\d|2[0-3]):[0-5]\d$/, 'Enter a time as HH:MM');
 export const year = z.int().min(1990).max(2199);
-export const email = z.string().trim().toLowerCase().max(254, { abort: true }).pipe(z.email('Enter an e-mail address'));
+export const email = z
+  .string()
+  .trim()
+  .toLowerCase()
+  .max(254, { abort: true })
+  .pipe(z.email('Enter an e-mail address'));
 /** As typed. The server reads it with the institution's country. */
 export const phone = text(32);
 export const reason = text(500);

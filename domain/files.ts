@@ -3,7 +3,10 @@ import { members, staff } from './access';
 import { endpoint } from './endpoint';
 
 /** A record holds a file as its address, `/files/ID/NAME`. */
-export const fileUrl = z.string().max(2000).regex(/^\/files\/\w+\/[^/]+$/, 'Upload the file first');
+export const fileUrl = z
+  .string()
+  .max(2000)
+  .regex(/^\/files\/\w+\/[^/]+$/, 'Upload the file first');
 export const fileIdOf = (url: string) => url.split('/')[2] ?? '';
 export const fileNameOf = (url: string) => decodeURIComponent(url.split('/')[3] ?? '');
 

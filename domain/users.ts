@@ -1,7 +1,19 @@
 import { z } from 'zod';
 import { duties, everyone, roles, staff } from './access';
 import { endpoint } from './endpoint';
-import { blankable, changes, done, email, id, listQuery, pageOf, phone, queryFlag, searchText, text } from './fields';
+import {
+  blankable,
+  changes,
+  done,
+  email,
+  id,
+  listQuery,
+  pageOf,
+  phone,
+  queryFlag,
+  searchText,
+  text,
+} from './fields';
 
 export const user = z.object({
   id: z.string(),

@@ -10,13 +10,19 @@ export function useSections(): Read<Section[]> {
   const read = useAll(listSections, {});
   const data = read.data && [
     ...read.data.filter(({ year }) => year === currentYear),
-    ...read.data.filter(({ year }) => year > currentYear).map((each) => ({ ...each, label: `${each.label} (${each.year})` })),
+    ...read.data
+      .filter(({ year }) => year > currentYear)
+      .map((each) => ({ ...each, label: `${each.label} (${each.year})` })),
   ];
   return { ...read, data };
 }
 
 /** Props for a Select, which say why it is empty when it is. */
-function choicesOf<Item>(read: Read<Item[]>, whenNone: string, describe: (item: Item) => [value: string, label: string]) {
+function choicesOf<Item>(
+  read: Read<Item[]>,
+  whenNone: string,
+  describe: (item: Item) => [value: string, label: string],
+) {
   return {
     options: [...new Map(read.data?.map(describe))].map(([value, label]) => ({ value, label })),
     hint: read.data?.length === 0 ? whenNone : undefined,
@@ -35,9 +41,15 @@ export function useClassChoices() {
 }
 
 export function useCourseChoices() {
-  return choicesOf(useAll(listCourses, {}), 'Add a course under Curriculum first.', ({ id, title, code }) => [id, `${title} (${code})`]);
+  return choicesOf(useAll(listCourses, {}), 'Add a course under Curriculum first.', ({ id, title, code }) => [
+    id,
+    `${title} (${code})`,
+  ]);
 }
 
 export function useStaffChoices() {
-  return choicesOf(useAll(listPeople, { role: 'staff' }), 'Add staff under People first.', ({ id, name }) => [id, name]);
+  return choicesOf(useAll(listPeople, { role: 'staff' }), 'Add staff under People first.', ({ id, name }) => [
+    id,
+    name,
+  ]);
 }

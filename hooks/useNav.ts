@@ -4,7 +4,9 @@ import { screenList, type ParamsOf, type ScreenName } from '@/navigators/screens
 export const navigationRef = createNavigationContainerRef<ParamListBase>();
 
 type Destination<Name extends ScreenName> =
-  Record<never, never> extends ParamsOf<Name> ? [name: Name, params?: ParamsOf<Name>] : [name: Name, params: ParamsOf<Name>];
+  Record<never, never> extends ParamsOf<Name>
+    ? [name: Name, params?: ParamsOf<Name>]
+    : [name: Name, params: ParamsOf<Name>];
 
 const entryOf = (name?: string) => screenList.find((each) => each.name === name);
 
@@ -13,7 +15,8 @@ export function openScreen(name: string, params?: object): void {
   const { tab = 'Home' } = entryOf(name) ?? {};
   const sameTab = entryOf(navigationRef.getCurrentRoute()?.name)?.tab === tab;
   if (sameTab && name !== tab) navigationRef.dispatch(StackActions.push(name, params));
-  else navigationRef.navigate(`${tab}Tab`, { screen: name, params, initial: name === tab, pop: name === tab });
+  else
+    navigationRef.navigate(`${tab}Tab`, { screen: name, params, initial: name === tab, pop: name === tab });
 }
 
 export interface Nav {

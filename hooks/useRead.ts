@@ -52,7 +52,11 @@ const readOf = <Data>({ error, refetch }: Omit<Read<Data>, 'data'>, data: Data |
   refetch,
 });
 
-export function useRead<E extends Endpoint>(endpoint: E, input: Asked<E>, options: Options = {}): Read<Reply<E>> {
+export function useRead<E extends Endpoint>(
+  endpoint: E,
+  input: Asked<E>,
+  options: Options = {},
+): Read<Reply<E>> {
   const query = useQuery<unknown>({
     ...useQueryOptions(endpoint, 'one', input, options),
     queryFn: () => request(endpoint, input as Input<E>),
@@ -73,7 +77,10 @@ export function usePaged<E extends Endpoint>(endpoint: E, input: Asked<E>, optio
   });
   const { data, hasNextPage, isFetching, isFetchingNextPage, fetchNextPage } = query;
   return {
-    ...readOf(query, data?.pages.flatMap((each) => each.items)),
+    ...readOf(
+      query,
+      data?.pages.flatMap((each) => each.items),
+    ),
     first: data?.pages[0] as Reply<E> | undefined,
     loadingMore: isFetchingNextPage,
     loadMore: () => void (hasNextPage && !isFetching && fetchNextPage()),
@@ -93,7 +100,11 @@ export async function requestAll<E extends Endpoint>(endpoint: E, input: Input<E
 }
 
 /** A list that is needed whole, such as the choices of a picker. */
-export function useAll<E extends Endpoint>(endpoint: E, input: Asked<E>, options: Options = {}): Read<ItemOf<E>[]> {
+export function useAll<E extends Endpoint>(
+  endpoint: E,
+  input: Asked<E>,
+  options: Options = {},
+): Read<ItemOf<E>[]> {
   const query = useQuery<ItemOf<E>[]>({
     ...useQueryOptions(endpoint, 'all', input, options),
     queryFn: () => requestAll(endpoint, input as Input<E>),

@@ -10,7 +10,8 @@ export const hours = (count: number) => minutes(60 * count);
 export const days = (count: number) => hours(24 * count);
 
 /** The instant as it is stored and sent, optionally some milliseconds on. */
-export const instant = ({ clock }: { clock: Clock }, later = 0) => new Date(clock.now() + later).toISOString();
+export const instant = ({ clock }: { clock: Clock }, later = 0) =>
+  new Date(clock.now() + later).toISOString();
 
 // Looking an offset up costs more than most requests do, and offsets change only on a quarter hour.
 const offsets = new Map<string, number>();

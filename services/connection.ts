@@ -19,7 +19,9 @@ export function watchConnection(): () => void {
   const stopNetInfo = NetInfo.addEventListener(({ isConnected }) =>
     isConnected === false ? onlineManager.setOnline(false) : probe(),
   );
-  const appState = AppState.addEventListener('change', (state) => focusManager.setFocused(state === 'active'));
+  const appState = AppState.addEventListener('change', (state) =>
+    focusManager.setFocused(state === 'active'),
+  );
   const timer = setInterval(probe, 4000);
   return () => {
     stopNetInfo();

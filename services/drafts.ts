@@ -3,8 +3,8 @@ import { onlineManager } from '@tanstack/react-query';
 import { create } from 'zustand';
 import { createDiaryEntry } from '@chalkline/domain/diary';
 import type { Endpoint } from '@chalkline/domain/endpoint';
-import { request, upload } from './api/client';
-import { isRefusal } from './api/http';
+import { uploadAndRequest } from './api/client';
+import { isRefusal, statusOf } from './api/http';
 import { reloadReads } from './api/queries';
 import { discardCopy, keepCopy } from './files/device';
 import { pickedFilesIn, replacePickedFiles } from './files/pick';
@@ -28,7 +28,8 @@ export interface Draft {
 export const useDrafts = create<{ drafts: Draft[] }>(() => ({ drafts: [] }));
 
 const prefixOf = (userId: string) => `draft:1:${userId}:`;
-const store = (draft: Draft) => AsyncStorage.setItem(prefixOf(draft.userId) + draft.key, JSON.stringify(draft));
+const store = (draft: Draft) =>
+  AsyncStorage.setItem(prefixOf(draft.userId) + draft.key, JSON.stringify(draft));
 
 export async function draftsOf(userId: string): Promise<Draft[]> {
   const keys = (await AsyncStorage.getAllKeys()).filter((key) => key.startsWith(prefixOf(userId)));
@@ -43,22 +44,48 @@ async function show(userId: string) {
   return drafts;
 }
 
-export async function queueDraft({ input, ...draft }: Pick<Draft, 'key' | 'kind' | 'userId'> & { input: object }) {
+type NewDraft = Pick<Draft, 'key' | 'kind' | 'userId'> & { input: object };
+
+async function queueDraft({ input, ...draft }: NewDraft) {
   await store({ ...draft, queuedAt: Date.now(), input: await replacePickedFiles(input, keepCopy) });
   await show(draft.userId);
 }
 
 export async function discardDraft({ key, userId, input }: Draft): Promise<void> {
   await AsyncStorage.removeItem(prefixOf(userId) + key);
-  const stillHeld = (await show(userId)).flatMap((draft) => pickedFilesIn(draft.input)).map((file) => file.key);
-  await Promise.allSettled(pickedFilesIn(input).filter((file) => !stillHeld.includes(file.key)).map(discardCopy));
+  const stillHeld = (await show(userId))
+    .flatMap((draft) => pickedFilesIn(draft.input))
+    .map((file) => file.key);
+  await Promise.allSettled(
+    pickedFilesIn(input)
+      .filter((file) => !stillHeld.includes(file.key))
+      .map(discardCopy),
+  );
+}
+
+const postDraft = ({ key, kind, userId, input }: NewDraft) =>
+  uploadAndRequest<Endpoint>(endpoints[kind], input, { key, asUserId: userId });
+
+/** Queues the draft when the server gives no response or the session has expired; any other failure is thrown. Replaces a queued draft with the same key. */
+export async function sendOrQueueDraft(draft: NewDraft): Promise<'sent' | 'queued'> {
+  if (onlineManager.isOnline()) {
+    try {
+      await postDraft(draft);
+      const replacedDraft = useDrafts.getState().drafts.find(({ key }) => key === draft.key);
+      if (replacedDraft) await discardDraft(replacedDraft);
+      return 'sent';
+    } catch (error) {
+      if (statusOf(error) !== 0 && statusOf(error) !== 401) throw error;
+    }
+  }
+  await queueDraft(draft);
+  return 'queued';
 }
 
 async function sendDraft(draft: Draft) {
-  const { key, kind, userId } = draft;
+  const { userId } = draft;
   try {
-    const input = await replacePickedFiles(draft.input, (file) => upload(file, userId));
-    await request<Endpoint>(endpoints[kind], input, { key, asUserId: userId });
+    await postDraft(draft);
     await reloadReads();
     await discardDraft(draft);
   } catch (error) {

@@ -21,7 +21,8 @@ export const hideToast = () => useFeedback.setState({ toast: undefined });
 
 export const couldNotSave = 'Could not save, try again';
 export const reasonOf = (error: unknown) => (error instanceof Error ? error.message : undefined);
-export const toastSaveFailure = (error: unknown) => toastFailure([couldNotSave, reasonOf(error)].join('\n').trim());
+export const toastSaveFailure = (error: unknown) =>
+  toastFailure([couldNotSave, reasonOf(error)].join('\n').trim());
 
 /** Resolves to whether the user chose to go ahead. */
 export function confirm(question: Question): Promise<boolean> {
@@ -35,4 +36,9 @@ export function confirm(question: Question): Promise<boolean> {
 }
 
 export const confirmDiscard = () =>
-  confirm({ title: 'Discard your changes?', message: 'They have not been saved.', action: 'Discard', destructive: true });
+  confirm({
+    title: 'Discard your changes?',
+    message: 'They have not been saved.',
+    action: 'Discard',
+    destructive: true,
+  });

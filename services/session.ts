@@ -21,7 +21,10 @@ interface Claims {
   exp: number;
 }
 
-export const useSession = create<{ started: boolean; profile: Profile | null }>(() => ({ started: false, profile: null }));
+export const useSession = create<{ started: boolean; profile: Profile | null }>(() => ({
+  started: false,
+  profile: null,
+}));
 export const currentUserId = () => useSession.getState().profile?.user?.id;
 
 const profileKey = 'profile';
@@ -38,9 +41,17 @@ async function showProfile(profile: Profile) {
   await AsyncStorage.setItem(profileKey, JSON.stringify(profile)).catch(() => undefined);
 }
 
-export const signInCall = (endpoint: Endpoint, input: object) => ({ ...callOf(endpoint, input), headers: signInHeaders });
+export const signInCall = (endpoint: Endpoint, input: object) => ({
+  ...callOf(endpoint, input),
+  headers: signInHeaders,
+});
 
-export async function adoptSignIn({ accessToken, refreshToken, localTime, ...signIn }: SignIn): Promise<void> {
+export async function adoptSignIn({
+  accessToken,
+  refreshToken,
+  localTime,
+  ...signIn
+}: SignIn): Promise<void> {
   const { role, iat, exp } = jwtDecode<Claims>(accessToken);
   const clockShift = Date.parse(`${localTime}Z`) - Date.now();
   await storeTokens({ accessToken, refreshToken });
@@ -64,7 +75,9 @@ async function renew() {
   const held = tokens;
   if (!held) throw signedOut();
   try {
-    const signIn = await send<SignIn>(signInCall(refresh, { refreshToken: held.refreshToken, userId: currentUserId() }));
+    const signIn = await send<SignIn>(
+      signInCall(refresh, { refreshToken: held.refreshToken, userId: currentUserId() }),
+    );
     if (tokens === held) await adoptSignIn(signIn);
   } catch (error) {
     if (statusOf(error) === 401 && tokens === held) await endSession();

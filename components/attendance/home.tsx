@@ -1,3 +1,3 @@
 import type { HomePart } from '@/components/home/part';
 
-export const attendancePart: HomePart = () => ({});
+export const getAttendancePart: HomePart = () => ({});

@@ -1,3 +1,3 @@
 import type { HomePart } from '@/components/home/part';
 
-export const feesPart: HomePart = () => ({});
+export const getFeesPart: HomePart = () => ({});

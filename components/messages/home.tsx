@@ -1,3 +1,3 @@
 import type { HomePart } from '@/components/home/part';
 
-export const messagesPart: HomePart = () => ({});
+export const getMessagesPart: HomePart = () => ({});

@@ -1,3 +1,3 @@
-import type { Campus } from './campus';
+import type { SampleInstitution } from './institution';
 
-export async function sampleAttendance(_campus: Campus): Promise<void> {}
+export async function seedAttendance(_institution: SampleInstitution): Promise<void> {}

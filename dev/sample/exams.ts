@@ -1,3 +1,3 @@
-import type { Campus } from './campus';
+import type { SampleInstitution } from './institution';
 
-export async function sampleExams(_campus: Campus): Promise<void> {}
+export async function seedExams(_institution: SampleInstitution): Promise<void> {}

@@ -17,15 +17,22 @@ export async function runCommand(command: (settings: Settings) => Promise<void>)
 }
 
 export function readOptions<Shape extends z.ZodRawShape>(schema: z.ZodObject<Shape>) {
-  const options = Object.fromEntries(Object.keys(schema.shape).map((name) => [name, { type: 'string' } as const]));
+  const options = Object.fromEntries(
+    Object.keys(schema.shape).map((name) => [name, { type: 'string' } as const]),
+  );
   const result = schema.safeParse(parseArgs({ options }).values);
   if (result.success) return result.data;
-  const problems = Object.entries(fieldErrors(result.error)).map(([name, problem]) => `--${name}: ${problem}`);
+  const problems = Object.entries(fieldErrors(result.error)).map(
+    ([name, problem]) => `--${name}: ${problem}`,
+  );
   throw new Error(problems.join('\n'));
 }
 
 /** Makes one change to the data. A server may be running on it meanwhile. */
-export async function changeData<Result>(settings: Settings, change: (core: Core) => Result): Promise<Result> {
+export async function changeData<Result>(
+  settings: Settings,
+  change: (core: Core) => Result,
+): Promise<Result> {
   const db = openData(settings.DATA_DIR);
   try {
     const { core } = await buildServer({ db, clock: Date, settings });

@@ -10,7 +10,10 @@ export function saveChanges<Changes extends object>(
   changes: Changes & { version?: number },
 ): void {
   if (changes.version !== undefined && changes.version !== current.version) {
-    throw conflict('Someone else changed this since you opened it. Open it again to see their change.', 'stale');
+    throw conflict(
+      'Someone else changed this since you opened it. Open it again to see their change.',
+      'stale',
+    );
   }
   db.update(table, current.id, { ...changes, id: undefined, version: current.version + 1 });
 }

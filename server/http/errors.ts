@@ -15,14 +15,17 @@ export class Refusal extends Error {
 
 export const unreadable = (message: string) => new Refusal(400, 'unreadable', message);
 export const unauthorized = (message = 'Sign in to continue.') => new Refusal(401, 'unauthorized', message);
-export const forbidden = (message = 'Your role does not allow this.') => new Refusal(403, 'forbidden', message);
+export const forbidden = (message = 'Your role does not allow this.') =>
+  new Refusal(403, 'forbidden', message);
 export const notFound = (what: string) => new Refusal(404, 'not_found', `${what} not found.`);
 export const conflict = (message: string, code = 'conflict') => new Refusal(409, code, message);
 export const notSetUp = (message: string) => conflict(message, 'not_set_up');
 export const tooLarge = (message: string) => new Refusal(413, 'too_large', message);
-export const invalid = (field: string, message: string) => new Refusal(422, 'invalid', message, { [field]: message });
+export const invalid = (field: string, message: string) =>
+  new Refusal(422, 'invalid', message, { [field]: message });
 /** A value that another record already has. */
-export const taken = (field: string, message: string) => new Refusal(409, 'taken', message, { [field]: message });
+export const taken = (field: string, message: string) =>
+  new Refusal(409, 'taken', message, { [field]: message });
 export const tooOften = (message: string) => new Refusal(429, 'too_often', message);
 
 /** The record, or a 404 that reads the same whether it is absent or out of scope. */

@@ -58,10 +58,19 @@ function rateLimitOf({ limit }: Endpoint) {
 
 export function registerRoutes(api: FastifyInstance, core: Core, routes: Route[]): void {
   api.decorateRequest('signedIn', null);
-  api.setValidatorCompiler<z.ZodType>(({ schema }) => (data) => check(schema, data));
-  api.setSerializerCompiler<z.ZodType>(({ schema }) => (data) => JSON.stringify(schema.parse(data)));
+  api.setValidatorCompiler<z.ZodType>(
+    ({ schema }) =>
+      (data) =>
+        check(schema, data),
+  );
+  api.setSerializerCompiler<z.ZodType>(
+    ({ schema }) =>
+      (data) =>
+        JSON.stringify(schema.parse(data)),
+  );
   api.addHook('onRoute', ({ method, url, config }) => {
-    if (!config?.endpoint?.access.length) throw new Error(`${String(method)} ${url} does not say who may call it.`);
+    if (!config?.endpoint?.access.length)
+      throw new Error(`${String(method)} ${url} does not say who may call it.`);
   });
 
   for (const { endpoint, handle } of routes) {
@@ -79,7 +88,10 @@ export function registerRoutes(api: FastifyInstance, core: Core, routes: Route[]
         next();
       },
       handler: (request, reply) =>
-        handle(request.signedIn ?? core, Object.assign({}, input && request[source], request.params), { request, reply }),
+        handle(request.signedIn ?? core, Object.assign({}, input && request[source], request.params), {
+          request,
+          reply,
+        }),
     });
   }
 }

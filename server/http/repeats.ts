@@ -34,7 +34,10 @@ export function commitOnce<Result>(
     );
     if (first?.fingerprint === fingerprint) return first.reply;
     if (first) {
-      throw conflict('An earlier try was saved, with other contents. Check it before saving again.', 'key_reused');
+      throw conflict(
+        'An earlier try was saved, with other contents. Check it before saving again.',
+        'key_reused',
+      );
     }
     const reply = change();
     db.insert('repeatKeys', { userId, key, fingerprint, reply, at: instant(ctx) });

@@ -16,7 +16,11 @@ export interface Exchange {
   reply: FastifyReply;
 }
 
-type Handler<E extends Endpoint, Result> = (ctx: ContextFor<E>, input: Checked<E>, exchange: Exchange) => Result;
+type Handler<E extends Endpoint, Result> = (
+  ctx: ContextFor<E>,
+  input: Checked<E>,
+  exchange: Exchange,
+) => Result;
 
 export interface Route {
   endpoint: Endpoint;

@@ -8,7 +8,10 @@ export interface Upload {
 
 async function firstFile(request: FastifyRequest, fileSize: number) {
   try {
-    const part = await request.file({ limits: { fileSize, files: 1, fields: 10 }, throwFileSizeLimit: false });
+    const part = await request.file({
+      limits: { fileSize, files: 1, fields: 10 },
+      throwFileSizeLimit: false,
+    });
     // A phone's fetch percent-encodes file names, so the app sends the name in a field before the file.
     const named = part?.fields.name;
     const name = named && 'value' in named ? String(named.value) : part?.filename;
@@ -30,5 +33,8 @@ export async function readUpload(
   const file = await firstFile(request, limit);
   if (file?.cutShort) throw overLimit();
   if (!file?.bytes.length) throw invalid('file', 'The file is empty.');
-  return { name: [...(file.name || 'file').replace(/[/\\\p{Cc}]/gu, ' ')].slice(-120).join(''), bytes: file.bytes };
+  return {
+    name: [...(file.name || 'file').replace(/[/\\\p{Cc}]/gu, ' ')].slice(-120).join(''),
+    bytes: file.bytes,
+  };
 }

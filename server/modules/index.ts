@@ -26,6 +26,27 @@ import { systemRoutes } from './system/routes';
 import { timetableRoutes } from './timetable/routes';
 import { userRoutes } from './users/routes';
 
-export const routes: Route[] = [admissionRoutes, attendanceRoutes, authRoutes, courseRoutes, diaryRoutes, examsRoutes, feesRoutes, fileRoutes, homeRoutes, importsRoutes, institutionRoutes, libraryRoutes, messagesRoutes, oversightRoutes, payrollRoutes, sectionRoutes, studentRoutes, systemRoutes, timetableRoutes, userRoutes].flat();
+export const routes: Route[] = [
+  admissionRoutes,
+  attendanceRoutes,
+  authRoutes,
+  courseRoutes,
+  diaryRoutes,
+  examsRoutes,
+  feesRoutes,
+  fileRoutes,
+  homeRoutes,
+  importsRoutes,
+  institutionRoutes,
+  libraryRoutes,
+  messagesRoutes,
+  oversightRoutes,
+  payrollRoutes,
+  sectionRoutes,
+  studentRoutes,
+  systemRoutes,
+  timetableRoutes,
+  userRoutes,
+].flat();
 
 export const jobs: Job[] = [housekeepingJobs, feesJobs, importsJobs, libraryJobs, oversightJobs].flat();

@@ -1,14 +1,15 @@
 import type { Endpoint, Input, Reply } from '@chalkline/domain/endpoint';
 import { uploadFile } from '@chalkline/domain/files';
 import { contentOf } from '../files/device';
-import type { PickedFile } from '../files/pick';
+import { replacePickedFiles, type PickedFile } from '../files/pick';
 import { accessToken, currentUserId, endSession, renewSession } from '../session';
 import { ApiError, callOf, send, statusOf, type Call } from './http';
 
 /** Sends as one User or not at all, even if the profile is switched meanwhile. Refreshes once on a 401. */
 export async function sendSignedIn<Result>(call: Call, userId = currentUserId()): Promise<Result> {
   const attempt = (token: string) => {
-    if (currentUserId() !== userId) throw new ApiError(0, { code: 'switched', message: 'The account was switched.' });
+    if (currentUserId() !== userId)
+      throw new ApiError(0, { code: 'switched', message: 'The account was switched.' });
     return send<Result>({ ...call, headers: { ...call.headers, authorization: `Bearer ${token}` } });
   };
   const token = await accessToken();
@@ -32,7 +33,11 @@ interface Options {
   asUserId?: string;
 }
 
-export async function request<E extends Endpoint>(endpoint: E, input: Input<E>, options: Options = {}): Promise<Reply<E>> {
+export async function request<E extends Endpoint>(
+  endpoint: E,
+  input: Input<E>,
+  options: Options = {},
+): Promise<Reply<E>> {
   const { key, file, asUserId } = options;
   const call = callOf(endpoint, input);
   if (key) call.headers = { 'idempotency-key': key };
@@ -44,13 +49,25 @@ export async function request<E extends Endpoint>(endpoint: E, input: Input<E>, 
   return endpoint.access === 'public' ? send(call) : sendSignedIn(call, asUserId);
 }
 
-export const download = (url: string) => sendSignedIn<Uint8Array<ArrayBuffer>>({ method: 'GET', url, binary: true });
+export const download = (url: string) =>
+  sendSignedIn<Uint8Array<ArrayBuffer>>({ method: 'GET', url, binary: true });
 
 const uploaded = new Map<string, string>();
 
 /** The address of a picked file on the server. However often it is asked for, one copy is stored. */
-export async function upload(file: PickedFile, asUserId?: string): Promise<string> {
-  const url = uploaded.get(file.key) ?? (await request(uploadFile, {}, { file, key: file.key, asUserId })).url;
+async function upload(file: PickedFile, asUserId?: string): Promise<string> {
+  const url =
+    uploaded.get(file.key) ?? (await request(uploadFile, {}, { file, key: file.key, asUserId })).url;
   uploaded.set(file.key, url);
   return url;
+}
+
+/** Uploads the picked files in `input`, then sends it with their URLs in their place. */
+export async function uploadAndRequest<E extends Endpoint>(
+  endpoint: E,
+  input: Input<E>,
+  options: Options,
+): Promise<Reply<E>> {
+  const uploadedInput = await replacePickedFiles(input, (file) => upload(file, options.asUserId));
+  return request(endpoint, uploadedInput as Input<E>, options);
 }

@@ -68,7 +68,8 @@ export async function send<Reply>({ method, url, body, form, headers, binary }: 
     return reply as Reply;
   } catch (error) {
     if (error instanceof ApiError) throw error;
-    if (abort.signal.aborted) throw new ApiError(0, { code: 'slow', message: 'The server is taking too long.' });
+    if (abort.signal.aborted)
+      throw new ApiError(0, { code: 'slow', message: 'The server is taking too long.' });
     onlineManager.setOnline(false);
     throw new ApiError(0, { code: 'unreachable', message: 'The server cannot be reached.' });
   } finally {

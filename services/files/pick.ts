@@ -20,7 +20,9 @@ const photoOptions = { quality: 0.6 };
 
 function photoOf({ assets }: ImagePicker.ImagePickerResult): PickedFile | undefined {
   const asset = assets?.[0];
-  return asset && { key: newKey(), uri: asset.uri, name: asset.fileName ?? 'Photo.jpg', size: asset.fileSize ?? 0 };
+  return (
+    asset && { key: newKey(), uri: asset.uri, name: asset.fileName ?? 'Photo.jpg', size: asset.fileSize ?? 0 }
+  );
 }
 
 export const pickPhoto = async () => photoOf(await ImagePicker.launchImageLibraryAsync(photoOptions));
@@ -31,7 +33,8 @@ export async function takePhoto(): Promise<PickedFile | undefined> {
   return photoOf(await ImagePicker.launchCameraAsync(photoOptions));
 }
 
-const isPicked = (value: unknown): value is PickedFile => typeof value === 'object' && !!value && 'uri' in value;
+const isPicked = (value: unknown): value is PickedFile =>
+  typeof value === 'object' && !!value && 'uri' in value;
 
 /** The picked files among a form's values, each a field or an item of one. */
 export const pickedFilesIn = (values: object): PickedFile[] => Object.values(values).flat().filter(isPicked);

@@ -17,7 +17,11 @@ export const applicationColumns = `a.*, ${heldFiles('a.id')} AS "documents:json"
 
 export const applicationInScope = ({ db, institution }: Member, id: string) =>
   found(
-    db.get<Application>(`SELECT ${applicationColumns} FROM applications a WHERE id = ? AND institutionId = ?`, id, institution.id),
+    db.get<Application>(
+      `SELECT ${applicationColumns} FROM applications a WHERE id = ? AND institutionId = ?`,
+      id,
+      institution.id,
+    ),
     'Application',
   );
 
@@ -25,7 +29,9 @@ export const undecided: ApplicationStatus[] = ['submitted', 'review'];
 
 export function checkStage({ status }: Application, stages: ApplicationStatus[], action: string): void {
   if (stages.includes(status)) return;
-  throw conflict(`An application that is ${status === 'review' ? 'under review' : status} cannot be ${action}.`);
+  throw conflict(
+    `An application that is ${status === 'review' ? 'under review' : status} cannot be ${action}.`,
+  );
 }
 
 export function moveTo(
@@ -41,7 +47,12 @@ export function moveTo(
   return applicationInScope(ctx, id);
 }
 
-export function decide(ctx: Member, id: string, decision: 'accepted' | 'rejected', note?: string): Application {
+export function decide(
+  ctx: Member,
+  id: string,
+  decision: 'accepted' | 'rejected',
+  note?: string,
+): Application {
   const application = applicationInScope(ctx, id);
   checkStage(application, undecided, decision);
   const reviewed = application.status === 'submitted' ? moveTo(ctx, application, 'review') : application;
@@ -49,7 +60,11 @@ export function decide(ctx: Member, id: string, decision: 'accepted' | 'rejected
 }
 
 /** Returns the new student's id. */
-export function enrol(ctx: Member, application: Application, details: Checked<typeof enrolApplicant>): string {
+export function enrol(
+  ctx: Member,
+  application: Application,
+  details: Checked<typeof enrolApplicant>,
+): string {
   const { sectionId, dob, startsOn = null, email, phone } = details;
   const { applicantName: name, guardianName, guardianPhone, guardianEmail } = application;
   checkStage(application, ['accepted'], 'enrolled');
@@ -57,7 +72,10 @@ export function enrol(ctx: Member, application: Application, details: Checked<ty
   if (dob > today(ctx)) throw invalid('dob', 'A date of birth cannot be in the future');
 
   const student = admitStudent(ctx, { name, dob, email, phone });
-  for (const [field, guardians] of [['phone', guardianPhone], ['email', guardianEmail]] as const) {
+  for (const [field, guardians] of [
+    ['phone', guardianPhone],
+    ['email', guardianEmail],
+  ] as const) {
     if (guardians && student.user[field] === guardians) {
       throw invalid(field, "This is the guardian's. Leave it empty unless the student has their own.");
     }

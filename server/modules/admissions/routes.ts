@@ -9,7 +9,15 @@ import { today } from '../../time';
 import { holdFiles } from '../files/holding';
 import { visibleStudent } from '../students/scope';
 import { readPhone } from '../users/contacts';
-import { applicationColumns, applicationInScope, checkStage, decide, enrol, moveTo, undecided } from './pipeline';
+import {
+  applicationColumns,
+  applicationInScope,
+  checkStage,
+  decide,
+  enrol,
+  moveTo,
+  undecided,
+} from './pipeline';
 
 function countsByStage({ db, institution }: Member) {
   const stages = db.all<{ status: api.ApplicationStatus; count: number }>(
@@ -54,7 +62,8 @@ export const admissionRoutes = [
   route(api.updateApplication, (ctx, { id, documents, ...changes }) => {
     const application = applicationInScope(ctx, id);
     checkStage(application, [...undecided, 'accepted', 'rejected'], 'changed');
-    if (application.status === 'rejected' && changes.note === null) throw invalid('note', 'A rejection needs a note');
+    if (application.status === 'rejected' && changes.note === null)
+      throw invalid('note', 'A rejection needs a note');
     const guardianPhone = readPhone(changes.guardianPhone, ctx.institution.country, 'guardianPhone');
     saveChanges(ctx.db, 'applications', application, { ...changes, guardianPhone });
     if (documents) holdFiles(ctx, { kind: 'application', id }, documents);

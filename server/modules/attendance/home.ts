@@ -2,6 +2,6 @@ import type { Home } from '@chalkline/domain/home';
 import type { Student } from '@chalkline/domain/students';
 import type { Caller } from '../../context';
 
-export function attendanceForHome(_ctx: Caller, _student?: Student): Home['attendance'] {
+export function getAttendanceHome(_ctx: Caller, _student?: Student): Home['attendance'] {
   return undefined;
 }

@@ -4,8 +4,16 @@ import { hours, instant, minutes } from '../../time';
 
 const limits = {
   password: { most: 10, within: minutes(15), message: 'Too many wrong passwords. Try again in 15 minutes.' },
-  code: { most: 5, within: hours(1), message: 'Five codes were asked for in the last hour. Try again later.' },
-  reset: { most: 5, within: hours(1), message: 'Five links were asked for in the last hour. Try again later.' },
+  code: {
+    most: 5,
+    within: hours(1),
+    message: 'Five codes were asked for in the last hour. Try again later.',
+  },
+  reset: {
+    most: 5,
+    within: hours(1),
+    message: 'Five links were asked for in the last hour. Try again later.',
+  },
 };
 
 /** Counts an attempt against a contact, known or not; 429 past the limit. */

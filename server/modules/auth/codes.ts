@@ -63,6 +63,9 @@ export function proveCode(core: Core, typed: string, code: string): string {
     instant(core),
   );
   if (contact) return contact;
-  core.db.run(`UPDATE signInCodes SET triesLeft = triesLeft - 1 WHERE ${forNumber} AND triesLeft > 0`, phones);
+  core.db.run(
+    `UPDATE signInCodes SET triesLeft = triesLeft - 1 WHERE ${forNumber} AND triesLeft > 0`,
+    phones,
+  );
   throw unauthorized('That code is wrong or has expired.');
 }

@@ -8,7 +8,11 @@ const lifetimes = { invite: days(7), reset: hours(1) };
 
 export function makePasswordLink(core: Core, email: string, kind: keyof typeof lifetimes): string {
   const token = randomBytes(24).toString('hex');
-  core.db.insert('passwordLinks', { hash: core.tokens.digest(token), email, expiresAt: instant(core, lifetimes[kind]) });
+  core.db.insert('passwordLinks', {
+    hash: core.tokens.digest(token),
+    email,
+    expiresAt: instant(core, lifetimes[kind]),
+  });
   return `${core.settings.PUBLIC_URL}/app/set-password?token=${token}`;
 }
 

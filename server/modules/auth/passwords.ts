@@ -12,7 +12,8 @@ const inTurn = pLimit(2);
 const commonPasswords = new Set(dictionary['passwords-common'].filter((word) => word.length >= 8));
 let decoy: Promise<string> | undefined;
 
-const storedHash = ({ db }: Core, email: string) => db.value('SELECT hash FROM passwords WHERE email = ?', email);
+const storedHash = ({ db }: Core, email: string) =>
+  db.value('SELECT hash FROM passwords WHERE email = ?', email);
 
 export async function hashNewPassword(password: string): Promise<string> {
   if (commonPasswords.has(password.toLowerCase()) || new Set(password).size === 1) {

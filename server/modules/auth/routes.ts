@@ -54,7 +54,9 @@ export const authRoutes = [
     handOver(core, exchange, refreshSession(core, refreshToken ?? cookieToken(exchange) ?? '', userId)),
   ),
 
-  route(api.switchProfile, (ctx, { userId }, exchange) => handOver(ctx, exchange, switchSession(ctx, userId))),
+  route(api.switchProfile, (ctx, { userId }, exchange) =>
+    handOver(ctx, exchange, switchSession(ctx, userId)),
+  ),
 
   route(api.logout, (ctx, _, exchange) => {
     endSession(ctx, ctx.session.id);
@@ -63,9 +65,11 @@ export const authRoutes = [
   }),
 
   route(api.forgotPassword, (core, { email }) => {
-    if (!core.email) throw notSetUp('This server cannot send e-mail. Ask whoever runs it for a password link.');
+    if (!core.email)
+      throw notSetUp('This server cannot send e-mail. Ask whoever runs it for a password link.');
     countAttempt(core, 'reset', email);
-    if (profilesOf(core, email).length) enqueue(core, { channel: 'email', purpose: 'reset', recipient: email });
+    if (profilesOf(core, email).length)
+      enqueue(core, { channel: 'email', purpose: 'reset', recipient: email });
     return ok;
   }),
 

@@ -13,7 +13,7 @@ type Session = SignedIn['session'];
 /** The active Users that carry a contact, the last one opened first. */
 export function profilesOf({ db }: Core, contact: string) {
   return db.all<SignIn['profiles'][number]>(
-    `SELECT u.id AS userId, u.role, coalesce(i.name, (SELECT name FROM trusts)) AS place
+    `SELECT u.id AS userId, u.role, coalesce(i.name, (SELECT name FROM trusts)) AS organizationName
      FROM users u LEFT JOIN institutions i ON i.id = u.institutionId
      WHERE (u.email = @contact OR u.phone = @contact) AND u.active
      ORDER BY u.lastOpenedAt DESC, u.id`,
@@ -21,10 +21,16 @@ export function profilesOf({ db }: Core, contact: string) {
   );
 }
 
-function issue(core: Core, session: Session, generation: number, wanted: (string | null | undefined)[] = []): SignIn {
+function issue(
+  core: Core,
+  session: Session,
+  generation: number,
+  wanted: (string | null | undefined)[] = [],
+): SignIn {
   const { db, tokens } = core;
   const profiles = profilesOf(core, session.contact);
-  const userId = wanted.find((id) => profiles.some((profile) => profile.userId === id)) ?? profiles[0]?.userId;
+  const userId =
+    wanted.find((id) => profiles.some((profile) => profile.userId === id)) ?? profiles[0]?.userId;
   const user = userId ? userById(core, userId) : null;
   const role = user?.role ?? null;
   const institution = user?.institutionId ? institutionById(core, user.institutionId) : null;
@@ -65,7 +71,10 @@ export function endSession({ db }: Core, sessionId: string): void {
 export function refreshSession(core: Core, refreshToken: string, userId?: string): SignIn {
   const { db } = core;
   const { sid, generation } = core.tokens.verify('refresh', refreshToken);
-  const session = db.get<Session & { userId: string | null }>('SELECT id, contact, userId FROM sessions WHERE id = ?', sid);
+  const session = db.get<Session & { userId: string | null }>(
+    'SELECT id, contact, userId FROM sessions WHERE id = ?',
+    sid,
+  );
   if (!session) throw unauthorized();
 
   const oldestGood = db.number(
@@ -91,7 +100,8 @@ function nextGeneration({ db }: Core, sessionId: string): number {
 
 export function switchSession(ctx: SignedIn, userId: string): SignIn {
   const { session } = ctx;
-  if (!profilesOf(ctx, session.contact).some((profile) => profile.userId === userId)) throw notFound('Profile');
+  if (!profilesOf(ctx, session.contact).some((profile) => profile.userId === userId))
+    throw notFound('Profile');
   return issue(ctx, session, nextGeneration(ctx, session.id), [userId]);
 }
 

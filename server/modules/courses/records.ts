@@ -7,6 +7,10 @@ export const courseColumns = `c.*,
 
 export const courseInScope = ({ db, institution }: Scoped, id: string) =>
   found(
-    db.get<Course>(`SELECT ${courseColumns} FROM courses c WHERE id = ? AND institutionId = ?`, id, institution.id),
+    db.get<Course>(
+      `SELECT ${courseColumns} FROM courses c WHERE id = ? AND institutionId = ?`,
+      id,
+      institution.id,
+    ),
     'Course',
   );

@@ -8,7 +8,12 @@ import { ok, route } from '../../http/route';
 import { courseColumns, courseInScope } from './records';
 
 function checkCode({ db, institution }: Member, id: string, code?: string) {
-  const holder = db.value('SELECT title FROM courses WHERE institutionId = ? AND code = ? AND id <> ?', institution.id, code, id);
+  const holder = db.value(
+    'SELECT title FROM courses WHERE institutionId = ? AND code = ? AND id <> ?',
+    institution.id,
+    code,
+    id,
+  );
   if (holder) throw taken('code', `${holder} already has this code.`);
 }
 
@@ -49,7 +54,12 @@ export const courseRoutes = [
 
   route(api.deleteCourse, (ctx, { id }) => {
     const { title } = courseInScope(ctx, id);
-    deleteUnused(ctx.db, 'courses', id, `${title} is in a timetable or has outcomes or exams, so it is kept.`);
+    deleteUnused(
+      ctx.db,
+      'courses',
+      id,
+      `${title} is in a timetable or has outcomes or exams, so it is kept.`,
+    );
     return ok;
   }),
 ];

@@ -38,7 +38,13 @@ export const diaryRoutes = [
     checkDueDate(entry);
     const id = newId();
     const attachmentUrl = holdFile(ctx, { kind: 'diary', id }, entry.attachmentUrl);
-    ctx.db.insert('diaryEntries', { ...entry, id, institutionId: ctx.institution.id, authorId: ctx.user.id, attachmentUrl });
+    ctx.db.insert('diaryEntries', {
+      ...entry,
+      id,
+      institutionId: ctx.institution.id,
+      authorId: ctx.user.id,
+      attachmentUrl,
+    });
     return visibleEntry(ctx, id);
   }),
 
@@ -55,7 +61,8 @@ export const diaryRoutes = [
 
   route(api.deleteDiaryEntry, (ctx, { id }) => {
     const { authorId } = visibleEntry(ctx, id);
-    if (authorId !== ctx.user.id && ctx.user.role !== 'admin') throw forbidden('Only its author deletes an entry.');
+    if (authorId !== ctx.user.id && ctx.user.role !== 'admin')
+      throw forbidden('Only its author deletes an entry.');
     holdFile(ctx, { kind: 'diary', id }, null);
     ctx.db.run('DELETE FROM diaryEntries WHERE id = ?', id);
     return ok;

@@ -2,6 +2,6 @@ import type { Home } from '@chalkline/domain/home';
 import type { Student } from '@chalkline/domain/students';
 import type { Caller } from '../../context';
 
-export function examsForHome(_ctx: Caller, _student?: Student): Home['exams'] {
+export function getExamsHome(_ctx: Caller, _student?: Student): Home['exams'] {
   return undefined;
 }

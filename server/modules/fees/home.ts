@@ -2,6 +2,6 @@ import type { Home } from '@chalkline/domain/home';
 import type { Student } from '@chalkline/domain/students';
 import type { Caller } from '../../context';
 
-export function feesForHome(_ctx: Caller, _student?: Student): Home['fees'] {
+export function getFeesHome(_ctx: Caller, _student?: Student): Home['fees'] {
   return undefined;
 }

@@ -42,4 +42,7 @@ export function holdFile(ctx: Member, holder: Holder, url: string | null | undef
 }
 
 export const isImage = ({ db }: Member, url: string) =>
-  db.has(`SELECT 1 FROM files WHERE id = ? AND type IN ('image/png', 'image/jpeg', 'image/webp')`, fileIdOf(url));
+  db.has(
+    `SELECT 1 FROM files WHERE id = ? AND type IN ('image/png', 'image/jpeg', 'image/webp')`,
+    fileIdOf(url),
+  );

@@ -52,7 +52,11 @@ export const fileRoutes = [
   }),
 
   route(api.downloadFile, (ctx, { id }, { reply }) => {
-    const file = ctx.db.get<StoredFile>('SELECT * FROM files WHERE id = ? AND institutionId = ?', id, ctx.institution.id);
+    const file = ctx.db.get<StoredFile>(
+      'SELECT * FROM files WHERE id = ? AND institutionId = ?',
+      id,
+      ctx.institution.id,
+    );
     if (!file || !maySee(ctx, file)) throw notFound('File');
     reply
       .type(file.type)

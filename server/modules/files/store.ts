@@ -15,10 +15,13 @@ const oldOfficeTypes = new Map([
   ['ppt', 'application/vnd.ms-powerpoint'],
 ]);
 
-export const storedPath = ({ settings }: Core, id: string) => path.join(dataPaths(settings.DATA_DIR).uploads, id);
+export const storedPath = ({ settings }: Core, id: string) =>
+  path.join(dataPaths(settings.DATA_DIR).uploads, id);
 
 const isPlainText = (bytes: Buffer) =>
-  isUtf8(bytes) && !bytes.includes(0) && !/^\s*<(\?xml|svg|html|script|!)/i.test(bytes.toString('utf8', 0, 1000));
+  isUtf8(bytes) &&
+  !bytes.includes(0) &&
+  !/^\s*<(\?xml|svg|html|script|!)/i.test(bytes.toString('utf8', 0, 1000));
 
 /** The file's type by its content, and a name whose ending agrees, so that it opens as what it is. */
 export async function identify({ name, bytes }: Upload): Promise<{ type: string; name: string }> {
@@ -26,7 +29,10 @@ export async function identify({ name, bytes }: Upload): Promise<{ type: string;
   const endingIn = (...endings: string[]) => (endings.includes(ending) ? name : `${name}.${endings[0]}`);
   const detected = await fileTypeFromBuffer(bytes).catch(() => undefined);
   if (detected && accepted.has(detected.ext)) {
-    return { type: detected.mime, name: detected.ext === 'jpg' ? endingIn('jpg', 'jpeg') : endingIn(detected.ext) };
+    return {
+      type: detected.mime,
+      name: detected.ext === 'jpg' ? endingIn('jpg', 'jpeg') : endingIn(detected.ext),
+    };
   }
   const oldOffice = detected?.ext === 'cfb' && oldOfficeTypes.get(ending);
   if (oldOffice) return { type: oldOffice, name };

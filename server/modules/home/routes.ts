@@ -3,14 +3,14 @@ import { getHome } from '@chalkline/domain/home';
 import { isMember, type Caller } from '../../context';
 import { route } from '../../http/route';
 import { today } from '../../time';
-import { attendanceForHome } from '../attendance/home';
+import { getAttendanceHome } from '../attendance/home';
 import { diaryForHome } from '../diary/home';
-import { examsForHome } from '../exams/home';
-import { feesForHome } from '../fees/home';
+import { getExamsHome } from '../exams/home';
+import { getFeesHome } from '../fees/home';
 import { trustTimezone } from '../institutions/trust';
-import { libraryForHome } from '../library/home';
-import { messagesForHome } from '../messages/home';
-import { payrollForHome } from '../payroll/home';
+import { getLibraryHome } from '../library/home';
+import { getMessagesHome } from '../messages/home';
+import { getPayrollHome } from '../payroll/home';
 import { ownStudents, visibleStudent } from '../students/scope';
 import { lessonsForHome } from '../timetable/home';
 import { firstSteps, headcount, openApplications } from './office';
@@ -30,12 +30,12 @@ export const homeRoutes = [
       headcount: headcount(ctx),
       openApplications: openApplications(ctx),
       firstSteps: firstSteps(ctx),
-      attendance: attendanceForHome(ctx, student),
-      exams: examsForHome(ctx, student),
-      fees: feesForHome(ctx, student),
-      library: libraryForHome(ctx, student),
-      messages: messagesForHome(ctx, student),
-      payroll: payrollForHome(ctx, student),
+      attendance: getAttendanceHome(ctx, student),
+      exams: getExamsHome(ctx, student),
+      fees: getFeesHome(ctx, student),
+      library: getLibraryHome(ctx, student),
+      messages: getMessagesHome(ctx, student),
+      payroll: getPayrollHome(ctx, student),
     };
   }),
 ];

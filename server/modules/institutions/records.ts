@@ -7,7 +7,10 @@ export const institutionColumns = `id, trustId, name, type, currency, timezone, 
 
 /** Checks no scope: for ids that come from the database or the token. */
 export const institutionById = ({ db }: Core, id: string) =>
-  found(db.get<Institution>(`SELECT ${institutionColumns} FROM institutions WHERE id = ?`, id), 'Institution');
+  found(
+    db.get<Institution>(`SELECT ${institutionColumns} FROM institutions WHERE id = ?`, id),
+    'Institution',
+  );
 
 export function institutionInScope(ctx: Caller, id: string): Institution {
   if (ctx.institution && ctx.institution.id !== id) throw notFound('Institution');

@@ -18,7 +18,8 @@ const currencies = new Set(Intl.supportedValuesOf('currency'));
 function checkLocale({ currency, timezone, country }: Partial<api.Institution>) {
   if (currency && !currencies.has(currency)) throw invalid('currency', 'Enter a currency code, such as INR');
   if (country && !isSupportedCountry(country)) throw invalid('country', 'Enter a country code, such as IN');
-  if (timezone && !IANAZone.isValidZone(timezone)) throw invalid('timezone', 'Enter a time zone, such as Asia/Kolkata');
+  if (timezone && !IANAZone.isValidZone(timezone))
+    throw invalid('timezone', 'Enter a time zone, such as Asia/Kolkata');
 }
 
 /** Every change to money is audited, so a trail of nothing but accounts means that no amount is stored. */
@@ -37,7 +38,12 @@ function holdLogo(ctx: Caller, logoUrl: string | null) {
 
 export const institutionRoutes = [
   route(api.listInstitutions, ({ db }, query) =>
-    page<api.Institution>(db, query, { select: institutionColumns, from: 'institutions', where: [], orderBy: ['name', 'id'] }),
+    page<api.Institution>(db, query, {
+      select: institutionColumns,
+      from: 'institutions',
+      where: [],
+      orderBy: ['name', 'id'],
+    }),
   ),
 
   route(api.createInstitution, (ctx, { admin, ...details }) => {
@@ -46,7 +52,10 @@ export const institutionRoutes = [
     ctx.db.insert('institutions', { id, trustId: ctx.db.value('SELECT id FROM trusts'), ...details });
     const office = { ...ctx, institution: institutionById(ctx, id) };
     audit(office, { action: 'institution.created', recordId: id, subject: details.name, after: details });
-    invite(ctx, addAccount(office, { ...admin, role: 'admin' }, { email: 'admin.email', phone: 'admin.phone' }));
+    invite(
+      ctx,
+      addAccount(office, { ...admin, role: 'admin' }, { email: 'admin.email', phone: 'admin.phone' }),
+    );
     return office.institution;
   }),
 
@@ -59,9 +68,15 @@ export const institutionRoutes = [
       throw conflict('The currency cannot change once the institution has records.');
     }
     const logoChanged = logoUrl !== undefined && logoUrl !== before.logoUrl;
-    saveChanges(ctx.db, 'institutions', before, { ...changes, logoUrl: logoChanged ? holdLogo(ctx, logoUrl) : undefined });
+    saveChanges(ctx.db, 'institutions', before, {
+      ...changes,
+      logoUrl: logoChanged ? holdLogo(ctx, logoUrl) : undefined,
+    });
     const after = institutionById(ctx, id);
-    audit({ ...ctx, institution: after }, { action: 'institution.changed', recordId: id, subject: after.name, before, after });
+    audit(
+      { ...ctx, institution: after },
+      { action: 'institution.changed', recordId: id, subject: after.name, before, after },
+    );
     return after;
   }),
 ];

@@ -11,4 +11,5 @@ export function createTrust(core: Core, { trust, name, email }: Record<'trust' |
 }
 
 /** The trust keeps the time of its first institution. */
-export const trustTimezone = ({ db }: Core) => db.value('SELECT timezone FROM institutions ORDER BY id') ?? 'UTC';
+export const trustTimezone = ({ db }: Core) =>
+  db.value('SELECT timezone FROM institutions ORDER BY id') ?? 'UTC';

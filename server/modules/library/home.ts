@@ -2,6 +2,6 @@ import type { Home } from '@chalkline/domain/home';
 import type { Student } from '@chalkline/domain/students';
 import type { Caller } from '../../context';
 
-export function libraryForHome(_ctx: Caller, _student?: Student): Home['library'] {
+export function getLibraryHome(_ctx: Caller, _student?: Student): Home['library'] {
   return undefined;
 }

@@ -39,7 +39,11 @@ async function attempt(core: Core, message: Queued) {
   } catch (error) {
     const failure = error instanceof SendFailure ? error : new SendFailure('The message could not be sent');
     const tooOld = message.queuedAt < instant(core, -purposes[message.purpose].giveUpAfter);
-    return { ...outcome, status: failure.permanent || tooOld ? 'failed' : 'waiting', lastError: failure.message };
+    return {
+      ...outcome,
+      status: failure.permanent || tooOld ? 'failed' : 'waiting',
+      lastError: failure.message,
+    };
   }
 }
 

@@ -2,6 +2,6 @@ import type { Home } from '@chalkline/domain/home';
 import type { Student } from '@chalkline/domain/students';
 import type { Caller } from '../../context';
 
-export function payrollForHome(_ctx: Caller, _student?: Student): Home['payroll'] {
+export function getPayrollHome(_ctx: Caller, _student?: Student): Home['payroll'] {
   return undefined;
 }

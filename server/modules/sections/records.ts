@@ -30,10 +30,15 @@ export function addSection(ctx: Scoped, naming: Naming): Section {
   return sectionInScope(ctx, id);
 }
 
-export function changeSection(ctx: Scoped, id: string, changes: Partial<Naming> & { version?: number }): Section {
+export function changeSection(
+  ctx: Scoped,
+  id: string,
+  changes: Partial<Naming> & { version?: number },
+): Section {
   const before = sectionInScope(ctx, id);
   const naming = checkedNaming(ctx, id, { ...before, ...changes });
-  const inUse = 'SELECT 1 FROM memberships WHERE sectionId = @id UNION ALL SELECT 1 FROM timetableSlots WHERE sectionId = @id';
+  const inUse =
+    'SELECT 1 FROM memberships WHERE sectionId = @id UNION ALL SELECT 1 FROM timetableSlots WHERE sectionId = @id';
   if (naming.year !== before.year && ctx.db.has(inUse, { id })) {
     throw conflict('A section with students or a timetable stays in its year.');
   }

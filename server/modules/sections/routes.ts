@@ -33,11 +33,18 @@ export const sectionRoutes = [
 
   route(api.deleteSection, (ctx, { id }) => {
     const { label } = sectionInScope(ctx, id);
-    deleteUnused(ctx.db, 'sections', id, `${label} has students, a timetable or other records, so it is kept.`);
+    deleteUnused(
+      ctx.db,
+      'sections',
+      id,
+      `${label} has students, a timetable or other records, so it is kept.`,
+    );
     return ok;
   }),
 
-  route(api.listTeaching, (ctx, { sectionId }) => whole(teachingOf(ctx, sectionId && visibleSection(ctx, sectionId).id))),
+  route(api.listTeaching, (ctx, { sectionId }) =>
+    whole(teachingOf(ctx, sectionId && visibleSection(ctx, sectionId).id)),
+  ),
 
   route(api.assignTeacher, (ctx, assignment) => {
     sectionInScope(ctx, assignment.sectionId);
@@ -52,7 +59,10 @@ export const sectionRoutes = [
   }),
 
   route(api.unassignTeacher, (ctx, { id }) => {
-    sectionInScope(ctx, found(ctx.db.value('SELECT sectionId FROM teacherAssignments WHERE id = ?', id), 'Section'));
+    sectionInScope(
+      ctx,
+      found(ctx.db.value('SELECT sectionId FROM teacherAssignments WHERE id = ?', id), 'Section'),
+    );
     ctx.db.run('DELETE FROM teacherAssignments WHERE id = ?', id);
     return ok;
   }),

@@ -9,7 +9,8 @@ export const taughtSections = 'SELECT sectionId FROM teaching WHERE teacherId = 
 const sectionsByRole: Partial<Record<Role, string>> = {
   faculty: taughtSections,
   student: 'SELECT sectionId FROM students WHERE userId = @me',
-  parent: 'SELECT sectionId FROM guardians JOIN students ON students.id = studentId WHERE guardians.userId = @me',
+  parent:
+    'SELECT sectionId FROM guardians JOIN students ON students.id = studentId WHERE guardians.userId = @me',
 };
 
 /**
@@ -23,7 +24,10 @@ export function inOwnSections({ user }: Member, column: string): string | undefi
 
 /** Any section of the institution, or 404. */
 export const sectionInScope = ({ db, institution }: Scoped, id: string) =>
-  found(db.get<Section>('SELECT * FROM sections WHERE id = ? AND institutionId = ?', id, institution.id), 'Section');
+  found(
+    db.get<Section>('SELECT * FROM sections WHERE id = ? AND institutionId = ?', id, institution.id),
+    'Section',
+  );
 
 /** A section whose records the caller may read, or 404. */
 export function visibleSection(ctx: Member, id: string): Section {

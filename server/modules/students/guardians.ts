@@ -36,8 +36,11 @@ export function addGuardian(
   details: { name: string; phone: string; email?: string | null },
   fields?: ContactFields,
 ): User {
-  const parent = parentWithPhone(ctx, details.phone) ?? addAccount(ctx, { ...details, role: 'parent' }, fields);
-  if (ctx.db.run('INSERT OR IGNORE INTO guardians (studentId, userId) VALUES (?, ?)', student.id, parent.id)) {
+  const parent =
+    parentWithPhone(ctx, details.phone) ?? addAccount(ctx, { ...details, role: 'parent' }, fields);
+  if (
+    ctx.db.run('INSERT OR IGNORE INTO guardians (studentId, userId) VALUES (?, ?)', student.id, parent.id)
+  ) {
     indexUser(ctx.db, student.userId);
     const after = { guardian: parent.name, phone: parent.phone };
     audit(ctx, { action: 'account.guardianLinked', recordId: student.id, subject: student.name, after });

@@ -32,6 +32,9 @@ export function placeStudents({ db }: Scoped, placements: Placement[]): void {
       placement,
     );
     if (sectionId) db.insert('memberships', { studentId, sectionId, startsOn: from });
-    db.run('UPDATE students SET sectionId = @sectionId, version = version + 1 WHERE id = @studentId', placement);
+    db.run(
+      'UPDATE students SET sectionId = @sectionId, version = version + 1 WHERE id = @studentId',
+      placement,
+    );
   }
 }

@@ -31,11 +31,14 @@ export const ownStudents = (ctx: Pick<Caller, 'db' | 'user'>) =>
 /** A student whom the caller may see, or 404. */
 export const visibleStudent = (ctx: Member, id: string) =>
   found(
-    ctx.db.get<Student>(`${selectStudents} WHERE s.id = @id AND s.institutionId = @scope AND ${maySeeStudent(ctx)}`, {
-      id,
-      scope: ctx.institution.id,
-      me: ctx.user.id,
-    }),
+    ctx.db.get<Student>(
+      `${selectStudents} WHERE s.id = @id AND s.institutionId = @scope AND ${maySeeStudent(ctx)}`,
+      {
+        id,
+        scope: ctx.institution.id,
+        me: ctx.user.id,
+      },
+    ),
     'Student',
   );
 

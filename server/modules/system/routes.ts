@@ -6,7 +6,8 @@ const open = { method: 'GET', access: 'public' } as const;
 
 export const systemRoutes = [
   route(endpoint({ ...open, path: '/health', summary: 'Whether the server is up', reply: done }), () => ok),
-  route(endpoint({ ...open, path: '/openapi.json', summary: 'This document' }), (_core, _input, { request }) =>
-    request.server.swagger(),
+  route(
+    endpoint({ ...open, path: '/openapi.json', summary: 'This document' }),
+    (_core, _input, { request }) => request.server.swagger(),
   ),
 ];

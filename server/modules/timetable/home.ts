@@ -10,6 +10,11 @@ export function lessonsForHome(ctx: Caller, student?: Student): Slot[] | undefin
   return ctx.db.all<Slot>(
     `${selectSlots} WHERE ${student ? 't.sectionId = @sectionId' : 't.teacherId = @me AND t.year = @year'}
      AND t.day = @day ORDER BY t.period`,
-    { sectionId: student?.sectionId, me: ctx.user.id, year: ctx.institution.currentYear, day: weekday(today(ctx)) },
+    {
+      sectionId: student?.sectionId,
+      me: ctx.user.id,
+      year: ctx.institution.currentYear,
+      day: weekday(today(ctx)),
+    },
   );
 }

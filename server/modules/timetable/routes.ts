@@ -15,18 +15,22 @@ export const timetableRoutes = [
     if (query.teacherId) userInScope(ctx, query.teacherId);
     const teacherId = query.teacherId ?? (user.role === 'faculty' && !sectionId ? user.id : undefined);
     // A week comes whole unless a limit is asked for.
-    return page<api.Slot>(ctx.db, { limit: 200, ...query }, {
-      select: slotColumns,
-      from: slotTables,
-      where: [
-        sectionId ? 't.sectionId = @sectionId' : teacherId !== user.id && inOwnSections(ctx, 't.sectionId'),
-        teacherId && 't.teacherId = @teacherId',
-        !sectionId && !isFamily(user) && 't.year = @year',
-        !sectionId && !teacherId && user.role === 'admin' && 't.institutionId = @scope',
-      ],
-      orderBy: ['t.day', 't.period', 't.id'],
-      params: { teacherId, me: user.id, scope: institution.id, year: institution.currentYear },
-    });
+    return page<api.Slot>(
+      ctx.db,
+      { limit: 200, ...query },
+      {
+        select: slotColumns,
+        from: slotTables,
+        where: [
+          sectionId ? 't.sectionId = @sectionId' : teacherId !== user.id && inOwnSections(ctx, 't.sectionId'),
+          teacherId && 't.teacherId = @teacherId',
+          !sectionId && !isFamily(user) && 't.year = @year',
+          !sectionId && !teacherId && user.role === 'admin' && 't.institutionId = @scope',
+        ],
+        orderBy: ['t.day', 't.period', 't.id'],
+        params: { teacherId, me: user.id, scope: institution.id, year: institution.currentYear },
+      },
+    );
   }),
 
   route(api.createSlot, addSlot),
@@ -39,7 +43,10 @@ export const timetableRoutes = [
 
   route(api.updateSlot, (ctx, { id, version, ...changes }) => {
     const before = slotInScope(ctx, id);
-    saveChanges(ctx.db, 'timetableSlots', before, { ...checkedBooking(ctx, id, { ...before, ...changes }), version });
+    saveChanges(ctx.db, 'timetableSlots', before, {
+      ...checkedBooking(ctx, id, { ...before, ...changes }),
+      version,
+    });
     return slotInScope(ctx, id);
   }),
 

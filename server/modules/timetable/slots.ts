@@ -20,7 +20,10 @@ export const selectSlots = `SELECT ${slotColumns} FROM ${slotTables}`;
 export const slotInScope = ({ db, institution }: Scoped, id: string) =>
   found(db.get<Slot>(`${selectSlots} WHERE t.id = ? AND t.institutionId = ?`, id, institution.id), 'Slot');
 
-function clashWith(other: Slot, { teacherId, sectionId, room = '', group = '' }: Booking): string | undefined {
+function clashWith(
+  other: Slot,
+  { teacherId, sectionId, room = '', group = '' }: Booking,
+): string | undefined {
   const when = `on ${dayName(other.day)}, period ${other.period}`;
   const where = other.room ? ` in ${other.room}` : '';
   if (other.teacherId === teacherId) {
@@ -43,7 +46,17 @@ export function checkedBooking(ctx: Scoped, id: string, booking: Booking) {
   courseInScope(ctx, courseId);
   checkTeacher(ctx, teacherId);
 
-  const row = { institutionId: ctx.institution.id, year, sectionId, day, period, courseId, teacherId, room, group };
+  const row = {
+    institutionId: ctx.institution.id,
+    year,
+    sectionId,
+    day,
+    period,
+    courseId,
+    teacherId,
+    room,
+    group,
+  };
   const clashes = ctx.db
     .all<Slot>(
       `${selectSlots} WHERE t.institutionId = @institutionId AND t.year = @year AND t.day = @day

@@ -12,12 +12,19 @@ import { indexUser } from './search';
 
 /** The institution is the account's own, and null for the trust administrator's. */
 type Office = Auditable & { institution: Scope | null };
-type Details = Partial<Pick<User, 'name' | 'email' | 'phone' | 'active' | 'duties' | 'staffNo' | 'designation'>>;
+type Details = Partial<
+  Pick<User, 'name' | 'email' | 'phone' | 'active' | 'duties' | 'staffNo' | 'designation'>
+>;
 
 function checkStaffNo({ db, institution }: Office, id: string, staffNo?: string | null) {
   const holder =
     staffNo &&
-    db.value('SELECT name FROM users WHERE institutionId = ? AND staffNo = ? AND id <> ?', institution?.id, staffNo, id);
+    db.value(
+      'SELECT name FROM users WHERE institutionId = ? AND staffNo = ? AND id <> ?',
+      institution?.id,
+      staffNo,
+      id,
+    );
   if (holder) throw taken('staffNo', `${holder} already has this staff number.`);
 }
 
@@ -32,7 +39,11 @@ function checkSomeoneManages({ db }: Office, { role, institutionId }: User) {
 }
 
 /** Creates a User and sends nothing. */
-export function addAccount(ctx: Office, details: Details & Pick<User, 'role' | 'name'>, fields?: ContactFields): User {
+export function addAccount(
+  ctx: Office,
+  details: Details & Pick<User, 'role' | 'name'>,
+  fields?: ContactFields,
+): User {
   const { role, name, email, active, staffNo, designation } = details;
   const id = newId();
   const phone = readPhone(details.phone, ctx.institution?.country, fields?.phone);
@@ -43,7 +54,12 @@ export function addAccount(ctx: Office, details: Details & Pick<User, 'role' | '
   checkStaffNo(ctx, id, staffNo);
   ctx.db.insert('users', row);
   indexUser(ctx.db, id);
-  audit(ctx, { action: 'account.created', recordId: id, subject: name, after: { role, email, phone, duties } });
+  audit(ctx, {
+    action: 'account.created',
+    recordId: id,
+    subject: name,
+    after: { role, email, phone, duties },
+  });
   return userById(ctx, id);
 }
 

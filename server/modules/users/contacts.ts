@@ -5,7 +5,10 @@ import { invalid, taken } from '../../http/errors';
 
 /** E.164, or undefined when it is not a whole number. */
 export function parsePhone(typed: string, country?: string): string | undefined {
-  const parsed = parsePhoneNumberFromString(typed, { defaultCountry: country as CountryCode, extract: false });
+  const parsed = parsePhoneNumberFromString(typed, {
+    defaultCountry: country as CountryCode,
+    extract: false,
+  });
   return parsed?.isValid() ? parsed.number : undefined;
 }
 

@@ -13,7 +13,13 @@ const contactsOf = ({ email, phone }: Invitee) => [
 export function invite(core: Core, user: Invitee): void {
   if (!user.active) return;
   for (const { channel, to } of contactsOf(user)) {
-    enqueue(core, { channel, purpose: 'invite', recipient: to, userId: user.id, institutionId: user.institutionId });
+    enqueue(core, {
+      channel,
+      purpose: 'invite',
+      recipient: to,
+      userId: user.id,
+      institutionId: user.institutionId,
+    });
   }
 }
 

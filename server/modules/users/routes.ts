@@ -32,7 +32,8 @@ const children = 'guardians g JOIN students s ON s.id = g.studentId';
 
 export const userRoutes = [
   route(api.listUsers, (ctx, query) => {
-    const scope = query.institutionId || query.q ? officeOf(ctx, query.institutionId).institution : ctx.institution;
+    const scope =
+      query.institutionId || query.q ? officeOf(ctx, query.institutionId).institution : ctx.institution;
     return page<api.User>(ctx.db, query, {
       select: userColumns,
       from: usersMatching(query.q),
@@ -64,12 +65,17 @@ export const userRoutes = [
             UNION ALL SELECT g.userId FROM ${children} WHERE s.sectionId IN (${taughtSections}))`,
       ],
       orderBy: ['u.name', 'u.id'],
-      params: { scope: institution.id, me: user.id, match: matchEveryWord(institution.id, asSearchedFor(query.q)) },
+      params: {
+        scope: institution.id,
+        me: user.id,
+        match: matchEveryWord(institution.id, asSearchedFor(query.q)),
+      },
     }),
   ),
 
   route(api.createUser, (ctx, { institutionId, ...details }) => {
-    if (!ctx.institution && details.role !== 'admin') throw invalid('role', 'The trust adds administrators only.');
+    if (!ctx.institution && details.role !== 'admin')
+      throw invalid('role', 'The trust adds administrators only.');
     const user = addAccount(officeOf(ctx, institutionId), details);
     invite(ctx, user);
     return user;
@@ -104,7 +110,11 @@ export const userRoutes = [
 
   route(api.updateMe, (ctx, { pushToken, notifications: wants = {} }) => {
     if (pushToken !== undefined) setPushToken(ctx, pushToken);
-    ctx.db.update('users', ctx.user.id, { wantsPush: wants.push, wantsSms: wants.sms, wantsEmail: wants.email });
+    ctx.db.update('users', ctx.user.id, {
+      wantsPush: wants.push,
+      wantsSms: wants.sms,
+      wantsEmail: wants.email,
+    });
     return ownAccount(ctx);
   }),
 ];

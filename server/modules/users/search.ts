@@ -39,4 +39,6 @@ export function indexUser(db: Db, userId: string): void {
 
 /** Closes up a phone number that was typed in groups or with a leading zero. */
 export const asSearchedFor = (typed = '') =>
-  /^\+?[\d ()-]{10,}$/.test(typed) && /^\+|^0| /.test(typed) ? typed.replace(/\D/g, '').replace(/^0+/, '') : typed;
+  /^\+?[\d ()-]{10,}$/.test(typed) && /^\+|^0| /.test(typed)
+    ? typed.replace(/\D/g, '').replace(/^0+/, '')
+    : typed;

@@ -1,0 +1,50 @@
+import { QueryClientProvider } from '@tanstack/react-query';
+import { useFonts } from 'expo-font';
+import { hideAsync } from 'expo-splash-screen';
+import { StatusBar } from 'expo-status-bar';
+import { useEffect } from 'react';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+import interBold from '@/assets/fonts/Inter-Bold.ttf';
+import interRegular from '@/assets/fonts/Inter-Regular.ttf';
+import interSemiBold from '@/assets/fonts/Inter-SemiBold.ttf';
+import { FeedbackHost } from '@/components/ui/FeedbackHost';
+import { fonts } from '@/constants/theme';
+import { AppearanceProvider } from '@/contexts/appearance';
+import { queryClient } from '@/services/api/queries';
+import { watchConnection } from '@/services/connection';
+import { restoreSession, useSession } from '@/services/session';
+import { SessionRouter } from './SessionRouter';
+
+const fontAssets = {
+  [fonts.regular]: interRegular,
+  [fonts.semibold]: interSemiBold,
+  [fonts.bold]: interBold,
+};
+
+export function App() {
+  const [fontsLoaded, fontError] = useFonts(fontAssets);
+  const sessionRestored = useSession((state) => state.started);
+  const ready = sessionRestored && (fontsLoaded || fontError !== null);
+
+  useEffect(() => {
+    void restoreSession();
+    return watchConnection();
+  }, []);
+
+  useEffect(() => {
+    if (ready) void hideAsync();
+  }, [ready]);
+
+  if (!ready) return null;
+  return (
+    <SafeAreaProvider>
+      <AppearanceProvider>
+        <QueryClientProvider client={queryClient}>
+          <StatusBar style="auto" />
+          <SessionRouter />
+          <FeedbackHost />
+        </QueryClientProvider>
+      </AppearanceProvider>
+    </SafeAreaProvider>
+  );
+}

@@ -1,0 +1,64 @@
+import { useState } from 'react';
+import { roleNames } from '@chalkline/domain/access';
+import { listUsers, type User } from '@chalkline/domain/users';
+import { dotted } from '@chalkline/domain/words';
+import { deactivatedBadge } from '@/components/people/AccountCard';
+import { AccountSheet } from '@/components/people/AccountSheet';
+import { Chips } from '@/components/ui/Choices';
+import { List } from '@/components/ui/List';
+import { Screen } from '@/components/ui/Screen';
+import { SearchBox } from '@/components/ui/SearchBox';
+import type { Column } from '@/components/ui/Table';
+import { topics } from '@/constants/topics';
+import { useNav } from '@/hooks/useNav';
+import { usePaged } from '@/hooks/useRead';
+
+const roleOptions = [
+  { value: 'staff', label: 'Staff' },
+  { value: 'parent', label: 'Parents' },
+  { value: 'student', label: 'Students' },
+] as const;
+
+const columns: Column<User>[] = [
+  { title: 'Name', flex: 3, getValue: (user) => user.name },
+  { title: 'Role', flex: 3, getValue: (user) => dotted(roleNames[user.role], user.designation) },
+  { title: 'E-mail', flex: 4, getValue: (user) => user.email },
+  { title: 'Phone', flex: 2.4, getValue: (user) => user.phone },
+  { title: 'Status', flex: 1.6, getValue: (user) => (user.active ? 'Active' : 'Deactivated') },
+];
+
+export default function PeopleScreen() {
+  const nav = useNav();
+  const [role, setRole] = useState<(typeof roleOptions)[number]['value']>('staff');
+  const [query, setQuery] = useState('');
+  const [creating, setCreating] = useState(false);
+  const read = usePaged(listUsers, { role, q: query }, { keepPrevious: true });
+  const createAction = { label: 'Add staff', onPress: () => setCreating(true) };
+  return (
+    <Screen scrollable={false} createAction={createAction}>
+      <List
+        read={read}
+        empty={{
+          topic: topics.people,
+          message: query ? 'Nobody matches your search' : 'Families get their accounts at enrolment',
+          action: role === 'staff' && createAction,
+        }}
+        header={
+          <>
+            <SearchBox label="Search by name or phone" onSearch={setQuery} />
+            <Chips label="Role" options={roleOptions} value={role} onChange={setRole} />
+          </>
+        }
+        columns={columns}
+        getRow={(user) => ({
+          title: user.name,
+          avatarName: user.name,
+          subtitle: dotted(user.designation ?? roleNames[user.role], user.phone ?? user.email),
+          badge: !user.active && deactivatedBadge,
+        })}
+        onItemPress={({ id }) => nav.go('Person', { id })}
+      />
+      {creating && <AccountSheet onClose={() => setCreating(false)} />}
+    </Screen>
+  );
+}

@@ -1,0 +1,60 @@
+import { useState } from 'react';
+import { addDays, daysBetween, formatShortDate, weekStart } from '@chalkline/domain/dates';
+import { listDiary, type DiaryEntry } from '@chalkline/domain/diary';
+import { DiaryCard } from '@/components/diary/DiaryCard';
+import { DiaryDrafts } from '@/components/diary/DiaryDrafts';
+import { ReadersSheet } from '@/components/diary/ReadersSheet';
+import { SectionFilter } from '@/components/sections/SectionFilter';
+import { ChildSwitcher } from '@/components/students/ChildSwitcher';
+import { Stepper } from '@/components/ui/Choices';
+import { CardList } from '@/components/ui/List';
+import { Screen } from '@/components/ui/Screen';
+import { topics } from '@/constants/topics';
+import { useNav } from '@/hooks/useNav';
+import { useClock, useProfile } from '@/hooks/useProfile';
+import { usePaged } from '@/hooks/useRead';
+
+function formatWeek(today: string, weekOffset: number): string {
+  if (weekOffset === 0) return 'This week';
+  const monday = addDays(weekStart(today), 7 * weekOffset);
+  return `${formatShortDate(monday)} – ${formatShortDate(addDays(monday, 6))}`;
+}
+
+/** Opens at the week that contains `date`. */
+export default function DiaryScreen({ date }: { date?: string }) {
+  const { family, student } = useProfile();
+  const { today } = useClock();
+  const nav = useNav();
+  const [weekOffset, setWeekOffset] = useState(
+    Math.floor(daysBetween(weekStart(today), date ?? today) / 7) || 0,
+  );
+  const [sectionId, setSectionId] = useState('');
+  const [readersEntry, setReadersEntry] = useState<DiaryEntry>();
+  const read = usePaged(listDiary, { sectionId: student?.sectionId ?? sectionId, week: weekOffset });
+  const createAction = !family && {
+    label: 'New entry',
+    onPress: () => nav.go('NewDiaryEntry', sectionId ? { sectionId } : {}),
+  };
+
+  return (
+    <Screen narrow scrollable={false} createAction={createAction}>
+      <CardList
+        read={read}
+        empty={{ topic: topics.diary, message: 'No diary entries for this week', action: createAction }}
+        header={
+          <>
+            {family ? <ChildSwitcher /> : <SectionFilter value={sectionId} onChange={setSectionId} />}
+            <Stepper
+              unit="week"
+              label={formatWeek(today, weekOffset)}
+              onStep={(delta) => setWeekOffset(weekOffset + delta)}
+            />
+            <DiaryDrafts />
+          </>
+        }
+        renderCard={(entry) => <DiaryCard entry={entry} onShowReaders={() => setReadersEntry(entry)} />}
+      />
+      {readersEntry && <ReadersSheet entry={readersEntry} onClose={() => setReadersEntry(undefined)} />}
+    </Screen>
+  );
+}

@@ -1,0 +1,72 @@
+import { Fragment } from 'react';
+import { getHome, type Home } from '@chalkline/domain/home';
+import { getAttendancePart } from '@/components/attendance/home';
+import { getExamsPart } from '@/components/exams/home';
+import { getFeesPart } from '@/components/fees/home';
+import { getDiaryPart, getOfficePart } from '@/components/home/coreParts';
+import { FirstSteps } from '@/components/home/FirstSteps';
+import { Greeting } from '@/components/home/Greeting';
+import { Shortcuts } from '@/components/home/Shortcuts';
+import { TodayLessons } from '@/components/home/TodayLessons';
+import { getLibraryPart } from '@/components/library/home';
+import { getMessagesPart } from '@/components/messages/home';
+import { getPayrollPart } from '@/components/payroll/home';
+import { RowGroup } from '@/components/ui/Card';
+import { Section } from '@/components/ui/Layout';
+import { ListRow } from '@/components/ui/ListRow';
+import { Screen } from '@/components/ui/Screen';
+import { Loaded } from '@/components/ui/States';
+import { StatGrid } from '@/components/ui/StatGrid';
+import { useNav } from '@/hooks/useNav';
+import { useProfile } from '@/hooks/useProfile';
+import { useRead } from '@/hooks/useRead';
+
+const homeParts = [
+  getOfficePart,
+  getDiaryPart,
+  getFeesPart,
+  getExamsPart,
+  getAttendancePart,
+  getMessagesPart,
+  getPayrollPart,
+  getLibraryPart,
+];
+
+function HomeContent({ home }: { home: Home }) {
+  const profile = useProfile();
+  const nav = useNav();
+  const parts = homeParts.map((getPart) => getPart({ home, profile, nav }));
+  const stats = parts.flatMap((part) => part.stats ?? []).filter((stat) => !!stat);
+  const tasks = parts.flatMap((part) => part.tasks ?? []).filter((task) => !!task);
+  return (
+    <>
+      {home.firstSteps && <FirstSteps progress={home.firstSteps} />}
+      {home.lessons && <TodayLessons lessons={home.lessons} />}
+      <StatGrid stats={stats} gradient={home.headcount !== undefined} />
+      {tasks.length > 0 && (
+        <Section title="To do">
+          <RowGroup>
+            {tasks.map((task, index) => (
+              <ListRow key={index} {...task} />
+            ))}
+          </RowGroup>
+        </Section>
+      )}
+      <Shortcuts />
+      {parts.map((part, index) => (
+        <Fragment key={index}>{part.sections}</Fragment>
+      ))}
+    </>
+  );
+}
+
+export default function HomeScreen() {
+  const { student } = useProfile();
+  const read = useRead(getHome, { studentId: student?.id });
+  return (
+    <Screen>
+      <Greeting />
+      <Loaded read={read}>{(home) => <HomeContent home={home} />}</Loaded>
+    </Screen>
+  );
+}

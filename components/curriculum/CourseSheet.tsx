@@ -1,0 +1,44 @@
+import { createCourse, deleteCourse, updateCourse, type Course } from '@chalkline/domain/courses';
+import { DeleteButton } from '../form/ActionButton';
+import { ArrayField } from '../form/ArrayField';
+import { TextField } from '../form/fields';
+import { EndpointSheet } from '../form/Form';
+
+export function CourseSheet({ course, onClose }: { course?: Course; onClose(): void }) {
+  return (
+    <EndpointSheet
+      title={course ? 'Edit course' : 'New course'}
+      endpoint={course ? updateCourse : createCourse}
+      initialValues={{ title: '', code: '', units: [], ...course }}
+      successMessage="Course saved"
+      onClose={onClose}
+      extraButtons={
+        course && (
+          <DeleteButton
+            endpoint={deleteCourse}
+            input={{ id: course.id }}
+            recordName={course.title}
+            onSuccess={onClose}
+          />
+        )
+      }
+    >
+      <TextField name="title" label="Title" autoFocus={!course} />
+      <TextField
+        name="code"
+        label="Code"
+        hint="Short and unique, such as MATH5."
+        autoCapitalize="characters"
+      />
+      <ArrayField
+        name="units"
+        label="Units"
+        optional
+        reorderable
+        itemName="Unit"
+        createItem={() => ''}
+        renderItem={(path, index) => <TextField name={path} label={`Unit ${index + 1}`} hideLabel />}
+      />
+    </EndpointSheet>
+  );
+}

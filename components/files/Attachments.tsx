@@ -1,0 +1,28 @@
+import { fileNameOf } from '@chalkline/domain/files';
+import type { Topic } from '@/constants/topics';
+import { download } from '@/services/api/client';
+import { offerFile } from '@/services/files/device';
+import { Button } from '../ui/Button';
+import { Row } from '../ui/Layout';
+
+export const attachmentTopic: Topic = { icon: 'document-attach', tone: 'neutral' };
+
+const openAttachment = async (url: string) => offerFile(fileNameOf(url), await download(url));
+
+export function Attachments({ urls }: { urls: string[] }) {
+  if (urls.length === 0) return null;
+  return (
+    <Row wrap>
+      {urls.map((url) => (
+        <Button
+          key={url}
+          compact
+          variant="secondary"
+          icon="download-outline"
+          label={fileNameOf(url)}
+          onPress={() => openAttachment(url)}
+        />
+      ))}
+    </Row>
+  );
+}

@@ -1,0 +1,59 @@
+import type { Slot } from '@chalkline/domain/timetable';
+import { topics } from '@/constants/topics';
+import { useWide } from '@/contexts/appearance';
+import { useNav } from '@/hooks/useNav';
+import { useProfile } from '@/hooks/useProfile';
+import { LessonRow } from '../timetable/LessonRow';
+import { Button, IconButton } from '../ui/Button';
+import { Card, RowGroup } from '../ui/Card';
+import { Grid, Section } from '../ui/Layout';
+import { Text } from '../ui/Text';
+
+function LessonActions({ lesson: { sectionId, sectionLabel } }: { lesson: Slot }) {
+  const nav = useNav();
+  return (
+    <IconButton
+      variant="secondary"
+      icon={topics.diary.icon}
+      label={`Write diary for ${sectionLabel}`}
+      onPress={() => nav.go('NewDiaryEntry', { sectionId })}
+    />
+  );
+}
+
+export function TodayLessons({ lessons }: { lessons: Slot[] }) {
+  const nav = useNav();
+  const wide = useWide();
+  const { user, family } = useProfile();
+  if (user.role === 'admin' && lessons.length === 0) return null;
+  const rows = lessons.map((lesson) => (
+    <LessonRow
+      key={lesson.id}
+      slot={lesson}
+      owner={family ? 'section' : 'teacher'}
+      trailing={user.role === 'faculty' && <LessonActions lesson={lesson} />}
+    />
+  ));
+  return (
+    <Section
+      title="Today's lessons"
+      action={<Button compact variant="text" label="Full week" onPress={() => nav.go('Timetable')} />}
+    >
+      {rows.length === 0 && (
+        <Card>
+          <Text muted>No lessons today</Text>
+        </Card>
+      )}
+      {rows.length > 0 &&
+        (wide ? (
+          <Grid columnCount={2} gap={8}>
+            {rows.map((row) => (
+              <RowGroup key={row.key}>{row}</RowGroup>
+            ))}
+          </Grid>
+        ) : (
+          <RowGroup>{rows}</RowGroup>
+        ))}
+    </Section>
+  );
+}

@@ -1,0 +1,46 @@
+import { getMe, updateMe } from '@chalkline/domain/users';
+import { useProfile } from '@/hooks/useProfile';
+import { useRead } from '@/hooks/useRead';
+import { useWrite } from '@/hooks/useWrite';
+import { toast, toastSaveFailure } from '@/services/feedback';
+import { Card } from '../ui/Card';
+import { Toggle } from '../ui/Choices';
+import { Section } from '../ui/Layout';
+import { Loaded } from '../ui/States';
+
+const channels = [
+  { channel: 'push', label: 'Push notifications' },
+  { channel: 'sms', label: 'SMS copies' },
+  { channel: 'email', label: 'E-mail copies' },
+] as const;
+
+export function NotificationSettings() {
+  const { services } = useProfile();
+  const read = useRead(getMe, {});
+  const saveSettings = useWrite(updateMe);
+  return (
+    <Section title="Notifications">
+      <Loaded read={read}>
+        {({ notifications }) => (
+          <Card>
+            {channels.map(({ channel, label }) => (
+              <Toggle
+                key={channel}
+                label={label}
+                hint={services[channel] ? undefined : 'Not set up here. Messages stay in the app.'}
+                disabled={!services[channel]}
+                value={services[channel] && notifications[channel]}
+                onChange={(enabled) =>
+                  saveSettings({ notifications: { [channel]: enabled } }).then(
+                    () => toast(`${label} turned ${enabled ? 'on' : 'off'}`),
+                    toastSaveFailure,
+                  )
+                }
+              />
+            ))}
+          </Card>
+        )}
+      </Loaded>
+    </Section>
+  );
+}

@@ -1,0 +1,63 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { weekday } from '@chalkline/domain/dates';
+import type { Slot } from '@chalkline/domain/timetable';
+import { dotted } from '@chalkline/domain/words';
+import { tint } from '@/constants/theme';
+import { useColors } from '@/contexts/appearance';
+import { useClock, useInstitution } from '@/hooks/useProfile';
+import { Row, Stack } from '../ui/Layout';
+import { Text } from '../ui/Text';
+import {
+  findBellTime,
+  formatPeriodStart,
+  getCourseTone,
+  getSlotDetails,
+  getSlotTitle,
+  type TimetableOwner,
+} from './slots';
+
+export function LessonRow({
+  slot,
+  owner,
+  trailing,
+}: {
+  slot: Slot;
+  owner: TimetableOwner;
+  trailing?: ReactNode;
+}) {
+  const colors = useColors();
+  const institution = useInstitution();
+  const { today, time } = useClock();
+  const bellTime = findBellTime(institution, slot.period);
+  const inProgress =
+    bellTime !== undefined && slot.day === weekday(today) && bellTime.start <= time && time < bellTime.end;
+  return (
+    <Row gap={10} style={[styles.row, inProgress && { backgroundColor: tint(colors.fill.primary) }]}>
+      <View style={[styles.edge, { backgroundColor: colors.fill[getCourseTone(slot.courseTitle)] }]} />
+      <View style={styles.period}>
+        <Text weight="bold" tone={inProgress ? 'primary' : undefined}>
+          {inProgress ? 'Now' : `P${slot.period}`}
+        </Text>
+        {bellTime && (
+          <Text variant="caption" muted>
+            {formatPeriodStart(institution, slot.period)}
+          </Text>
+        )}
+      </View>
+      <Stack grow gap={0}>
+        <Text weight="semibold">{getSlotTitle(slot)}</Text>
+        <Text variant="caption" muted>
+          {dotted(...getSlotDetails(slot, owner))}
+        </Text>
+      </Stack>
+      {trailing ? <Row gap={6}>{trailing}</Row> : null}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { minHeight: 52, paddingHorizontal: 10, paddingVertical: 8 },
+  edge: { width: 4, borderRadius: 2, alignSelf: 'stretch' },
+  period: { minWidth: 58 },
+});

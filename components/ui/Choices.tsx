@@ -1,0 +1,213 @@
+import { ScrollView, Switch } from 'react-native';
+import { onGradient, palettes, radius, touchSize, type Colors } from '@/constants/theme';
+import { themedStyles, useColors, useWide } from '@/contexts/appearance';
+import { IconButton } from './Button';
+import { Icon } from './Icon';
+import { Row, Stack } from './Layout';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+export interface Option<Value = string> {
+  value: Value;
+  label: string;
+}
+
+export interface ChoiceProps<Value> {
+  /** The accessible name of the group. */
+  label: string;
+  options: readonly Option<Value>[];
+  value: Value | null | undefined;
+  onChange(value: NoInfer<Value>): void;
+}
+
+interface ChipProps {
+  label: string;
+  selected: boolean;
+  role: 'radio' | 'checkbox';
+  /** For use on a GradientCard. */
+  inverse?: boolean;
+  onPress(): void;
+}
+
+function getChipColors(colors: Colors, { selected, inverse }: Pick<ChipProps, 'selected' | 'inverse'>) {
+  if (inverse && selected)
+    return { color: palettes.light.text, backgroundColor: onGradient, borderColor: onGradient };
+  if (inverse) return { color: onGradient, backgroundColor: 'transparent', borderColor: onGradient };
+  if (selected) return { color: colors.onSolid, backgroundColor: colors.solid, borderColor: colors.solid };
+  return { color: colors.text, backgroundColor: colors.card, borderColor: colors.border };
+}
+
+export function Chip({ label, selected, role, inverse, onPress }: ChipProps) {
+  const styles = useStyles();
+  const { color, ...surfaceColors } = getChipColors(useColors(), { selected, inverse });
+  return (
+    <Touchable
+      label={label}
+      role={role}
+      aria-checked={selected}
+      onPress={onPress}
+      style={[styles.chip, surfaceColors]}
+    >
+      {selected && role === 'checkbox' && <Icon name="checkmark" size={16} color={color} />}
+      <Text weight="semibold" color={color}>
+        {label}
+      </Text>
+    </Touchable>
+  );
+}
+
+/** A single choice. Scrolls sideways on a phone and wraps on a wide screen. */
+export function Chips<Value>({
+  label,
+  options,
+  value,
+  inverse,
+  onChange,
+}: ChoiceProps<Value> & Pick<ChipProps, 'inverse'>) {
+  const styles = useStyles();
+  const wide = useWide();
+  const chips = (
+    <Row role="radiogroup" aria-label={label} wrap={wide}>
+      {options.map((option) => (
+        <Chip
+          key={String(option.value)}
+          inverse={inverse}
+          role="radio"
+          label={option.label}
+          selected={option.value === value}
+          onPress={() => onChange(option.value)}
+        />
+      ))}
+    </Row>
+  );
+  if (wide) return chips;
+  return (
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="handled"
+      style={styles.chipScroller}
+    >
+      {chips}
+    </ScrollView>
+  );
+}
+
+/** A single choice among two to four short options. */
+export function Segments<Value>({ label, options, value, onChange }: ChoiceProps<Value>) {
+  const styles = useStyles();
+  return (
+    <Row role="radiogroup" aria-label={label} gap={0} align="stretch" style={styles.segments}>
+      {options.map((option) => {
+        const selected = option.value === value;
+        return (
+          <Touchable
+            key={String(option.value)}
+            label={option.label}
+            role="radio"
+            aria-checked={selected}
+            onPress={() => onChange(option.value)}
+            style={[styles.segment, selected && styles.selectedSegment]}
+          >
+            <Text weight="semibold" tone={selected ? 'primary' : 'neutral'} align="center">
+              {option.label}
+            </Text>
+          </Touchable>
+        );
+      })}
+    </Row>
+  );
+}
+
+interface StepperProps {
+  label: string;
+  /** Completes the buttons' accessible names: "Previous week", "Next week". */
+  unit: string;
+  onStep(delta: -1 | 1): void;
+  nextDisabled?: boolean;
+}
+
+export function Stepper({ label, unit, onStep, nextDisabled }: StepperProps) {
+  const styles = useStyles();
+  return (
+    <Row style={styles.stepper}>
+      <IconButton icon="chevron-back" label={`Previous ${unit}`} onPress={() => onStep(-1)} />
+      <Text weight="semibold" align="center" aria-live="polite" style={styles.stepperLabel}>
+        {label}
+      </Text>
+      <IconButton
+        icon="chevron-forward"
+        label={`Next ${unit}`}
+        disabled={nextDisabled}
+        onPress={() => onStep(1)}
+      />
+    </Row>
+  );
+}
+
+export interface ToggleProps {
+  label: string;
+  hint?: string;
+  value: boolean;
+  disabled?: boolean;
+  onChange(value: boolean): void;
+}
+
+export function Toggle({ label, hint, value, disabled, onChange }: ToggleProps) {
+  const styles = useStyles();
+  const colors = useColors();
+  return (
+    <Row gap={12} style={styles.toggle}>
+      <Stack grow gap={2}>
+        <Text weight="semibold">{label}</Text>
+        {hint ? (
+          <Text variant="caption" muted>
+            {hint}
+          </Text>
+        ) : null}
+      </Stack>
+      <Switch
+        aria-label={label}
+        value={value}
+        disabled={disabled}
+        onValueChange={onChange}
+        trackColor={{ false: colors.fill.neutral, true: colors.fill.primary }}
+        {...thumbColors}
+      />
+    </Row>
+  );
+}
+
+// react-native-web colours the thumb of an active switch with its own `activeThumbColor` prop.
+const thumbColors = { thumbColor: onGradient, activeThumbColor: onGradient };
+
+const useStyles = themedStyles((colors) => ({
+  chipScroller: { flexGrow: 0, flexShrink: 0 },
+  chip: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 4,
+    minHeight: touchSize,
+    paddingHorizontal: 16,
+    borderRadius: touchSize / 2,
+    borderWidth: 1,
+  },
+  segments: { maxWidth: 560, padding: 2, borderRadius: radius.control, backgroundColor: colors.border },
+  segment: {
+    flex: 1,
+    minHeight: touchSize,
+    paddingHorizontal: 4,
+    justifyContent: 'center',
+    borderRadius: radius.control - 2,
+  },
+  selectedSegment: { backgroundColor: colors.card },
+  stepper: {
+    maxWidth: 560,
+    borderRadius: radius.control,
+    borderWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.card,
+  },
+  stepperLabel: { flex: 1 },
+  toggle: { minHeight: touchSize },
+}));

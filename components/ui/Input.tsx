@@ -1,0 +1,190 @@
+import { useState, type PropsWithChildren, type ReactNode, type Ref } from 'react';
+import { TextInput, type TextInputProps } from 'react-native';
+import { radius } from '@/constants/theme';
+import { themedStyles, useColors } from '@/contexts/appearance';
+import { Icon, type IconName } from './Icon';
+import { Row, Stack } from './Layout';
+import { fontStyles, Text } from './Text';
+import { Touchable } from './Touchable';
+
+export interface LabelProps {
+  label: string;
+  /** Keeps the label as the accessible name only. */
+  hideLabel?: boolean;
+  optional?: boolean;
+  hint?: string;
+  error?: string;
+}
+
+/** A label above a control, and its hint or error below. */
+export function Labeled({
+  label,
+  hideLabel,
+  optional,
+  hint,
+  error,
+  children,
+}: PropsWithChildren<LabelProps>) {
+  return (
+    <Stack gap={6}>
+      {!hideLabel && (
+        <Text weight="semibold">
+          {label}
+          {optional && <Text muted> (optional)</Text>}
+        </Text>
+      )}
+      {children}
+      {error ? (
+        <Text role="alert" variant="caption" tone="danger">
+          {error}
+        </Text>
+      ) : null}
+      {hint && !error ? (
+        <Text variant="caption" muted>
+          {hint}
+        </Text>
+      ) : null}
+    </Stack>
+  );
+}
+
+/** The labelled border shared by text inputs and pickers. */
+export function InputFrame({
+  focused,
+  children,
+  ...labelProps
+}: PropsWithChildren<LabelProps & { focused?: boolean }>) {
+  const styles = useInputStyles();
+  return (
+    <Labeled {...labelProps}>
+      <Row style={[styles.frame, focused && styles.focused, !!labelProps.error && styles.invalid]}>
+        {children}
+      </Row>
+    </Labeled>
+  );
+}
+
+export interface InputProps extends LabelProps, TextInputProps {
+  ref?: Ref<TextInput>;
+  icon?: IconName;
+  prefix?: string;
+  trailing?: ReactNode;
+}
+
+export function Input({
+  label,
+  hideLabel,
+  optional,
+  hint,
+  error,
+  icon,
+  prefix,
+  trailing,
+  onFocus,
+  onBlur,
+  style,
+  ...props
+}: InputProps) {
+  const styles = useInputStyles();
+  const colors = useColors();
+  const [focused, setFocused] = useState(false);
+  return (
+    <InputFrame
+      label={label}
+      hideLabel={hideLabel}
+      optional={optional}
+      hint={hint}
+      error={error}
+      focused={focused}
+    >
+      {icon && <Icon name={icon} />}
+      {prefix ? (
+        <Text weight="semibold" muted>
+          {prefix}
+        </Text>
+      ) : null}
+      <TextInput
+        aria-label={label}
+        aria-invalid={!!error}
+        placeholderTextColor={colors.muted}
+        maxFontSizeMultiplier={2}
+        {...props}
+        onFocus={(event) => {
+          setFocused(true);
+          onFocus?.(event);
+        }}
+        onBlur={(event) => {
+          setFocused(false);
+          onBlur?.(event);
+        }}
+        style={[styles.control, props.multiline && styles.multiline, style]}
+      />
+      {trailing}
+    </InputFrame>
+  );
+}
+
+interface PickerButtonProps extends LabelProps {
+  text?: string;
+  placeholder: string;
+  icon: IconName;
+  trailing?: ReactNode;
+  onPress(): void;
+}
+
+/** Looks like an input, and opens a picker. */
+export function PickerButton({
+  text,
+  placeholder,
+  icon,
+  trailing,
+  onPress,
+  ...labelProps
+}: PickerButtonProps) {
+  const styles = useInputStyles();
+  return (
+    <InputFrame {...labelProps}>
+      <Touchable
+        label={text ? `${labelProps.label}: ${text}` : labelProps.label}
+        onPress={onPress}
+        style={styles.pickerButton}
+      >
+        <Text variant="large" muted={!text} style={styles.pickerText}>
+          {text || placeholder}
+        </Text>
+        <Icon name={icon} />
+      </Touchable>
+      {trailing}
+    </InputFrame>
+  );
+}
+
+export const useInputStyles = themedStyles((colors) => ({
+  frame: {
+    minHeight: 48,
+    paddingLeft: 12,
+    paddingRight: 4,
+    borderWidth: 1,
+    borderColor: colors.inputBorder,
+    borderRadius: radius.control,
+    backgroundColor: colors.card,
+  },
+  focused: { borderColor: colors.solid, boxShadow: `0 0 0 1px ${colors.solid}` },
+  invalid: { borderColor: colors.fill.danger },
+  control: {
+    ...fontStyles.regular,
+    flex: 1,
+    minWidth: 0,
+    minHeight: 46,
+    marginRight: 4,
+    fontSize: 16,
+    color: colors.text,
+    backgroundColor: colors.card,
+    borderWidth: 0,
+    outlineWidth: 0,
+    outlineStyle: 'solid',
+  },
+  multiline: { minHeight: 120, paddingVertical: 12, textAlignVertical: 'top' },
+  pickerButton: { flex: 1, flexDirection: 'row', alignItems: 'center', minHeight: 46, paddingRight: 8 },
+  pickerText: { flex: 1 },
+}));

@@ -1,0 +1,57 @@
+import { Children, type PropsWithChildren, type ReactNode } from 'react';
+import { StyleSheet, View, type ViewProps } from 'react-native';
+import { Text } from './Text';
+
+interface StackProps extends ViewProps {
+  gap?: number;
+  /** Takes the remaining space of the parent. */
+  grow?: boolean;
+  align?: 'flex-start' | 'center' | 'flex-end' | 'stretch';
+}
+
+export function Stack({ gap = 12, grow, align, style, ...props }: StackProps) {
+  return <View {...props} style={[{ gap, alignItems: align }, grow && styles.grow, style]} />;
+}
+
+export function Row({ gap = 8, align = 'center', wrap, style, ...props }: StackProps & { wrap?: boolean }) {
+  return <Stack {...props} gap={gap} align={align} style={[styles.row, wrap && styles.wrap, style]} />;
+}
+
+/** Equal-width cells, `columnCount` to a row. */
+export function Grid({
+  columnCount,
+  gap = 12,
+  children,
+}: PropsWithChildren<{ columnCount: number; gap?: number }>) {
+  const cellStyle = { width: `${Math.floor(10_000 / columnCount) / 100}%`, padding: gap / 2 } as const;
+  return (
+    <View style={[styles.row, styles.wrap, { margin: -gap / 2 }]}>
+      {Children.map(children, (child) => child && <View style={cellStyle}>{child}</View>)}
+    </View>
+  );
+}
+
+export function Section({
+  title,
+  action,
+  children,
+}: PropsWithChildren<{ title: string; action?: ReactNode }>) {
+  return (
+    <Stack style={styles.section}>
+      <Row>
+        <Text variant="title" role="heading" aria-level={2} style={styles.grow}>
+          {title}
+        </Text>
+        {action}
+      </Row>
+      {children}
+    </Stack>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row' },
+  wrap: { flexWrap: 'wrap' },
+  grow: { flex: 1, minWidth: 0 },
+  section: { marginTop: 8 },
+});

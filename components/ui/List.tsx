@@ -1,0 +1,130 @@
+import { FlashList } from '@shopify/flash-list';
+import type { ReactElement, ReactNode } from 'react';
+import { View } from 'react-native';
+import { gutter, radius } from '@/constants/theme';
+import { themedStyles, useWide } from '@/contexts/appearance';
+import type { PagedRead } from '@/hooks/useRead';
+import { Stack } from './Layout';
+import { usePullToRefresh } from './Screen';
+import { EmptyState, Loaded, LoadingState, type EmptyStateProps } from './States';
+import { getItemKey, ItemRow, TableHeader, type ItemLayout } from './Table';
+
+interface BaseListProps<Item> {
+  read: PagedRead<Item>;
+  empty: EmptyStateProps;
+  /** Filters and summaries. They scroll with the items and stay mounted while loading. */
+  header?: ReactNode;
+  footer?: ReactNode;
+}
+
+interface VirtualListProps<Item> extends BaseListProps<Item> {
+  tableHeader?: ReactNode;
+  renderItem(item: Item, index: number): ReactElement;
+}
+
+function VirtualList<Item extends object>({
+  read,
+  empty,
+  header,
+  footer,
+  tableHeader,
+  renderItem,
+}: VirtualListProps<Item>) {
+  const styles = useStyles();
+  const pullToRefresh = usePullToRefresh();
+  return (
+    <FlashList
+      {...pullToRefresh}
+      tabIndex={0}
+      data={read.data}
+      keyExtractor={getItemKey}
+      renderItem={({ item, index }) => <View style={styles.inset}>{renderItem(item, index)}</View>}
+      onEndReached={read.loadMore}
+      onEndReachedThreshold={1}
+      keyboardShouldPersistTaps="handled"
+      // The default keeps the scroll anchor, which hides an item that was just added at the top.
+      maintainVisibleContentPosition={{ disabled: true }}
+      ListHeaderComponent={
+        <View style={styles.header}>
+          {header ? <Stack style={styles.filters}>{header}</Stack> : null}
+          {tableHeader}
+        </View>
+      }
+      ListFooterComponent={
+        <Stack gap={gutter} style={styles.footer}>
+          <Loaded read={read}>{(items) => items.length === 0 && <EmptyState {...empty} />}</Loaded>
+          {read.loadingMore && <LoadingState caption="Loading more…" />}
+          {footer}
+        </Stack>
+      }
+    />
+  );
+}
+
+/** A virtualised list with paging and all its states. Render it in `<Screen scrollable={false}>`. */
+export function List<Item extends object>({
+  read,
+  empty,
+  header,
+  footer,
+  ...layout
+}: BaseListProps<Item> & ItemLayout<Item>) {
+  const styles = useStyles();
+  const wide = useWide();
+  const itemCount = read.data?.length ?? 0;
+  const hasTableHeader = wide && layout.columns !== undefined && itemCount > 0;
+  return (
+    <VirtualList
+      read={read}
+      empty={empty}
+      header={header}
+      footer={footer}
+      tableHeader={
+        hasTableHeader && (
+          <View style={[styles.row, styles.firstRow]}>
+            <TableHeader {...layout} />
+          </View>
+        )
+      }
+      renderItem={(item, index) => (
+        <View
+          style={[
+            styles.row,
+            index === 0 && !hasTableHeader && styles.firstRow,
+            index === itemCount - 1 && styles.lastRow,
+          ]}
+        >
+          <ItemRow item={item} layout={layout} />
+        </View>
+      )}
+    />
+  );
+}
+
+/** A List whose items are cards. Cells are recycled, so a card must not keep per-item state. */
+export function CardList<Item extends object>({
+  renderCard,
+  ...props
+}: BaseListProps<Item> & { renderCard(item: Item): ReactNode }) {
+  const styles = useStyles();
+  return (
+    <VirtualList {...props} renderItem={(item) => <View style={styles.card}>{renderCard(item)}</View>} />
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  inset: { paddingHorizontal: gutter },
+  header: { paddingHorizontal: gutter, paddingTop: gutter },
+  filters: { paddingBottom: gutter },
+  footer: { padding: gutter },
+  card: { paddingBottom: 12 },
+  row: {
+    overflow: 'hidden',
+    backgroundColor: colors.card,
+    borderWidth: 1,
+    borderTopWidth: 0,
+    borderColor: colors.border,
+  },
+  firstRow: { borderTopWidth: 1, borderTopLeftRadius: radius.card, borderTopRightRadius: radius.card },
+  lastRow: { borderBottomLeftRadius: radius.card, borderBottomRightRadius: radius.card },
+}));

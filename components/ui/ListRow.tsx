@@ -1,0 +1,85 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { gutter } from '@/constants/theme';
+import type { Topic } from '@/constants/topics';
+import { Badge, type BadgeProps } from './Badge';
+import { Avatar, Icon, IconCircle } from './Icon';
+import { Row, Stack } from './Layout';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+export interface ListRowProps {
+  title: string;
+  subtitle?: string | null;
+  topic?: Topic;
+  /** Shows this name's initials instead of a topic icon. */
+  avatarName?: string;
+  value?: string;
+  badge?: BadgeProps | false;
+  /** Controls at the end of the row, outside its pressable area. */
+  trailing?: ReactNode;
+  onPress?(): void;
+}
+
+export function ListRow({
+  title,
+  subtitle,
+  topic,
+  avatarName,
+  value,
+  badge,
+  trailing,
+  onPress,
+}: ListRowProps) {
+  const content = (
+    <>
+      {avatarName ? <Avatar name={avatarName} /> : topic && <IconCircle {...topic} size={40} />}
+      <Stack grow gap={2}>
+        <Text weight="semibold">{title}</Text>
+        {subtitle ? (
+          <Text variant="caption" muted numberOfLines={3}>
+            {subtitle}
+          </Text>
+        ) : null}
+      </Stack>
+      {value || badge ? (
+        <Stack gap={4} align="flex-end" style={styles.summary}>
+          {value ? <Text weight="bold">{value}</Text> : null}
+          {badge && <Badge {...badge} />}
+        </Stack>
+      ) : null}
+      {onPress && !trailing && !badge && <Icon name="chevron-forward" size={16} />}
+    </>
+  );
+  const label = [title, subtitle, value, badge && badge.label].filter(Boolean).join(', ');
+  return (
+    <Row gap={0}>
+      {onPress ? (
+        <Touchable label={label} onPress={onPress} style={styles.content}>
+          {content}
+        </Touchable>
+      ) : (
+        <View style={styles.content}>{content}</View>
+      )}
+      {trailing ? (
+        <Row gap={4} style={styles.trailing}>
+          {trailing}
+        </Row>
+      ) : null}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 12,
+    minHeight: 56,
+    paddingHorizontal: gutter,
+    paddingVertical: 12,
+  },
+  summary: { maxWidth: '45%' },
+  trailing: { paddingRight: 12 },
+});

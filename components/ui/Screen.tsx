@@ -1,0 +1,136 @@
+import { use, useState, type PropsWithChildren, type ReactNode } from 'react';
+import { KeyboardAvoidingView, RefreshControl, ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { gutter, touchSize } from '@/constants/theme';
+import { themedStyles } from '@/contexts/appearance';
+import { ScreenContext } from '@/contexts/screen';
+import type { Read } from '@/hooks/useRead';
+import { reloadReads } from '@/services/api/queries';
+import { ButtonRow, IconButton } from './Button';
+import { ConnectionBanner } from './ConnectionBanner';
+import { Row } from './Layout';
+import { Loaded, type Action } from './States';
+import { Text } from './Text';
+
+export interface ScreenProps {
+  /** Defaults to the title in the screen's definition. */
+  title?: string;
+  /** At most two IconButtons, counting `createAction`. */
+  headerActions?: ReactNode;
+  createAction?: Action | false;
+  /** Buttons fixed below the content. */
+  footer?: ReactNode;
+  /** False when the child scrolls by itself, as List does. The child then applies `contentStyles.padded`. */
+  scrollable?: boolean;
+  /** Limits the width on a wide screen, for forms and text. */
+  narrow?: boolean;
+}
+
+export function usePullToRefresh() {
+  const [refreshing, setRefreshing] = useState(false);
+  function onRefresh() {
+    setRefreshing(true);
+    void reloadReads().finally(() => setRefreshing(false));
+  }
+  return { refreshing, onRefresh };
+}
+
+function Header({ title, headerActions, createAction }: ScreenProps) {
+  const styles = useStyles();
+  const screen = use(ScreenContext);
+  const { top } = useSafeAreaInsets();
+  return (
+    <Row style={[styles.header, { paddingTop: top + 6 }]}>
+      <Row style={styles.headerSide}>
+        {screen.goBack && <IconButton icon="arrow-back" label="Back" onPress={screen.goBack} />}
+      </Row>
+      <Text variant="title" role="heading" numberOfLines={1} maxFontSizeMultiplier={1.4} style={styles.title}>
+        {title ?? screen.title}
+      </Text>
+      <Row
+        gap={4}
+        style={[styles.headerSide, styles.headerEnd, !!headerActions && !!createAction && styles.twoActions]}
+      >
+        {headerActions}
+        {createAction && <IconButton variant="primary" {...createAction} icon={createAction.icon ?? 'add'} />}
+      </Row>
+    </Row>
+  );
+}
+
+export function Screen({
+  footer,
+  scrollable = true,
+  narrow,
+  children,
+  ...header
+}: PropsWithChildren<ScreenProps>) {
+  const styles = useStyles();
+  const pullToRefresh = usePullToRefresh();
+  const widthStyle = [contentStyles.centered, narrow && contentStyles.narrow];
+  return (
+    <KeyboardAvoidingView behavior="padding" role="main" style={styles.screen}>
+      <Header {...header} />
+      <ConnectionBanner />
+      {scrollable ? (
+        <ScrollView
+          tabIndex={0}
+          keyboardShouldPersistTaps="handled"
+          refreshControl={<RefreshControl {...pullToRefresh} />}
+          contentContainerStyle={[widthStyle, contentStyles.padded]}
+        >
+          {children}
+        </ScrollView>
+      ) : (
+        <View style={[widthStyle, styles.fill]}>{children}</View>
+      )}
+      {footer ? (
+        <View style={styles.footer}>
+          <View style={[widthStyle, styles.footerContent]}>
+            <ButtonRow>{footer}</ButtonRow>
+          </View>
+        </View>
+      ) : null}
+    </KeyboardAvoidingView>
+  );
+}
+
+/** For a screen whose title, footer or form depends on `read`: `children` returns the Screen. */
+export function LoadedScreen<Data>({
+  read,
+  children,
+}: {
+  read: Read<Data>;
+  children(data: Data): ReactNode;
+}) {
+  if (read.data !== undefined) return children(read.data);
+  return (
+    <Screen>
+      <Loaded read={read}>{children}</Loaded>
+    </Screen>
+  );
+}
+
+export const contentStyles = StyleSheet.create({
+  centered: { width: '100%', maxWidth: 1120, alignSelf: 'center' },
+  narrow: { maxWidth: 720 },
+  padded: { padding: gutter, gap: gutter },
+});
+
+const useStyles = themedStyles((colors) => ({
+  screen: { flex: 1, backgroundColor: colors.page },
+  fill: { flex: 1 },
+  header: {
+    paddingHorizontal: 8,
+    paddingBottom: 6,
+    backgroundColor: colors.card,
+    borderBottomWidth: 1,
+    borderColor: colors.border,
+  },
+  headerSide: { flexGrow: 1, flexBasis: 0, minWidth: touchSize, minHeight: touchSize },
+  headerEnd: { justifyContent: 'flex-end' },
+  twoActions: { minWidth: 2 * touchSize + 4 },
+  title: { flexShrink: 1 },
+  footer: { backgroundColor: colors.card, borderTopWidth: 1, borderColor: colors.border },
+  footerContent: { paddingHorizontal: gutter, paddingVertical: 10 },
+}));

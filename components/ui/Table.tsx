@@ -1,0 +1,160 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { formatDate } from '@chalkline/domain/dates';
+import { formatMoney, type MoneyLocale } from '@chalkline/domain/money';
+import { gutter } from '@/constants/theme';
+import { themedStyles, useWide } from '@/contexts/appearance';
+import { useProfile } from '@/hooks/useProfile';
+import { RowGroup } from './Card';
+import { Row } from './Layout';
+import { ListRow, type ListRowProps } from './ListRow';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+export interface Column<Item> {
+  title: string;
+  /** The raw value: minor units for `money`, YYYY-MM-DD for `date`, 0 to 100 for `percent`. */
+  getValue(item: Item): string | number | null | undefined;
+  format?: 'money' | 'date' | 'number' | 'percent';
+  /** Replaces the formatted value on screen, for example with a Badge. Must not be interactive. */
+  renderCell?(item: Item): ReactNode;
+  /** Relative width. Defaults to 1. */
+  flex?: number;
+}
+
+/** An item is a ListRow on a phone and, given `columns`, a table row on a wide screen. */
+export interface ItemLayout<Item> {
+  getRow(item: Item): Omit<ListRowProps, 'onPress' | 'trailing'>;
+  columns?: Column<Item>[];
+  onItemPress?(item: Item): void;
+  renderActions?(item: Item): ReactNode;
+  /** Width of the table column that holds `renderActions`. */
+  actionsWidth?: number;
+}
+
+const defaultActionsWidth = 120;
+
+function formatCell<Item>(
+  { getValue, format }: Column<Item>,
+  item: Item,
+  locale: MoneyLocale | null,
+): string {
+  const value = getValue(item);
+  if (value == null || value === '') return '–';
+  if (format === 'money' && locale) return formatMoney(Number(value), locale);
+  if (format === 'date') return formatDate(String(value));
+  return format === 'percent' ? `${value}%` : String(value);
+}
+
+const getAlignment = ({ format }: Pick<Column<unknown>, 'format'>) =>
+  format && format !== 'date' ? 'right' : 'left';
+
+export function TableHeader<Item>({
+  columns = [],
+  renderActions,
+  actionsWidth = defaultActionsWidth,
+}: ItemLayout<Item>) {
+  const styles = useStyles();
+  return (
+    <View style={[styles.header, renderActions && { paddingRight: gutter + actionsWidth }]}>
+      {columns.map((column) => (
+        <Text
+          key={column.title}
+          variant="caption"
+          weight="semibold"
+          muted
+          align={getAlignment(column)}
+          style={{ flex: column.flex ?? 1 }}
+        >
+          {column.title}
+        </Text>
+      ))}
+    </View>
+  );
+}
+
+function TableRow<Item>({ item, layout }: { item: Item; layout: ItemLayout<Item> }) {
+  const { columns = [], onItemPress, renderActions, actionsWidth = defaultActionsWidth } = layout;
+  const styles = useStyles();
+  const { institution } = useProfile();
+  const texts = columns.map((column) => formatCell(column, item, institution));
+  const cells = columns.map((column, index) => (
+    <View key={column.title} style={{ flex: column.flex ?? 1 }}>
+      {column.renderCell?.(item) ?? (
+        <Text
+          weight={index === 0 ? 'semibold' : 'regular'}
+          align={getAlignment(column)}
+          style={column.format && styles.numeric}
+        >
+          {texts[index]}
+        </Text>
+      )}
+    </View>
+  ));
+  return (
+    <Row gap={0}>
+      {onItemPress ? (
+        <Touchable label={texts.join(', ')} onPress={() => onItemPress(item)} style={styles.row}>
+          {cells}
+        </Touchable>
+      ) : (
+        <View style={styles.row}>{cells}</View>
+      )}
+      {renderActions && (
+        <Row gap={4} style={[styles.actions, { width: actionsWidth }]}>
+          {renderActions(item)}
+        </Row>
+      )}
+    </Row>
+  );
+}
+
+export function ItemRow<Item>({ item, layout }: { item: Item; layout: ItemLayout<Item> }) {
+  const { columns, getRow, onItemPress, renderActions } = layout;
+  const wide = useWide();
+  if (wide && columns) return <TableRow item={item} layout={layout} />;
+  return (
+    <ListRow
+      {...getRow(item)}
+      trailing={renderActions?.(item)}
+      onPress={onItemPress && (() => onItemPress(item))}
+    />
+  );
+}
+
+export const getItemKey = (item: object, index: number) => String('id' in item ? item.id : index);
+
+/** A bounded set of rows inside a scrolling screen. Use List where the row count can grow. */
+export function Table<Item extends object>({ items, ...layout }: ItemLayout<Item> & { items: Item[] }) {
+  const wide = useWide();
+  return (
+    <RowGroup>
+      {wide && layout.columns && <TableHeader {...layout} />}
+      {items.map((item, index) => (
+        <ItemRow key={getItemKey(item, index)} item={item} layout={layout} />
+      ))}
+    </RowGroup>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  header: {
+    flexDirection: 'row',
+    gap: gutter,
+    paddingHorizontal: gutter,
+    paddingVertical: 12,
+    backgroundColor: colors.page,
+  },
+  row: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: gutter,
+    minHeight: 52,
+    paddingHorizontal: gutter,
+    paddingVertical: 8,
+    backgroundColor: colors.card,
+  },
+  numeric: { fontVariant: ['tabular-nums'] },
+  actions: { justifyContent: 'flex-end', paddingRight: 12 },
+}));

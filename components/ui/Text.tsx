@@ -1,0 +1,49 @@
+import { Platform, Text as NativeText, StyleSheet, type TextProps as NativeTextProps } from 'react-native';
+import { fonts, type Tone } from '@/constants/theme';
+import { useColors } from '@/contexts/appearance';
+
+export interface TextProps extends NativeTextProps {
+  variant?: keyof typeof variantStyles;
+  weight?: keyof typeof fonts;
+  tone?: Tone;
+  muted?: boolean;
+  color?: string;
+  align?: 'left' | 'center' | 'right';
+}
+
+export function Text({ variant = 'body', weight, tone, muted, color, align, style, ...props }: TextProps) {
+  const colors = useColors();
+  const baseColor = muted ? colors.muted : colors.text;
+  return (
+    <NativeText
+      maxFontSizeMultiplier={2}
+      {...props}
+      style={[
+        variantStyles[variant],
+        weight && fontStyles[weight],
+        { color: color ?? (tone ? colors.ink[tone] : baseColor), textAlign: align },
+        style,
+      ]}
+    />
+  );
+}
+
+// Phones fall back to a system font for scripts that Inter lacks; a browser needs the fallback listed.
+const createFontStyle = (family: string) => ({
+  fontFamily: Platform.OS === 'web' ? `${family}, system-ui, sans-serif` : family,
+});
+
+export const fontStyles = {
+  regular: createFontStyle(fonts.regular),
+  semibold: createFontStyle(fonts.semibold),
+  bold: createFontStyle(fonts.bold),
+};
+
+const variantStyles = StyleSheet.create({
+  caption: { ...fontStyles.regular, fontSize: 12, lineHeight: 16 },
+  body: { ...fontStyles.regular, fontSize: 14, lineHeight: 20 },
+  large: { ...fontStyles.regular, fontSize: 16, lineHeight: 22 },
+  title: { ...fontStyles.bold, fontSize: 18, lineHeight: 24 },
+  heading: { ...fontStyles.bold, fontSize: 24, lineHeight: 30 },
+  figure: { ...fontStyles.bold, fontSize: 32, lineHeight: 40 },
+});

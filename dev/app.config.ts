@@ -1,0 +1,4 @@
+import 'tsx/cjs';
+import { chalklineConfig } from '../app.config';
+
+export default chalklineConfig('..');

@@ -1,0 +1,68 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { useEffect, useState } from 'react';
+import { Platform } from 'react-native';
+import { enableScreens } from 'react-native-screens';
+import { useColors, useWide } from '@/contexts/appearance';
+import { navigationRef } from '@/hooks/useNav';
+import { useProfile } from '@/hooks/useProfile';
+import { createLinking } from './linking';
+import { prefetchScreens, ScreenHost } from './ScreenHost';
+import { getTabs } from './screens';
+import { TabBar } from './TabBar';
+
+// Off by default in a browser, where inactive tabs would then stay reachable by keyboard.
+enableScreens();
+
+const Tabs = createBottomTabNavigator();
+const Stack = createNativeStackNavigator();
+
+const prefetchDelayMs = 1500;
+const homeState = { routes: [{ name: 'HomeTab' }] };
+
+/** `startAtHome` ignores the current URL. Remount the navigator when the user's grants change. */
+export function AppNavigator({ startAtHome }: { startAtHome: boolean }) {
+  const colors = useColors();
+  const wide = useWide();
+  const { user } = useProfile();
+  const [{ tabs, linking }] = useState(() => ({ tabs: getTabs(user), linking: createLinking(user) }));
+
+  useEffect(() => {
+    if (Platform.OS !== 'web') return undefined;
+    const timer = setTimeout(() => prefetchScreens(tabs.flatMap((tab) => tab.screens)), prefetchDelayMs);
+    return () => clearTimeout(timer);
+  }, [tabs]);
+
+  return (
+    <NavigationContainer
+      ref={navigationRef}
+      linking={linking}
+      initialState={startAtHome ? homeState : undefined}
+      theme={{
+        ...DefaultTheme,
+        colors: { ...DefaultTheme.colors, background: colors.page, card: colors.card },
+      }}
+      documentTitle={{ formatter: (options) => `${options?.title ?? 'Home'} · Chalkline` }}
+    >
+      <Tabs.Navigator
+        tabBar={(props) => <TabBar {...props} />}
+        screenOptions={{ headerShown: false, tabBarPosition: wide ? 'left' : 'bottom' }}
+      >
+        {tabs.map((tab) => (
+          <Tabs.Screen key={tab.name} name={`${tab.name}Tab`}>
+            {() => (
+              <Stack.Navigator initialRouteName={tab.name} screenOptions={{ headerShown: false }}>
+                {tab.screens.map((screen) => (
+                  <Stack.Screen key={screen.name} name={screen.name} options={{ title: screen.title }}>
+                    {() => <ScreenHost screen={screen} />}
+                  </Stack.Screen>
+                ))}
+              </Stack.Navigator>
+            )}
+          </Tabs.Screen>
+        ))}
+      </Tabs.Navigator>
+    </NavigationContainer>
+  );
+}

@@ -1,0 +1,114 @@
+import { CommonActions, type NavigationState, type PartialState } from '@react-navigation/native';
+import { ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Icon, type IconName } from '@/components/ui/Icon';
+import { Row } from '@/components/ui/Layout';
+import { Logo } from '@/components/ui/Logo';
+import { Text } from '@/components/ui/Text';
+import { Touchable, type TouchableProps } from '@/components/ui/Touchable';
+import { radius, tint, touchSize, type Tone } from '@/constants/theme';
+import { themedStyles } from '@/contexts/appearance';
+import { navigationRef, openScreen } from '@/hooks/useNav';
+import { useProfile } from '@/hooks/useProfile';
+import type { TabName } from './screen';
+import { getShortcuts } from './screens';
+
+export interface TabItem {
+  name: TabName;
+  icon: IconName;
+  focused: boolean;
+  onPress(): void;
+}
+
+type StackState = NavigationState | PartialState<NavigationState>;
+
+function SideBarItem({
+  icon,
+  tone,
+  highlighted,
+  ...props
+}: TouchableProps & { icon: IconName; tone?: Tone; highlighted: boolean }) {
+  const styles = useStyles();
+  return (
+    <Touchable {...props} style={[styles.item, highlighted && styles.highlightedItem]}>
+      <Icon name={icon} tone={tone ?? (highlighted ? 'primary' : undefined)} />
+      <Text weight="semibold" tone={highlighted ? 'primary' : undefined} style={styles.itemLabel}>
+        {props.label}
+      </Text>
+    </Touchable>
+  );
+}
+
+/** Replaces everything above Home, so that the stack does not grow with each visit to the side bar. */
+function openShortcut(name: string, homeStack?: StackState) {
+  const homeRoute = homeStack?.routes[0];
+  if (!homeStack?.key || !homeRoute) return openScreen(name);
+  navigationRef.navigate('HomeTab');
+  navigationRef.dispatch({
+    ...CommonActions.reset({ routes: [{ key: homeRoute.key, name: homeRoute.name }, { name }] }),
+    target: homeStack.key,
+  });
+}
+
+export function SideBar({ tabs, homeStack }: { tabs: TabItem[]; homeStack?: StackState }) {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const shortcuts = getShortcuts(useProfile().user);
+  const activeShortcut = tabs[0]?.focused
+    ? shortcuts.find(({ name }) => name === homeStack?.routes[1]?.name)
+    : undefined;
+  return (
+    <View
+      role="navigation"
+      style={[styles.bar, { paddingTop: insets.top, paddingBottom: insets.bottom, paddingLeft: insets.left }]}
+    >
+      <Row gap={10} style={styles.brand}>
+        <Logo size={32} />
+        <Text variant="title">Chalkline</Text>
+      </Row>
+      <ScrollView contentContainerStyle={styles.items}>
+        <View role="tablist">
+          {tabs.map(({ name, icon, focused, onPress }) => (
+            <SideBarItem
+              key={name}
+              role="tab"
+              label={name}
+              aria-selected={focused}
+              icon={icon}
+              highlighted={focused && !activeShortcut}
+              onPress={onPress}
+            />
+          ))}
+        </View>
+        <View style={styles.divider} />
+        {shortcuts.map(({ name, title, topic }) => (
+          <SideBarItem
+            key={name}
+            label={title}
+            {...topic}
+            highlighted={name === activeShortcut?.name}
+            onPress={() => openShortcut(name, homeStack)}
+          />
+        ))}
+      </ScrollView>
+    </View>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  bar: { width: 232, backgroundColor: colors.card, borderRightWidth: 1, borderColor: colors.border },
+  brand: { height: 56, paddingHorizontal: 20 },
+  items: { padding: 12, paddingTop: 4 },
+  item: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 12,
+    minHeight: touchSize,
+    paddingHorizontal: 12,
+    borderRadius: radius.control,
+    backgroundColor: colors.card,
+  },
+  highlightedItem: { backgroundColor: tint(colors.fill.primary) },
+  itemLabel: { flex: 1 },
+  divider: { height: 1, marginVertical: 8, backgroundColor: colors.border },
+}));

@@ -1,0 +1,84 @@
+import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import { BlurView } from 'expo-blur';
+import { useSyncExternalStore } from 'react';
+import { Keyboard, Platform, StyleSheet, View } from 'react-native';
+import { Icon } from '@/components/ui/Icon';
+import { Text } from '@/components/ui/Text';
+import { Touchable } from '@/components/ui/Touchable';
+import { themedStyles, useWide } from '@/contexts/appearance';
+import { tabIcons, type TabName } from './screen';
+import { SideBar, type TabItem } from './SideBar';
+
+function subscribeToKeyboard(listener: () => void) {
+  const subscriptions = [
+    Keyboard.addListener('keyboardDidShow', listener),
+    Keyboard.addListener('keyboardDidHide', listener),
+  ];
+  return () => subscriptions.forEach((subscription) => subscription.remove());
+}
+
+function BottomBar({ tabs, bottomInset }: { tabs: TabItem[]; bottomInset: number }) {
+  const styles = useStyles();
+  const keyboardVisible = useSyncExternalStore(subscribeToKeyboard, () => Keyboard.isVisible());
+  // The iOS keyboard covers the bar, so hiding it there would only shift the layout.
+  if (keyboardVisible && Platform.OS === 'android') return null;
+  return (
+    <View role="navigation" style={[styles.bar, { paddingBottom: bottomInset }]}>
+      {Platform.OS === 'ios' && (
+        <BlurView tint="systemChromeMaterial" intensity={100} style={StyleSheet.absoluteFill} />
+      )}
+      <View role="tablist" style={styles.tabs}>
+        {tabs.map(({ name, icon, focused, onPress }) => (
+          <Touchable
+            key={name}
+            role="tab"
+            label={name}
+            aria-selected={focused}
+            onPress={onPress}
+            style={styles.tab}
+          >
+            <Icon name={icon} size={24} tone={focused ? 'primary' : undefined} />
+            <Text
+              variant="caption"
+              weight="semibold"
+              muted
+              tone={focused ? 'primary' : undefined}
+              maxFontSizeMultiplier={1.3}
+            >
+              {name}
+            </Text>
+          </Touchable>
+        ))}
+      </View>
+    </View>
+  );
+}
+
+export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
+  const wide = useWide();
+  const tabs = state.routes.map((route, index): TabItem => {
+    const name = route.name.replace(/Tab$/, '') as TabName;
+    const focused = index === state.index;
+    function onPress() {
+      // The tab's stack listens for this event, and pops to its first screen when already focused.
+      navigation.emit({ type: 'tabPress', target: route.key, canPreventDefault: true });
+      if (!focused) navigation.navigate(route.name);
+    }
+    return { name, focused, icon: tabIcons[name][focused ? 'focused' : 'unfocused'], onPress };
+  });
+  return wide ? (
+    <SideBar tabs={tabs} homeStack={state.routes[0]?.state} />
+  ) : (
+    <BottomBar tabs={tabs} bottomInset={insets.bottom} />
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  bar: {
+    borderTopWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: Platform.OS === 'ios' ? undefined : colors.card,
+  },
+  tabs: { flexDirection: 'row' },
+  tab: { flex: 1, alignItems: 'center', justifyContent: 'center', gap: 2, minHeight: 58 },
+}));

@@ -1,0 +1,13 @@
+import type { LinkingOptions, ParamListBase } from '@react-navigation/native';
+import { createURL } from 'expo-linking';
+import type { Holder } from '@chalkline/domain/access';
+import { getTabs } from './screens';
+
+/** Gives every screen of `user` a URL: /app/PATH in a browser, chalkline://app/PATH on a phone. */
+export function createLinking(user: Holder): LinkingOptions<ParamListBase> {
+  const tabConfigs = getTabs(user).map((tab) => {
+    const pathsByScreen = Object.fromEntries(tab.screens.map(({ name, path }) => [name, path]));
+    return [`${tab.name}Tab`, { initialRouteName: tab.name, screens: pathsByScreen }];
+  });
+  return { prefixes: [createURL('/')], config: { path: 'app', screens: Object.fromEntries(tabConfigs) } };
+}
