@@ -33,6 +33,7 @@ const pagesByLogin = new Map<string, Page>();
 
 async function openSignedInPage(login: SampleLogin): Promise<Page> {
   const page = await browser.newPage({ colorScheme: options.dark ? 'dark' : 'light' });
+  page.setDefaultTimeout(15_000);
   page.on('pageerror', (error) => console.error(error));
   await page.goto(`${server.url}/app/`);
   await page.getByLabel('E-mail address').fill(sampleLogins[login].email);

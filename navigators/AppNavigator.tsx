@@ -13,7 +13,7 @@ import { getTabs } from './screens';
 import { TabBar } from './TabBar';
 
 // Off by default in a browser, where inactive tabs would then stay reachable by keyboard.
-enableScreens();
+if (Platform.OS === 'web') enableScreens();
 
 const Tabs = createBottomTabNavigator();
 const Stack = createNativeStackNavigator();

@@ -1,0 +1,48 @@
+import { screen, waitFor } from '@testing-library/react-native';
+import { Platform } from 'react-native';
+import { listDiary } from '@chalkline/domain/diary';
+import { listSections } from '@chalkline/domain/sections';
+import { openScreen } from '@/hooks/useNav';
+import { request } from '@/services/api/client';
+import {
+  fillField,
+  launchAndSignIn,
+  openTab,
+  pressButton,
+  relaunchApp,
+  setNetworkConnected,
+} from '../support/phone/phoneTest';
+
+test('the saved timetable opens after a cold start with no connection', async () => {
+  await launchAndSignIn('parent');
+  await openTab('Timetable');
+  await screen.findByText(/^Saturday( · today)?$/);
+
+  setNetworkConnected(false);
+  relaunchApp();
+  await openTab('Timetable');
+
+  await screen.findByText(/^Saturday( · today)?$/);
+  expect(await screen.findByText('Offline – showing saved data')).toBeOnTheScreen();
+  expect(screen.getAllByText('Mathematics').length).toBeGreaterThanOrEqual(5);
+});
+
+test('a diary draft queued offline survives a cold start and is sent once on reconnection', async () => {
+  const title = `Queued on ${Platform.OS}`;
+  await launchAndSignIn('teacher');
+  const sectionId = (await request(listSections, {})).items[0].id;
+  setNetworkConnected(false);
+  openScreen('NewDiaryEntry', { sectionId });
+  await fillField('Title', title);
+  await pressButton('Post');
+  await screen.findByText(/will be sent when you are back online/);
+
+  relaunchApp();
+  await pressButton('Diary');
+  await screen.findByText('Waiting to send');
+  setNetworkConnected(true);
+
+  await waitFor(() => expect(screen.queryAllByText('Waiting to send').length).toBe(0));
+  const { items } = await request(listDiary, { sectionId });
+  expect(items.filter((entry) => entry.title === title)).toHaveLength(1);
+});

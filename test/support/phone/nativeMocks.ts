@@ -1,0 +1,39 @@
+// Replaces only the modules that need a device. Everything else, the server included, is real.
+import 'react-native-gesture-handler/jestSetup';
+
+jest.mock('@react-native-async-storage/async-storage', () =>
+  jest.requireActual('@react-native-async-storage/async-storage/jest/async-storage-mock'),
+);
+jest.mock('@react-native-community/netinfo', () =>
+  jest.requireActual('@react-native-community/netinfo/jest/netinfo-mock'),
+);
+jest.mock(
+  'react-native-safe-area-context',
+  () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
+);
+jest.mock('react-native-worklets', () => jest.requireActual('react-native-worklets/src/mock'));
+jest.mock('react-native-reanimated', () => jest.requireActual('react-native-reanimated/mock'));
+
+jest.mock('expo-constants', () => ({
+  ...jest.requireActual('expo-constants'),
+  __esModule: true,
+  default: {
+    expoConfig: { scheme: 'chalkline', version: '1.0.0', extra: { serverUrl: process.env.TEST_SERVER_URL } },
+  },
+}));
+
+jest.mock('expo-secure-store', () => {
+  const valuesByKey = new Map();
+  return {
+    getItemAsync: async (key) => valuesByKey.get(key) ?? null,
+    setItemAsync: async (key, value) => void valuesByKey.set(key, value),
+    deleteItemAsync: async (key) => void valuesByKey.delete(key),
+  };
+});
+
+jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
+  ...jest.requireActual('@shopify/flash-list/dist/recyclerview/utils/measureLayout'),
+  measureParentSize: () => ({ x: 0, y: 0, width: 360, height: 740 }),
+  measureFirstChildLayout: () => ({ x: 0, y: 0, width: 360, height: 740 }),
+  measureItemLayout: () => ({ x: 0, y: 0, width: 360, height: 100 }),
+}));
