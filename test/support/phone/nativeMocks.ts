@@ -18,6 +18,7 @@ jest.mock('expo-constants', () => ({
   ...jest.requireActual('expo-constants'),
   __esModule: true,
   default: {
+    executionEnvironment: 'bare',
     expoConfig: { scheme: 'chalkline', version: '1.0.0', extra: { serverUrl: process.env.TEST_SERVER_URL } },
   },
 }));
@@ -37,3 +38,11 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
   measureFirstChildLayout: () => ({ x: 0, y: 0, width: 360, height: 740 }),
   measureItemLayout: () => ({ x: 0, y: 0, width: 360, height: 100 }),
 }));
+
+jest.mock('@react-native-community/datetimepicker', () => ({
+  __esModule: true,
+  default: 'DateTimePicker',
+  DateTimePickerAndroid: { open: jest.fn() },
+}));
+
+jest.mock('expo-crypto', () => ({ getRandomBytes: jest.requireActual('node:crypto').randomBytes }));
