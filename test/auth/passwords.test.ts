@@ -1,0 +1,125 @@
+import { changePassword, forgotPassword, login, setPassword } from '@chalkline/domain/auth';
+import { getMe, updateUser } from '@chalkline/domain/users';
+import { days, hours, minutes } from '@chalkline/server/time';
+import { expect } from 'vitest';
+import { test } from '../support/apiTest';
+import { setTestPassword, testPassword } from '../support/school';
+import { getMailedToken, logIn, withToken } from '../support/signIn';
+
+test('an invite link sets the password that then signs in', async ({ server, school }) => {
+  const { email } = school.teacher.user;
+  await server.anonymous.call(setPassword, {
+    token: await getMailedToken(server, email),
+    password: testPassword,
+  });
+
+  const signIn = await server.anonymous.call(login, { email, password: testPassword });
+
+  expect(signIn).toMatchObject({
+    role: 'faculty',
+    institution: { id: school.institution.id },
+    user: { email },
+  });
+});
+
+test('an e-mail address ignores case and surrounding spaces', async ({ server, school }) => {
+  const { email } = school.teacher.user;
+  await setTestPassword(server, email);
+
+  const response = await server.anonymous.send(login, {
+    email: ` ${email.toUpperCase()} `,
+    password: testPassword,
+  });
+
+  expect(response.status).toBe(200);
+});
+
+test('a link works once', async ({ server, school }) => {
+  const input = { token: await getMailedToken(server, school.teacher.user.email), password: testPassword };
+  await server.anonymous.call(setPassword, input);
+
+  expect((await server.anonymous.send(setPassword, input)).status).toBe(401);
+});
+
+test.for([
+  { elapsedMs: days(7) - 1, expectedStatus: 200 },
+  { elapsedMs: days(7), expectedStatus: 401 },
+])(
+  'an invite link returns $expectedStatus after $elapsedMs ms',
+  async ({ elapsedMs, expectedStatus }, { server, school }) => {
+    const token = await getMailedToken(server, school.teacher.user.email);
+    server.clock.advanceBy(elapsedMs);
+
+    expect((await server.anonymous.send(setPassword, { token, password: testPassword })).status).toBe(
+      expectedStatus,
+    );
+  },
+);
+
+test('a reset link expires after an hour', async ({ server, school }) => {
+  const { email } = school.teacher.user;
+  await server.getSentMessages();
+  await server.anonymous.call(forgotPassword, { email });
+  const token = await getMailedToken(server, email);
+  server.clock.advanceBy(hours(1));
+
+  expect((await server.anonymous.send(setPassword, { token, password: testPassword })).status).toBe(401);
+});
+
+test('changing an address cancels its unused link', async ({ server, school: { admin, teacher } }) => {
+  const token = await getMailedToken(server, teacher.user.email);
+  await admin.call(updateUser, { id: teacher.user.id, email: 'corrected@example.test' });
+
+  expect((await server.anonymous.send(setPassword, { token, password: testPassword })).status).toBe(401);
+});
+
+test.for(['short', 'password123', 'x'.repeat(129)])(
+  'the password %s is refused',
+  async (password, { server, school }) => {
+    const token = await getMailedToken(server, school.teacher.user.email);
+
+    const response = await server.anonymous.send(setPassword, { token, password });
+
+    expect(response).toMatchObject({ status: 422, body: { fields: { password: expect.any(String) } } });
+  },
+);
+
+test('a wrong password and an unknown address get the same 401', async ({ server, school }) => {
+  await setTestPassword(server, school.teacher.user.email);
+
+  const wrongPassword = await server.anonymous.send(login, {
+    email: school.teacher.user.email,
+    password: 'wrong',
+  });
+  const unknownAddress = await server.anonymous.send(login, {
+    email: 'nobody@example.test',
+    password: 'wrong',
+  });
+
+  expect(wrongPassword).toMatchObject({ status: 401, body: unknownAddress.body });
+});
+
+test('ten wrong passwords lock an address for 15 minutes', async ({ server, school }) => {
+  const { email } = school.teacher.user;
+  await setTestPassword(server, email);
+  for (let attempt = 0; attempt < 10; attempt++)
+    await server.anonymous.send(login, { email, password: 'wrong' });
+
+  expect((await server.anonymous.send(login, { email, password: testPassword })).status).toBe(429);
+  server.clock.advanceBy(minutes(15));
+  expect((await server.anonymous.send(login, { email, password: testPassword })).status).toBe(200);
+});
+
+test('changing a password ends only the other sessions', async ({ server, school }) => {
+  const otherSession = await logIn(server, school.teacher);
+  const currentSession = await logIn(server, school.teacher);
+
+  await server.anonymous.call(
+    changePassword,
+    { currentPassword: testPassword, password: 'another-long-one' },
+    withToken(currentSession),
+  );
+
+  expect((await server.anonymous.send(getMe, {}, withToken(otherSession))).status).toBe(401);
+  expect((await server.anonymous.send(getMe, {}, withToken(currentSession))).status).toBe(200);
+});

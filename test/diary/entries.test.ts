@@ -1,0 +1,57 @@
+import { createDiaryEntry, deleteDiaryEntry, markSeen, updateDiaryEntry } from '@chalkline/domain/diary';
+import { downloadFile, uploadFile } from '@chalkline/domain/files';
+import { assignTeacher } from '@chalkline/domain/sections';
+import { expect } from 'vitest';
+import { test } from '../support/apiTest';
+
+const entry = { date: '2026-07-01', title: 'Fractions', body: 'Exercise 4' };
+const textFile = { name: 'worksheet.txt', content: 'Question 1' };
+
+test('a parent and their child count as one reader', async ({ school }) => {
+  const student = await school.enrolStudent();
+  const { id } = await school.teacher.call(createDiaryEntry, { ...entry, sectionId: school.section.id });
+  await student.client.call(markSeen, { id });
+
+  expect((await student.parent.call(markSeen, { id, studentId: student.id })).seenCount).toBe(1);
+});
+
+test('a teacher cannot post to a section that they do not teach', async ({ school }) => {
+  const otherTeacher = await school.addStaff();
+
+  expect((await otherTeacher.send(createDiaryEntry, { ...entry, sectionId: school.section.id })).status).toBe(
+    403,
+  );
+});
+
+test.for([updateDiaryEntry, deleteDiaryEntry])(
+  "$method on a colleague's entry is refused",
+  async (endpoint, { school }) => {
+    const colleague = await school.addStaff();
+    await school.admin.call(assignTeacher, {
+      sectionId: school.section.id,
+      courseId: school.course.id,
+      teacherId: colleague.user.id,
+    });
+    const { id } = await school.teacher.call(createDiaryEntry, { ...entry, sectionId: school.section.id });
+
+    expect((await colleague.send(endpoint, { id })).status).toBe(403);
+  },
+);
+
+test("an attachment downloads only for the entry's section", async ({ school }) => {
+  const member = await school.enrolStudent();
+  const outsider = await school.enrolStudent({ sectionId: (await school.addSection('Class 5', 'B')).id });
+  const { id, url } = await school.teacher.call(uploadFile, {}, { file: textFile });
+  await school.teacher.call(createDiaryEntry, { ...entry, sectionId: school.section.id, attachmentUrl: url });
+
+  expect(String(await member.parent.call(downloadFile, { id, name: textFile.name }))).toBe(textFile.content);
+  expect((await outsider.parent.send(downloadFile, { id, name: textFile.name })).status).toBe(404);
+});
+
+test.for([
+  { name: 'picture.png', content: '<svg xmlns="http://www.w3.org/2000/svg"/>', expectedStatus: 422 },
+  { name: 'empty.txt', content: '', expectedStatus: 422 },
+  { name: 'large.txt', content: 'a'.repeat(10 * 1024 * 1024 + 1), expectedStatus: 413 },
+])('uploading $name returns $expectedStatus', async ({ expectedStatus, ...file }, { school }) => {
+  expect((await school.teacher.send(uploadFile, {}, { file })).status).toBe(expectedStatus);
+});
