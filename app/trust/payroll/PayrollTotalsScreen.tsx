@@ -1,0 +1,72 @@
+import { useState } from 'react';
+import { formatMoney, toUnits } from '@chalkline/domain/money';
+import { getPayrollTotals, type InstitutionPayroll } from '@chalkline/domain/payroll/runs';
+import { counted } from '@chalkline/domain/words';
+import { MonthStepper } from '@/components/payroll/MonthStepper';
+import { PayTotals } from '@/components/payroll/PayTotals';
+import { runBadges } from '@/components/payroll/runBadges';
+import { Badge, type BadgeProps } from '@/components/ui/Badge';
+import { List } from '@/components/ui/List';
+import { Screen } from '@/components/ui/Screen';
+import type { Column } from '@/components/ui/Table';
+import { Text } from '@/components/ui/Text';
+import { topics } from '@/constants/topics';
+import { useRead } from '@/hooks/useRead';
+
+const notStartedBadge: BadgeProps = { label: 'Not started', tone: 'neutral', icon: 'ellipse-outline' };
+
+const getBadge = ({ status }: InstitutionPayroll) => (status ? runBadges[status] : notStartedBadge);
+const hasFigures = ({ staffCount }: InstitutionPayroll) => staffCount > 0;
+
+// The `money` format assumes one currency, and here each row has its own.
+const createAmountColumn = (title: string, field: 'gross' | 'net'): Column<InstitutionPayroll> => ({
+  title,
+  format: 'number',
+  getValue: (payroll) => (hasFigures(payroll) ? toUnits(payroll[field], payroll.currency) : null),
+  renderCell: (payroll) =>
+    hasFigures(payroll) ? <Text align="right">{formatMoney(payroll[field], payroll)}</Text> : undefined,
+});
+
+const columns: Column<InstitutionPayroll>[] = [
+  { title: 'Institution', flex: 2, getValue: (payroll) => payroll.name },
+  {
+    title: 'Status',
+    getValue: (payroll) => getBadge(payroll).label,
+    renderCell: (payroll) => <Badge {...getBadge(payroll)} />,
+  },
+  { title: 'Currency', flex: 0.6, getValue: (payroll) => payroll.currency },
+  { title: 'Staff', format: 'number', flex: 0.5, getValue: (payroll) => payroll.staffCount || null },
+  createAmountColumn('Gross pay', 'gross'),
+  createAmountColumn('Net pay', 'net'),
+];
+
+export default function PayrollTotalsScreen() {
+  const [selectedMonth, setSelectedMonth] = useState<string>();
+  const read = useRead(getPayrollTotals, { month: selectedMonth });
+  const month = selectedMonth ?? read.data?.month;
+  return (
+    <Screen scrollable={false}>
+      <List
+        read={{ ...read, data: read.data?.items }}
+        empty={{ topic: topics.payroll, message: 'No institutions yet' }}
+        header={
+          <>
+            {month ? <MonthStepper month={month} onChange={setSelectedMonth} /> : null}
+            {read.data?.totals.map((total) => (
+              <PayTotals key={total.currency} totals={total} locale={total} />
+            ))}
+          </>
+        }
+        columns={columns}
+        getRow={(payroll) => ({
+          title: payroll.name,
+          badge: getBadge(payroll),
+          ...(hasFigures(payroll) && {
+            subtitle: counted(payroll.staffCount, 'payslip'),
+            value: formatMoney(payroll.net, payroll),
+          }),
+        })}
+      />
+    </Screen>
+  );
+}

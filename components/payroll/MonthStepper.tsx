@@ -1,0 +1,8 @@
+import { addMonths, formatMonth } from '@chalkline/domain/dates';
+import { Stepper } from '../ui/Choices';
+
+export function MonthStepper({ month, onChange }: { month: string; onChange(month: string): void }) {
+  return (
+    <Stepper label={formatMonth(month)} unit="month" onStep={(delta) => onChange(addMonths(month, delta))} />
+  );
+}
