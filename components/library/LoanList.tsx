@@ -1,0 +1,54 @@
+import { useState, type ReactNode } from 'react';
+import type { Loan } from '@chalkline/domain/library/loans';
+import { topics } from '@/constants/topics';
+import type { PagedRead } from '@/hooks/useRead';
+import { Badge } from '../ui/Badge';
+import { List } from '../ui/List';
+import type { Column } from '../ui/Table';
+import { getLoanBadge } from './badges';
+import { LoanSheet } from './LoanSheet';
+import { useLoanRow } from './useLoanRow';
+
+const borrowerColumns: Column<Loan>[] = [
+  { title: 'Borrower', flex: 1.3, getValue: (loan) => loan.borrowerName },
+  { title: 'Class or post', flex: 1.4, getValue: (loan) => loan.borrowerDetail },
+];
+
+const getColumns = (showBorrower: boolean): Column<Loan>[] => [
+  { title: 'Title', flex: 2, getValue: (loan) => loan.title },
+  ...(showBorrower ? borrowerColumns : []),
+  { title: 'Barcode', getValue: (loan) => loan.barcode },
+  { title: 'Due', format: 'date', getValue: (loan) => loan.dueAt },
+  { title: 'Fine', flex: 0.5, format: 'money', getValue: (loan) => loan.fine || null },
+  {
+    title: 'Status',
+    flex: 1.2,
+    getValue: (loan) => getLoanBadge(loan).label,
+    renderCell: (loan) => <Badge {...getLoanBadge(loan)} />,
+  },
+];
+
+interface LoanListProps {
+  read: PagedRead<Loan>;
+  emptyMessage: string;
+  showBorrower?: boolean;
+  header?: ReactNode;
+}
+
+export function LoanList({ read, emptyMessage, showBorrower = false, header }: LoanListProps) {
+  const getRow = useLoanRow(showBorrower);
+  const [selectedLoan, setSelectedLoan] = useState<Loan>();
+  return (
+    <>
+      <List<Loan>
+        read={read}
+        header={header}
+        empty={{ topic: topics.library, message: emptyMessage }}
+        columns={getColumns(showBorrower)}
+        getRow={getRow}
+        onItemPress={setSelectedLoan}
+      />
+      {selectedLoan && <LoanSheet loan={selectedLoan} onClose={() => setSelectedLoan(undefined)} />}
+    </>
+  );
+}

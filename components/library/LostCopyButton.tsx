@@ -1,0 +1,21 @@
+import { reportCopyLost } from '@chalkline/domain/library/books';
+import { ActionButton } from '../form/ActionButton';
+
+export function LostCopyButton({ copyId, onSuccess }: { copyId: string; onSuccess(): void }) {
+  return (
+    <ActionButton
+      variant="danger"
+      label="Lost"
+      endpoint={reportCopyLost}
+      input={{ id: copyId }}
+      confirmation={{
+        title: 'Mark this copy as lost?',
+        message: 'If it is on loan, the loan closes with its fine so far.',
+        action: 'Mark as lost',
+        destructive: true,
+      }}
+      successMessage="Marked as lost"
+      onSuccess={onSuccess}
+    />
+  );
+}

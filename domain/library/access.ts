@@ -1,0 +1,1 @@
+export const librarians = ['admin:library'] as const;

@@ -1,0 +1,73 @@
+import { compactIsbn, toIsbn10, toIsbn13 } from '@chalkline/domain/library/isbn';
+import deburr from 'lodash.deburr';
+import type { Scoped } from '../../context';
+import { indexedWords, matchEveryWord, wordsOf } from '../../db/search';
+
+/** Arabic-script vowel marks and tatweel, and the Devanagari nukta, which typists usually omit. */
+const optionalMarks = /[\u064b-\u065f]|\u0670|\u0640|\u093c/g;
+/** Arabic yeh, alef maksura, kaf and heh to their Urdu forms, and chandrabindu to anusvara. */
+const letterVariants: Record<string, string> = {
+  '\u064a': '\u06cc',
+  '\u0649': '\u06cc',
+  '\u0643': '\u06a9',
+  '\u0647': '\u06c1',
+  '\u0901': '\u0902',
+};
+const letterVariantPattern = new RegExp(Object.keys(letterVariants).join('|'), 'g');
+
+/** `deburr` covers the Latin letters that Unicode does not decompose, such as ø and ł. */
+const splitWords = (text: string) =>
+  wordsOf(
+    deburr(text.normalize('NFKD'))
+      .replace(optionalMarks, '')
+      .replace(letterVariantPattern, (letter) => letterVariants[letter] ?? letter),
+  );
+
+/** The words of each space-separated term: "J.K. Rowling" gives [[j, k], [rowling]]. */
+const splitTerms = (text: string) =>
+  text
+    .split(/\s+/)
+    .map(splitWords)
+    .filter((words) => words.length > 0);
+
+/** Equal for texts that differ only in case, accents or punctuation. */
+export const getTextKey = (text: string) => splitWords(text).join(' ');
+
+/** Each term both split and joined at its punctuation, so that "jk" finds "J. K." and "brien" finds "O'Brien". */
+function listSpellings(text: string): string[] {
+  const withJoinedInitials = text.replace(/\.\s+(?=\p{L}\.)/gu, '.');
+  const joinedTerms = splitTerms(withJoinedInitials).map((words) => words.join(''));
+  return [...splitWords(text), ...splitWords(text.replace(/['’]/g, ' ')), ...joinedTerms];
+}
+
+export function indexBook(
+  { db, institution }: Scoped,
+  { id, title, author, isbn }: { id: string; title: string; author: string; isbn?: string | null },
+): void {
+  const isbnForms = isbn ? [compactIsbn(isbn), toIsbn10(isbn), toIsbn13(isbn)] : [];
+  const words = new Set([...listSpellings(`${title} ${author}`), ...isbnForms]);
+  db.run(
+    'INSERT OR REPLACE INTO bookSearch (rowid, words) VALUES ((SELECT searchId FROM books WHERE id = ?), ?)',
+    id,
+    indexedWords(institution.id, [...words].join(' ')),
+  );
+}
+
+export function unindexBook({ db }: Scoped, id: string): void {
+  db.run('DELETE FROM bookSearch WHERE rowid = (SELECT searchId FROM books WHERE id = ?)', id);
+}
+
+/** An FTS5 MATCH expression that requires every term of `query`. Undefined when `query` has no words. */
+export function buildBookMatch(institutionId: string, query: string): string | undefined {
+  const matchAny = (spellings: string[]) =>
+    [...new Set(spellings)].map((spelling) => `(${matchEveryWord(institutionId, spelling)})`).join(' OR ');
+
+  const terms = splitTerms(query);
+  if (terms.length === 0) return undefined;
+  const termMatches = new Set(
+    terms.map((words) => `(${matchAny([[...new Set(words)].join(' '), words.join('')])})`),
+  );
+  const everyTerm = [...termMatches].join(' AND ');
+  const isbn = compactIsbn(query);
+  return /^\d{4,12}[\dX]$/.test(isbn) ? `(${everyTerm}) OR ${matchAny([isbn])}` : everyTerm;
+}
