@@ -1,17 +1,16 @@
 import { useState } from 'react';
 import { getLibraryAccount } from '@chalkline/domain/library/desk';
 import type { Loan } from '@chalkline/domain/library/loans';
-import { dotted } from '@chalkline/domain/words';
 import { topics } from '@/constants/topics';
 import { useNav } from '@/hooks/useNav';
 import { useMoney } from '@/hooks/useProfile';
 import { useRead } from '@/hooks/useRead';
 import { Banner } from '../ui/Banner';
+import { Button } from '../ui/Button';
 import { RowGroup } from '../ui/Card';
 import { Section } from '../ui/Layout';
 import { ListRow } from '../ui/ListRow';
 import { Loaded } from '../ui/States';
-import { Button } from '../ui/Button';
 import { describeHoldTiming, getHoldBadge } from './badges';
 import { CancelHoldButton } from './CancelHoldButton';
 import { LoanSheet } from './LoanSheet';
@@ -70,7 +69,7 @@ export function BorrowerAccount({ userId }: { userId: string }) {
                   <ListRow
                     key={hold.id}
                     title={hold.title}
-                    subtitle={dotted(getHoldBadge(hold).label, describeHoldTiming(hold))}
+                    subtitle={`${getHoldBadge(hold).label}\n${describeHoldTiming(hold)}`}
                     topic={getHoldBadge(hold)}
                     trailing={<CancelHoldButton iconOnly hold={hold} />}
                     onPress={() => nav.go('Book', { id: hold.bookId })}

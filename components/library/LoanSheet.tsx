@@ -1,7 +1,7 @@
 import { formatDate } from '@chalkline/domain/dates';
 import { getLoan, renewLoan, returnLoan, type Loan } from '@chalkline/domain/library/loans';
 import { loanDays } from '@chalkline/domain/library/rules';
-import { capitalised, dotted } from '@chalkline/domain/words';
+import { capitalised } from '@chalkline/domain/words';
 import { topics } from '@/constants/topics';
 import { useOnline } from '@/hooks/useOnline';
 import { useMoney, useProfile } from '@/hooks/useProfile';
@@ -77,7 +77,8 @@ export function LoanSheet({ loan: initialLoan, onClose }: LoanSheetProps) {
   return (
     <Sheet title="Loan" onClose={onClose} footer={online && hasButtons && buttons}>
       <SummaryCard title={loan.title} topic={topics.library} badge={getLoanBadge(loan)}>
-        <DetailRow label="Borrower" value={dotted(loan.borrowerName, isLibrarian && loan.borrowerDetail)} />
+        <DetailRow label="Borrower" value={loan.borrowerName} />
+        {isLibrarian && <DetailRow label="Class or post" value={loan.borrowerDetail} />}
         <DetailRow label="Barcode" value={loan.barcode} />
         <DetailRow label="Issued" value={formatDate(loan.issuedAt)} />
         <DetailRow label="Due" value={formatDate(loan.dueAt)} />

@@ -5,7 +5,8 @@ import type { Column, ItemLayout } from '../ui/Table';
 import { describeHoldTiming, getHoldBadge } from './badges';
 import { CancelHoldButton } from './CancelHoldButton';
 
-const describeHold = (hold: Hold) => dotted(getHoldBadge(hold).label, hold.barcode, describeHoldTiming(hold));
+const describeHold = (hold: Hold) =>
+  `${dotted(getHoldBadge(hold).label, hold.barcode)}\n${describeHoldTiming(hold)}`;
 
 const queueColumns: Column<Hold>[] = [
   { title: 'Borrower', flex: 1.2, getValue: (hold) => hold.borrowerName },

@@ -1,5 +1,5 @@
 import type { Checked } from '@chalkline/domain/endpoint';
-import type { Book, BookFields, listBooks } from '@chalkline/domain/library/books';
+import type { Book, BookFields, listBooks, updateBook } from '@chalkline/domain/library/books';
 import { getIsbnKey } from '@chalkline/domain/library/isbn';
 import type { Scoped } from '../../context';
 import { newId } from '../../db/db';
@@ -7,7 +7,7 @@ import { deleteUnused, saveChanges } from '../../db/records';
 import { conflict, found } from '../../http/errors';
 import { page } from '../../http/paging';
 import { audit } from '../audit/trail';
-import { buildBookMatch, getTextKey, indexBook, unindexBook } from './search';
+import { buildBookMatch, getTextKey, indexBooks, unindexBook } from './search';
 
 export type BookRow = Omit<Book, 'copies'>;
 
@@ -27,17 +27,48 @@ const selectBook = <Row>({ db, institution }: Scoped, columns: string, id: strin
 export const getBookRow = (ctx: Scoped, id: string) => selectBook<BookRow>(ctx, rowColumns, id);
 export const getBookWithCopies = (ctx: Scoped, id: string) => selectBook<Book>(ctx, bookColumns, id);
 
+/** The key of the title at `offset` among those that start with `prefix`, if there are that many. */
+function findPrefixedTitleKey(
+  { db, institution }: Scoped,
+  prefix: string,
+  offset: number,
+): string | undefined {
+  const titleKey = db.value(
+    'SELECT titleKey FROM books WHERE institutionId = ? AND titleKey >= ? ORDER BY titleKey LIMIT 1 OFFSET CAST(? AS INTEGER)',
+    institution.id,
+    prefix,
+    offset,
+  );
+  return titleKey?.startsWith(prefix) ? titleKey : undefined;
+}
+
 /** By title. In a search, the titles that start with the query come first. */
-export function searchBooks({ db, institution }: Scoped, query: Checked<typeof listBooks>) {
-  const { q = '', available } = query;
-  const match = buildBookMatch(institution.id, q);
-  return page<Book>(db, query, {
-    select: bookColumns,
-    from: match ? 'bookSearch(@match) hit CROSS JOIN books b ON b.searchId = hit.rowid' : 'books b',
-    where: ['b.institutionId = @scope', available !== undefined && '(b.available > 0) = @available'],
-    orderBy: [...(match ? ['instr(b.titleKey, @queryKey) <> 1'] : []), 'b.titleKey', 'b.id'],
-    params: { scope: institution.id, match, queryKey: getTextKey(q), available: Number(available) },
-  });
+export function searchBooks(
+  ctx: Scoped,
+  { q = '', available, limit = 50, after }: Checked<typeof listBooks>,
+) {
+  const scope = ctx.institution.id;
+  const match = buildBookMatch(scope, q);
+  const queryKey = getTextKey(q);
+  // When such titles fill the first page, as for "the", the other matches need not be read and sorted.
+  const lastKey =
+    match && !after && available === undefined ? findPrefixedTitleKey(ctx, queryKey, limit) : undefined;
+  return page<Book>(
+    ctx.db,
+    { limit, after },
+    {
+      select: bookColumns,
+      from:
+        match && !lastKey ? 'bookSearch(@match) hit CROSS JOIN books b ON b.searchId = hit.rowid' : 'books b',
+      where: [
+        'b.institutionId = @scope',
+        lastKey && 'b.titleKey BETWEEN @queryKey AND @lastKey',
+        available !== undefined && '(b.available > 0) = @available',
+      ],
+      orderBy: [...(match ? ['instr(b.titleKey, @queryKey) <> 1'] : []), 'b.titleKey', 'b.id'],
+      params: { scope, match, queryKey, lastKey, available: Number(available) },
+    },
+  );
 }
 
 /** An undefined field gives an undefined key, which leaves its column unchanged. */
@@ -46,28 +77,47 @@ const getKeyColumns = ({ title, isbn }: Partial<BookFields>) => ({
   isbnKey: isbn && getIsbnKey(isbn),
 });
 
-/** Returns the id of the new book. `fields` must have passed the `bookFields` schema. */
-export function addBook(ctx: Scoped, fields: BookFields): string {
-  const id = newId();
-  ctx.db.insert('books', { ...fields, ...getKeyColumns(fields), id, institutionId: ctx.institution.id });
-  indexBook(ctx, { ...fields, id });
-  return id;
+/** With `id`, changes to that book: an undefined field keeps its value, and null clears `isbn` or `value`. */
+export type BookInput = (BookFields & { id?: undefined }) | BookChanges;
+type BookChanges = Checked<typeof updateBook>;
+
+function insertBookRow(ctx: Scoped, fields: BookFields) {
+  const book = { ...fields, id: newId() };
+  ctx.db.insert('books', { ...book, ...getKeyColumns(fields), institutionId: ctx.institution.id });
+  return book;
 }
 
-/** Undefined fields of `changes` keep their value; null clears `isbn` or `value`. */
-export function editBook(ctx: Scoped, id: string, changes: Partial<BookFields> & { version?: number }): void {
-  const previous = getBookRow(ctx, id);
+function updateBookRow(ctx: Scoped, changes: BookChanges): BookRow {
+  const previous = getBookRow(ctx, changes.id);
   saveChanges(ctx.db, 'books', previous, { ...changes, ...getKeyColumns(changes) });
-  const book = getBookRow(ctx, id);
-  indexBook(ctx, book);
-  if (book.value === previous.value) return;
-  audit(ctx, {
-    action: 'book.revalued',
-    recordId: id,
-    subject: book.title,
-    before: { value: previous.value },
-    after: { value: book.value },
-  });
+  const book = getBookRow(ctx, changes.id);
+  if (book.value !== previous.value) {
+    audit(ctx, {
+      action: 'book.revalued',
+      recordId: book.id,
+      subject: book.title,
+      before: { value: previous.value },
+      after: { value: book.value },
+    });
+  }
+  return book;
+}
+
+/**
+ * Adds or updates books, and returns their ids in the order of `inputs`, which must have passed the
+ * `bookFields` schema. One call for many books is much cheaper than a call for each.
+ */
+export function saveBooks(ctx: Scoped, inputs: BookInput[]): string[] {
+  const books = inputs.map((input) =>
+    input.id === undefined ? insertBookRow(ctx, input) : updateBookRow(ctx, input),
+  );
+  indexBooks(ctx, books);
+  return books.map(({ id }) => id);
+}
+
+export function saveBook(ctx: Scoped, input: BookInput): Book {
+  const [id = ''] = saveBooks(ctx, [input]);
+  return getBookWithCopies(ctx, id);
 }
 
 export function removeBook(ctx: Scoped, id: string): void {

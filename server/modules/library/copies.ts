@@ -45,15 +45,44 @@ function assertBarcodeUnused(ctx: Scoped, barcode: string, exceptCopyId?: string
     throw taken('barcode', `${copy.barcode} is already on a copy of “${copy.title}”.`);
 }
 
-/** Returns the id of the new copy, which goes to the first waiting hold. `barcode` must have passed its schema. */
-export function addCopy(ctx: Scoped, bookId: string, barcode: string): string {
-  if (getBookRow(ctx, bookId).copyCount >= maxCopiesPerBook)
+/**
+ * Adds copies, which go first to waiting holds. Each `barcode` must have passed its schema.
+ * Call inside a transaction. One call for many copies is much cheaper than a call for each.
+ */
+export function addCopies(ctx: Scoped, copies: { bookId: string; barcode: string }[]): void {
+  const { db, institution } = ctx;
+  const rows = copies.map((copy) => ({ ...copy, id: newId() }));
+  const insertedIds = new Set(
+    db.column(
+      `INSERT INTO bookCopies (id, institutionId, bookId, barcode)
+       SELECT entry.value ->> 'id', b.institutionId, b.id, entry.value ->> 'barcode'
+       FROM json_each(?) entry CROSS JOIN books b ON b.id = entry.value ->> 'bookId' WHERE b.institutionId = ?
+       ON CONFLICT DO NOTHING RETURNING id`,
+      JSON.stringify(rows),
+      institution.id,
+    ),
+  );
+  const rejectedRow = rows.find(({ id }) => !insertedIds.has(id));
+  if (rejectedRow) {
+    // One of these two throws the reason.
+    getBookRow(ctx, rejectedRow.bookId);
+    assertBarcodeUnused(ctx, rejectedRow.barcode);
+  }
+
+  const bookIds = JSON.stringify([...new Set(copies.map(({ bookId }) => bookId))]);
+  if (
+    db.has(
+      'SELECT 1 FROM books WHERE id IN (SELECT entry.value FROM json_each(?) entry) AND copyCount > ?',
+      bookIds,
+      maxCopiesPerBook,
+    )
+  )
     throw conflict(`A book can have at most ${maxCopiesPerBook} copies.`, 'copy_limit');
-  assertBarcodeUnused(ctx, barcode);
-  const id = newId();
-  ctx.db.insert('bookCopies', { id, institutionId: ctx.institution.id, bookId, barcode });
-  advanceQueue(ctx, bookId);
-  return id;
+  const awaitedBookIds = db.column(
+    `SELECT DISTINCT bookId FROM holds WHERE bookId IN (SELECT value FROM json_each(?)) AND status = 'waiting'`,
+    bookIds,
+  );
+  for (const bookId of awaitedBookIds) advanceQueue(ctx, bookId);
 }
 
 /** The institution's next unused barcode. Its prefix keeps it distinct from admission numbers. */

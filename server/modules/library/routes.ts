@@ -3,10 +3,10 @@ import * as deskApi from '@chalkline/domain/library/desk';
 import * as holdApi from '@chalkline/domain/library/holds';
 import * as loanApi from '@chalkline/domain/library/loans';
 import { ok, route } from '../../http/route';
-import { addBook, editBook, getBookWithCopies, removeBook, searchBooks } from './books';
+import { getBookWithCopies, removeBook, saveBook, searchBooks } from './books';
 import { assertBorrowerVisible, resolveBorrowerId } from './borrowers';
 import { issueCopy, markCopyFound, markCopyLost, renewOpenLoan, returnCopy } from './circulation';
-import { addCopy, editCopy, generateBarcode, getCopy, listNewestCopies, removeCopy } from './copies';
+import { addCopies, editCopy, generateBarcode, getCopy, listNewestCopies, removeCopy } from './copies';
 import { findCodeMatches, loadAccount, summariseDesk } from './desk';
 import { setFineStatus } from './fines';
 import { cancelOpenHold, getVisibleHold, listVisibleHolds, placeHold } from './holds';
@@ -14,12 +14,9 @@ import { getVisibleLoan, listVisibleLoans } from './loans';
 
 const catalogueRoutes = [
   route(bookApi.listBooks, searchBooks),
-  route(bookApi.createBook, (ctx, fields) => getBookWithCopies(ctx, addBook(ctx, fields))),
+  route(bookApi.createBook, saveBook),
   route(bookApi.getBook, (ctx, { id }) => getBookWithCopies(ctx, id)),
-  route(bookApi.updateBook, (ctx, { id, ...changes }) => {
-    editBook(ctx, id, changes);
-    return getBookWithCopies(ctx, id);
-  }),
+  route(bookApi.updateBook, saveBook),
   route(bookApi.deleteBook, (ctx, { id }) => {
     removeBook(ctx, id);
     return ok;
@@ -28,11 +25,14 @@ const catalogueRoutes = [
 
 const copyRoutes = [
   route(bookApi.createCopy, (ctx, { id, barcode }) => {
-    addCopy(ctx, id, barcode);
+    addCopies(ctx, [{ bookId: id, barcode }]);
     return { ...getBookWithCopies(ctx, id), barcode };
   }),
   route(bookApi.generateCopies, (ctx, { id, count }) => {
-    for (let index = 0; index < count; index++) addCopy(ctx, id, generateBarcode(ctx));
+    addCopies(
+      ctx,
+      Array.from({ length: count }, () => ({ bookId: id, barcode: generateBarcode(ctx) })),
+    );
     return getBookWithCopies(ctx, id);
   }),
   route(bookApi.listCopies, listNewestCopies),

@@ -1,3 +1,4 @@
+import type { BookFields } from '@chalkline/domain/library/books';
 import { compactIsbn, toIsbn10, toIsbn13 } from '@chalkline/domain/library/isbn';
 import deburr from 'lodash.deburr';
 import type { Scoped } from '../../context';
@@ -36,20 +37,26 @@ export const getTextKey = (text: string) => splitWords(text).join(' ');
 /** Each term both split and joined at its punctuation, so that "jk" finds "J. K." and "brien" finds "O'Brien". */
 function listSpellings(text: string): string[] {
   const withJoinedInitials = text.replace(/\.\s+(?=\p{L}\.)/gu, '.');
-  const joinedTerms = splitTerms(withJoinedInitials).map((words) => words.join(''));
-  return [...splitWords(text), ...splitWords(text.replace(/['’]/g, ' ')), ...joinedTerms];
+  const punctuatedTerms = withJoinedInitials.split(/\s+/).filter((term) => /.\W./.test(term));
+  const variants = punctuatedTerms.flatMap((term) => [
+    splitWords(term).join(''),
+    ...splitWords(term.replace(/['’]/g, ' ')),
+  ]);
+  return [...splitWords(text), ...variants];
 }
 
-export function indexBook(
-  { db, institution }: Scoped,
-  { id, title, author, isbn }: { id: string; title: string; author: string; isbn?: string | null },
-): void {
+function listSearchWords({ title, author, isbn }: BookFields): string {
   const isbnForms = isbn ? [compactIsbn(isbn), toIsbn10(isbn), toIsbn13(isbn)] : [];
-  const words = new Set([...listSpellings(`${title} ${author}`), ...isbnForms]);
+  return [...new Set([...listSpellings(`${title} ${author}`), ...isbnForms])].join(' ');
+}
+
+/** One statement for all of `books`, because FTS5 writes a new segment for each statement. */
+export function indexBooks({ db, institution }: Scoped, books: (BookFields & { id: string })[]): void {
+  const wordsById = books.map((book) => [book.id, indexedWords(institution.id, listSearchWords(book))]);
   db.run(
-    'INSERT OR REPLACE INTO bookSearch (rowid, words) VALUES ((SELECT searchId FROM books WHERE id = ?), ?)',
-    id,
-    indexedWords(institution.id, [...words].join(' ')),
+    `INSERT OR REPLACE INTO bookSearch (rowid, words)
+     SELECT b.searchId, entry.value FROM json_each(?) entry CROSS JOIN books b ON b.id = entry.key ORDER BY 1`,
+    JSON.stringify(Object.fromEntries(wordsById)),
   );
 }
 
