@@ -66,3 +66,16 @@ test('discarding a draft returns to the list of runs', async ({ school, signInAs
 
   await expect(getVisibleText(page, 'No payroll runs yet')).toBeVisible();
 });
+
+test('a leaving date that removes the open payslip returns to its draft', async ({ school, signInAs }) => {
+  await setSalary(school);
+  const { run } = await createDraft(school);
+  const page = await signInAs(school.admin, `payroll/runs/${run.id}`);
+
+  await pressButton(page, /^Tina Teacher/);
+  await pressButton(page, 'Edit salary');
+  await fillFields(page, { 'Leaving date': '2026-05-31' });
+  await pressButton(page, 'Save');
+
+  await expect(getVisibleText(page, 'Set a salary and its payslip appears here')).toBeVisible();
+});
