@@ -4,6 +4,7 @@ import { openData } from '@chalkline/server/dataDir';
 import { readSettings } from '@chalkline/server/settings';
 import type { FastifyPluginAsync } from 'fastify';
 import { ensureSampleData } from './sample/index';
+import { startGatewayServer } from './standIns/gatewayServer';
 import { startSmsServer } from './standIns/smsServer';
 import { startSmtpServer } from './standIns/smtpServer';
 
@@ -28,6 +29,7 @@ export async function startDevServer(options: DevServerOptions) {
   const standIns = [
     await startSmtpServer(({ to, subject, text }) => log?.(`\nE-mail to ${to}: ${subject}\n${text}\n`)),
     await startSmsServer(({ to, text }) => log?.(`\nSMS to ${to}: ${text}\n`)),
+    await startGatewayServer(publicHost),
   ];
   const standInSettings = Object.fromEntries(standIns.flatMap((standIn) => Object.entries(standIn.settings)));
   const settings = readSettings({ DATA_DIR: dataDirectory, LOG_LEVEL: 'warn', ...standInSettings });

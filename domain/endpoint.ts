@@ -16,6 +16,8 @@ export interface Endpoint {
   limit?: 'signIn' | 'send' | 'upload';
   /** Takes a multipart `file` of at most this many megabytes. */
   uploadMegabytes?: number;
+  /** The handler reads `request.body` as unparsed bytes, as checking a signature requires. */
+  rawBody?: true;
 }
 
 export const endpoint = <const E extends Endpoint>(declared: E) => declared;
@@ -47,8 +49,8 @@ export interface ErrorBody {
   fields?: Record<string, string>;
 }
 
-export const takesJson = ({ method, uploadMegabytes }: Endpoint) =>
-  (method === 'POST' || method === 'PUT') && !uploadMegabytes;
+export const takesJson = ({ method, uploadMegabytes, rawBody }: Endpoint) =>
+  (method === 'POST' || method === 'PUT') && !uploadMegabytes && !rawBody;
 
 export function toRequest(target: Endpoint, input: object = {}): { url: string; body?: object } {
   const rest = new Map<string, unknown>(Object.entries(input));

@@ -1,3 +1,131 @@
+import { addDays } from '@chalkline/domain/dates';
+import { createFeeHead, setFeeHeadStudent } from '@chalkline/domain/fees/heads';
+import {
+  createInvoice,
+  generateInvoices,
+  listInvoices,
+  waiveInvoice,
+  type Invoice,
+} from '@chalkline/domain/fees/invoices';
+import { createPayment, reversePayment } from '@chalkline/domain/fees/payments';
+import { createConcession } from '@chalkline/domain/fees/waivers';
 import type { SampleInstitution } from './institution';
+import { getCyclicItem, getSeededFraction, pickSeededItem } from './random';
 
-export async function seedFees(_institution: SampleInstitution): Promise<void> {}
+const toPaise = (rupees: number) => rupees * 100;
+
+/** Days from today. Two terms are past due and the third is coming. */
+const termOffsets = { first: -140, second: -20, third: 45 };
+
+async function seedClassFees({ admin, details, sections, today }: SampleInstitution, className: string) {
+  const students = sections
+    .filter((section) => section.className === className)
+    .flatMap((section) => section.students);
+  const dueDate = addDays(today, termOffsets.first);
+  const laterDueDates = [addDays(today, termOffsets.second), addDays(today, termOffsets.third)];
+  const tuition = (details.type === 'college' ? 48_000 : 12_000) + 3000 * Number(className.at(-1));
+
+  await admin.call(createFeeHead, {
+    className,
+    name: 'Tuition',
+    amount: toPaise(tuition),
+    dueDate,
+    laterDueDates,
+  });
+  await admin.call(createFeeHead, { className, name: 'Library and lab', amount: toPaise(2500), dueDate });
+  const bus = await admin.call(createFeeHead, {
+    className,
+    name: 'Bus',
+    amount: toPaise(9000),
+    dueDate,
+    laterDueDates,
+    optional: true,
+  });
+
+  for (const [index, { id: studentId }] of students.entries()) {
+    if (index % 5 === 0) await admin.call(setFeeHeadStudent, { id: bus.id, studentId, applies: true });
+    if (index % 17 === 3) {
+      await admin.call(createConcession, {
+        studentId,
+        percent: 25,
+        feeHeadName: 'Tuition',
+        reason: 'Merit scholarship',
+      });
+    }
+  }
+  const run = await admin.call(generateInvoices, { className });
+  const invoices: Invoice[] = [];
+  let after: string | undefined;
+  do {
+    const page = await admin.call(listInvoices, { runId: run.id, limit: 200, after });
+    invoices.push(...page.items);
+    after = page.next ?? undefined;
+  } while (after);
+  return invoices;
+}
+
+/** Days from today on which the family pays, or undefined if it has not paid. */
+function getPaymentOffset(
+  { sections, today }: SampleInstitution,
+  { studentId, admissionNo, dueDate }: Invoice,
+) {
+  const isTestLogin = sections[0]?.students[0]?.id === studentId;
+  const lateness = isTestLogin ? 0.9 : getSeededFraction('lateness', admissionNo);
+  const spread = getSeededFraction('payday', admissionNo);
+  if (dueDate === addDays(today, termOffsets.first) && lateness < 0.96)
+    return termOffsets.first - 15 + Math.floor(100 * spread ** 3);
+  if (dueDate === addDays(today, termOffsets.second) && lateness < 0.8)
+    return Math.min(0, termOffsets.second - 25 + Math.floor(48 * spread));
+  return undefined;
+}
+
+async function seedPayments(institution: SampleInstitution, invoices: Invoice[]) {
+  const { admin, limitedAdmins, today, setDate } = institution;
+  const cashiers = [admin, ...limitedAdmins.filter(({ user }) => user.duties?.includes('fees'))];
+  const plannedPayments = invoices
+    .flatMap((invoice) => {
+      const offset = getPaymentOffset(institution, invoice);
+      return offset === undefined ? [] : [{ invoice, offset }];
+    })
+    .sort((left, right) => left.offset - right.offset);
+
+  for (const [index, { invoice, offset }] of plannedPayments.entries()) {
+    setDate(addDays(today, offset));
+    const cashier = pickSeededItem(cashiers, 'cashier', index);
+    const isCheque = index % 3 === 0;
+    const payment = await cashier.call(createPayment, {
+      invoiceId: invoice.id,
+      amount: index % 23 === 7 ? toPaise(5000) : invoice.balance,
+      method: isCheque ? 'cheque' : 'cash',
+      reference: isCheque ? String(204_100 + 37 * index) : null,
+    });
+    if (index % 120 === 99) await cashier.call(reversePayment, { id: payment.id, reason: 'Cheque bounced' });
+  }
+}
+
+export async function seedFees(institution: SampleInstitution): Promise<void> {
+  const { admin, sections, today, setDate } = institution;
+  setDate(addDays(today, termOffsets.first - 20));
+  const invoices = [];
+  for (const className of new Set(sections.map((section) => section.className))) {
+    invoices.push(...(await seedClassFees(institution, className)));
+  }
+  await seedPayments(institution, invoices);
+
+  setDate(today);
+  const { className, students } = getCyclicItem(sections, 0);
+  const dueDate = addDays(today, 14);
+  const { id } = await admin.call(createInvoice, {
+    studentId: getCyclicItem(students, 1).id,
+    name: 'Broken lab glassware',
+    amount: toPaise(600),
+    dueDate,
+  });
+  await admin.call(waiveInvoice, {
+    id,
+    amount: toPaise(300),
+    reason: 'Accident, half waived by the principal',
+  });
+  // Left unbilled, so that there is something to generate.
+  await admin.call(createFeeHead, { className, name: 'Study trip', amount: toPaise(1200), dueDate });
+}

@@ -56,6 +56,28 @@ function rateLimitOf({ limit }: Endpoint) {
   );
 }
 
+function registerRoute(api: FastifyInstance, core: Core, { endpoint, handle }: Route): void {
+  const { method, path, access, input } = endpoint;
+  const source = takesJson(endpoint) ? 'body' : 'query';
+  api.route({
+    method,
+    url: path,
+    schema: schemaOf(endpoint),
+    exposeHeadRoute: false,
+    config: { endpoint, rateLimit: rateLimitOf(endpoint) },
+    onRequest(request, reply, next) {
+      reply.header('cache-control', 'no-store').header('x-content-type-options', 'nosniff');
+      if (access !== 'public') request.signedIn = authenticate(core, access, request.headers.authorization);
+      next();
+    },
+    handler: (request, reply) =>
+      handle(request.signedIn ?? core, Object.assign({}, input && request[source], request.params), {
+        request,
+        reply,
+      }),
+  });
+}
+
 export function registerRoutes(api: FastifyInstance, core: Core, routes: Route[]): void {
   api.decorateRequest('signedIn', null);
   api.setValidatorCompiler<z.ZodType>(
@@ -73,25 +95,12 @@ export function registerRoutes(api: FastifyInstance, core: Core, routes: Route[]
       throw new Error(`${String(method)} ${url} does not say who may call it.`);
   });
 
-  for (const { endpoint, handle } of routes) {
-    const { method, path, access, input } = endpoint;
-    const source = takesJson(endpoint) ? 'body' : 'query';
-    api.route({
-      method,
-      url: path,
-      schema: schemaOf(endpoint),
-      exposeHeadRoute: false,
-      config: { endpoint, rateLimit: rateLimitOf(endpoint) },
-      onRequest(request, reply, next) {
-        reply.header('cache-control', 'no-store').header('x-content-type-options', 'nosniff');
-        if (access !== 'public') request.signedIn = authenticate(core, access, request.headers.authorization);
-        next();
-      },
-      handler: (request, reply) =>
-        handle(request.signedIn ?? core, Object.assign({}, input && request[source], request.params), {
-          request,
-          reply,
-        }),
-    });
-  }
+  for (const route of routes.filter(({ endpoint }) => !endpoint.rawBody)) registerRoute(api, core, route);
+
+  // Body parsers belong to a Fastify scope, so raw-body routes get their own.
+  api.register(async (rawApi) => {
+    rawApi.removeAllContentTypeParsers();
+    rawApi.addContentTypeParser('*', { parseAs: 'buffer' }, (_request, body, done) => done(null, body));
+    for (const route of routes.filter(({ endpoint }) => endpoint.rawBody)) registerRoute(rawApi, core, route);
+  });
 }

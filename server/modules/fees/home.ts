@@ -1,7 +1,32 @@
+import { allows } from '@chalkline/domain/access';
+import { feeOffice } from '@chalkline/domain/fees/access';
 import type { Home } from '@chalkline/domain/home';
 import type { Student } from '@chalkline/domain/students';
-import type { Caller } from '../../context';
+import { isMember, type Caller } from '../../context';
+import { getOverdueAmount } from './invoiceRecords';
+import { getInstitutionTotals, getStudentBalance } from './ledger';
+import { countMismatchedOrders } from './orderRecords';
+import { getCollectedToday } from './takings';
 
-export function getFeesHome(_ctx: Caller, _student?: Student): Home['fees'] {
-  return undefined;
+export function getFeesHome(ctx: Caller, student?: Student): Home['fees'] {
+  if (!isMember(ctx)) {
+    return {
+      trust: ctx.db.all(
+        `SELECT currency, min(country) AS country, sum(collected - refunded) AS collected, sum(outstanding) AS outstanding
+         FROM institutions JOIN feeTotals ON institutionId = id GROUP BY currency`,
+      ),
+    };
+  }
+  if (student) {
+    const { outstanding } = getStudentBalance(ctx, student.id);
+    return { family: { outstanding, overdue: getOverdueAmount(ctx, student.id) } };
+  }
+  if (!allows(feeOffice, ctx.user)) return undefined;
+  return {
+    office: {
+      collectedToday: getCollectedToday(ctx),
+      outstanding: getInstitutionTotals(ctx).outstanding,
+      mismatchCount: countMismatchedOrders(ctx),
+    },
+  };
 }

@@ -1,0 +1,92 @@
+import { formatMonth } from '@chalkline/domain/dates';
+import { getDues, getFeeSummary } from '@chalkline/domain/fees/reports';
+import { counted, dotted } from '@chalkline/domain/words';
+import { ChartCard } from '@/components/fees/ChartCard';
+import { TotalsStatement } from '@/components/fees/TotalsStatement';
+import { SummaryCard } from '@/components/ui/Details';
+import { Grid, Stack } from '@/components/ui/Layout';
+import { Screen } from '@/components/ui/Screen';
+import { Loaded } from '@/components/ui/States';
+import { topics } from '@/constants/topics';
+import { useWide } from '@/contexts/appearance';
+import { useNav } from '@/hooks/useNav';
+import { useInstitution, useMoney } from '@/hooks/useProfile';
+import { useRead } from '@/hooks/useRead';
+
+function Collections() {
+  const institution = useInstitution();
+  const formatAmount = useMoney();
+  const read = useRead(getFeeSummary, {});
+  return (
+    <Loaded read={read}>
+      {({ months, ...totals }) => {
+        const firstIndex = months.findIndex(({ amount }) => amount > 0);
+        return (
+          <Stack gap={16}>
+            <SummaryCard title="All fees" subtitle="Since the first invoice" topic={topics.fees}>
+              <TotalsStatement totals={totals} locale={institution} />
+            </SummaryCard>
+            <ChartCard
+              title="Collections by month"
+              bars={(firstIndex < 0 ? [] : months.slice(firstIndex)).map(({ month, amount }) => ({
+                label: formatMonth(month),
+                value: amount,
+                valueText: formatAmount(amount),
+                tone: 'success',
+              }))}
+            />
+          </Stack>
+        );
+      }}
+    </Loaded>
+  );
+}
+
+function Dues() {
+  const nav = useNav();
+  const formatAmount = useMoney();
+  const read = useRead(getDues, {});
+  return (
+    <Loaded read={read}>
+      {({ byClass, byAge }) => (
+        <Stack gap={16}>
+          <ChartCard
+            title="Dues by age"
+            bars={byAge.map(({ label, amount }, index) => ({
+              label,
+              value: amount,
+              valueText: formatAmount(amount),
+              tone: index === 0 ? 'primary' : 'danger',
+            }))}
+          />
+          <ChartCard
+            title="Dues by class"
+            bars={byClass.map(({ className, studentCount, outstanding, overdue }) => ({
+              label: className ?? 'Students who have left',
+              value: outstanding,
+              valueText: formatAmount(outstanding),
+              caption: dotted(
+                counted(studentCount, 'student'),
+                overdue > 0 && `${formatAmount(overdue)} overdue`,
+              ),
+              tone: 'warning',
+              onPress: className && overdue > 0 ? () => nav.go('Defaulters', { className }) : undefined,
+            }))}
+          />
+        </Stack>
+      )}
+    </Loaded>
+  );
+}
+
+export default function FeeReportsScreen() {
+  const wide = useWide();
+  return (
+    <Screen>
+      <Grid columnCount={wide ? 2 : 1} gap={16}>
+        <Collections />
+        <Dues />
+      </Grid>
+    </Screen>
+  );
+}

@@ -1,0 +1,90 @@
+import { StackActions, useNavigation } from '@react-navigation/native';
+import { getPayment, resolveMismatch, reversePayment, type Payment } from '@chalkline/domain/fees/payments';
+import { ReasonButton } from '@/components/fees/ReasonButton';
+import { ReceiptButton } from '@/components/fees/ReceiptButton';
+import { ReceiptDetails } from '@/components/fees/ReceiptDetails';
+import { UnsettledPayment } from '@/components/fees/UnsettledPayment';
+import { Button, ButtonRow } from '@/components/ui/Button';
+import { LoadedScreen, Screen } from '@/components/ui/Screen';
+import { useNav } from '@/hooks/useNav';
+import { useOnline } from '@/hooks/useOnline';
+import { useProfile } from '@/hooks/useProfile';
+import { useRead } from '@/hooks/useRead';
+
+function FamilyActions({ payment: { id, studentId, checkoutUrl } }: { payment: Payment }) {
+  const navigation = useNavigation();
+  const nav = useNav();
+  const online = useOnline();
+  return (
+    <ButtonRow>
+      {checkoutUrl ? (
+        <Button
+          label="Continue to payment"
+          disabled={!online}
+          onPress={() => nav.replace('Checkout', { id })}
+        />
+      ) : null}
+      <Button
+        variant="secondary"
+        label="Back to fees"
+        onPress={() => navigation.dispatch(StackActions.popTo('Fees', { studentId }))}
+      />
+    </ButtonRow>
+  );
+}
+
+function OfficeActions({ payment }: { payment: Payment }) {
+  const { id, studentId, method, status, receiptNo, reversed, mismatched } = payment;
+  const nav = useNav();
+  return (
+    <ButtonRow>
+      <Button
+        variant="secondary"
+        label="Student's account"
+        onPress={() => nav.go('FeeCounter', { studentId })}
+      />
+      {status === 'success' && !reversed && (
+        <ReasonButton
+          label="Reverse"
+          title={`Reverse ${receiptNo}`}
+          warning={`Its invoices are owed again${method === 'online' ? ', and the money becomes credit' : ''}. The family is told the reason. This cannot be undone.`}
+          endpoint={reversePayment}
+          id={id}
+          successMessage="Payment reversed"
+        />
+      )}
+      {mismatched && (
+        <ReasonButton
+          label="Mark as resolved"
+          title="Resolve this payment"
+          warning="First refund it at the gateway, or record what was received at the counter. This marks the online payment as failed."
+          endpoint={resolveMismatch}
+          id={id}
+          successMessage="Payment resolved"
+        />
+      )}
+    </ButtonRow>
+  );
+}
+
+export default function PaymentScreen({ id }: { id: string }) {
+  const { family } = useProfile();
+  const read = useRead(getPayment, { id });
+  return (
+    <LoadedScreen read={read}>
+      {(payment) => {
+        const succeeded = payment.status === 'success';
+        return (
+          <Screen
+            narrow
+            title={succeeded ? 'Receipt' : undefined}
+            footer={succeeded && <ReceiptButton paymentId={id} />}
+          >
+            {succeeded ? <ReceiptDetails paymentId={id} /> : <UnsettledPayment payment={payment} />}
+            {family ? <FamilyActions payment={payment} /> : <OfficeActions payment={payment} />}
+          </Screen>
+        );
+      }}
+    </LoadedScreen>
+  );
+}

@@ -1,0 +1,28 @@
+import { useEffect, useState } from 'react';
+import { getPayment } from '@chalkline/domain/fees/payments';
+import { GatewayPage } from '@/components/fees/GatewayPage';
+import { LoadedScreen, Screen } from '@/components/ui/Screen';
+import { useNav } from '@/hooks/useNav';
+import { useRead } from '@/hooks/useRead';
+
+export default function CheckoutScreen({ id }: { id: string }) {
+  const nav = useNav();
+  const read = useRead(getPayment, { id });
+  const [returned, setReturned] = useState(false);
+  const finished = returned || read.data?.checkoutUrl === null;
+  useEffect(() => {
+    if (finished) nav.replace('Payment', { id });
+  }, [finished, id, nav]);
+
+  return (
+    <LoadedScreen read={read}>
+      {({ checkoutUrl }) => (
+        <Screen scrollable={false}>
+          {checkoutUrl ? (
+            <GatewayPage paymentId={id} checkoutUrl={checkoutUrl} onReturn={() => setReturned(true)} />
+          ) : null}
+        </Screen>
+      )}
+    </LoadedScreen>
+  );
+}

@@ -1,0 +1,90 @@
+import { useEffect } from 'react';
+import { getFeeAccount, type FeeAccount } from '@chalkline/domain/fees/accounts';
+import { AccountTotals } from '@/components/fees/AccountTotals';
+import { AmountDueCard } from '@/components/fees/AmountDueCard';
+import { InvoiceCard } from '@/components/fees/InvoiceCard';
+import { useReceiptLayout } from '@/components/fees/layouts';
+import { PendingOrders } from '@/components/fees/PendingOrders';
+import { ChildSwitcher } from '@/components/students/ChildSwitcher';
+import { Banner } from '@/components/ui/Banner';
+import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
+import { Section } from '@/components/ui/Layout';
+import { Screen } from '@/components/ui/Screen';
+import { EmptyState, Loaded } from '@/components/ui/States';
+import { Table } from '@/components/ui/Table';
+import { Text } from '@/components/ui/Text';
+import { topics } from '@/constants/topics';
+import { useNav } from '@/hooks/useNav';
+import { useMoney, useProfile } from '@/hooks/useProfile';
+import { useRead } from '@/hooks/useRead';
+import { chooseChild } from '@/services/session';
+
+function AccountDetails({ account }: { account: FeeAccount }) {
+  const { student, credit, invoices, receipts, pendingOrders } = account;
+  const nav = useNav();
+  const formatAmount = useMoney();
+  const receiptLayout = useReceiptLayout();
+  if (invoices.length + receipts.length === 0)
+    return <EmptyState topic={topics.fees} message="No invoices yet" />;
+  return (
+    <>
+      <PendingOrders orders={pendingOrders} />
+      {credit > 0 && (
+        <Banner
+          tone="info"
+          message={`You have ${formatAmount(credit)} in credit`}
+          detail="The office can set it against an invoice, or refund it."
+        />
+      )}
+      <Card>
+        <AccountTotals {...account} />
+      </Card>
+      <Section
+        title="Invoices"
+        action={
+          <Button
+            compact
+            variant="text"
+            label="Ledger"
+            onPress={() => nav.go('FeeLedger', { studentId: student.id })}
+          />
+        }
+      >
+        {invoices.map((invoice) => (
+          <InvoiceCard key={invoice.id} invoice={invoice} />
+        ))}
+      </Section>
+      <Section title="Receipts">
+        {receipts.length > 0 ? (
+          <Table items={receipts} {...receiptLayout} />
+        ) : (
+          <Text muted>No payments yet</Text>
+        )}
+      </Section>
+    </>
+  );
+}
+
+/** `studentId` comes from a notice's link, and selects that child. */
+export default function FeesScreen({ studentId }: { studentId?: string }) {
+  const { student } = useProfile();
+  const read = useRead(getFeeAccount, student !== undefined && { id: student.id });
+  useEffect(() => {
+    if (studentId) chooseChild(studentId);
+  }, [studentId]);
+
+  return (
+    <Screen narrow>
+      <ChildSwitcher />
+      {student ? (
+        <>
+          <AmountDueCard studentId={student.id} account={read.data} />
+          <Loaded read={read}>{(account) => <AccountDetails account={account} />}</Loaded>
+        </>
+      ) : (
+        <EmptyState topic={topics.fees} message="No child is linked to this account. Ask the office." />
+      )}
+    </Screen>
+  );
+}

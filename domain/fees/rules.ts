@@ -1,0 +1,57 @@
+import { minorPerUnit, shareOf } from '../money';
+
+export const invoiceStatuses = ['unpaid', 'partial', 'paid', 'waived'] as const;
+export type InvoiceStatus = (typeof invoiceStatuses)[number];
+
+export function getInvoiceStatus({
+  total,
+  paid,
+  waived,
+}: Record<'total' | 'paid' | 'waived', number>): InvoiceStatus {
+  if (waived === total) return 'waived';
+  if (paid + waived === total) return 'paid';
+  return paid + waived === 0 ? 'unpaid' : 'partial';
+}
+
+export const formatReceiptNo = (number: number): string => `R-${String(number).padStart(6, '0')}`;
+
+/** Reads `R-000042`, `r42` or `42`. Null for anything else. */
+export function parseReceiptNo(text: string): number | null {
+  const digits = /^(?:r[- ]?)?(\d{1,12})$/i.exec(text)?.[1];
+  return digits ? Number(digits) : null;
+}
+
+export const sumField = <Field extends string>(rows: Record<Field, number>[], field: Field): number =>
+  rows.reduce((sum, row) => sum + row[field], 0);
+
+/** Equal instalments in whole currency units. The first also takes the remainder. */
+export function splitIntoInstalments(
+  { amount, dueDate, laterDueDates }: { amount: number; dueDate: string; laterDueDates: string[] },
+  currency: string,
+): { amount: number; dueDate: string }[] {
+  const unit = minorPerUnit(currency);
+  const laterAmount = Math.floor(amount / unit / (laterDueDates.length + 1)) * unit;
+  return [
+    { amount: amount - laterAmount * laterDueDates.length, dueDate },
+    ...laterDueDates.map((laterDueDate) => ({ amount: laterAmount, dueDate: laterDueDate })),
+  ];
+}
+
+/** `percent` has at most two decimals. Rounds half up. */
+export const getConcessionAmount = (amount: number, percent: number): number =>
+  shareOf(amount, Math.round(percent * 100), 10_000);
+
+/** Spreads `amount` over `invoices` in order, and omits those that get nothing. */
+export function allocateAmount<Invoice extends { balance: number }>(
+  amount: number,
+  invoices: Invoice[],
+): { invoice: Invoice; amount: number }[] {
+  const allocations = [];
+  let remaining = amount;
+  for (const invoice of invoices) {
+    const share = Math.min(remaining, invoice.balance);
+    if (share > 0) allocations.push({ invoice, amount: share });
+    remaining -= share;
+  }
+  return allocations;
+}

@@ -1,0 +1,57 @@
+import * as api from '@chalkline/domain/fees/heads';
+import { page } from '../../http/paging';
+import { ok, route } from '../../http/route';
+import {
+  addFeeHead,
+  changeFeeHead,
+  classMembersSql,
+  feeHeadColumns,
+  getFeeHeadInScope,
+  removeFeeHead,
+  setFeeHeadApplies,
+} from './heads';
+
+export const headRoutes = [
+  route(api.listFeeHeads, ({ db, institution }, query) =>
+    page<api.FeeHead>(db, query, {
+      select: feeHeadColumns,
+      from: 'feeHeads h',
+      where: [
+        'institutionId = @scope',
+        query.year && 'year = @year',
+        query.className && 'className = @className',
+      ],
+      orderBy: ['h.year', 'h.className', 'h.dueDate', 'h.id'],
+      params: { scope: institution.id },
+    }),
+  ),
+
+  route(api.createFeeHead, addFeeHead),
+
+  route(api.getFeeHead, (ctx, { id }) => getFeeHeadInScope(ctx, id)),
+
+  route(api.updateFeeHead, (ctx, { id, ...changes }) => changeFeeHead(ctx, id, changes)),
+
+  route(api.deleteFeeHead, (ctx, { id }) => {
+    removeFeeHead(ctx, id);
+    return ok;
+  }),
+
+  route(api.listFeeHeadStudents, (ctx, query) => {
+    const { year, className, optional } = getFeeHeadInScope(ctx, query.id);
+    return page<api.FeeHeadStudent>(ctx.db, query, {
+      select: `s.id, u.name, s.admissionNo, s.sectionLabel,
+        coalesce((SELECT applies FROM feeHeadStudents WHERE feeHeadId = @id AND studentId = s.id), NOT @optional) AS "applies:bool",
+        s.id IN (SELECT billedStudentId FROM invoiceItems WHERE feeHeadId = @id AND billedStudentId IS NOT NULL) AS "billed:bool"`,
+      from: `(${classMembersSql}) s CROSS JOIN users u ON u.id = s.userId`,
+      where: [query.q && 'instr(lower(u.name), lower(@q)) OR s.admissionNo = @q'],
+      orderBy: ['u.name', 's.id'],
+      params: { scope: ctx.institution.id, year, className, optional: Number(optional) },
+    });
+  }),
+
+  route(api.setFeeHeadStudent, (ctx, { id, studentId, applies }) => {
+    setFeeHeadApplies(ctx, id, studentId, applies);
+    return ok;
+  }),
+];

@@ -1,0 +1,83 @@
+import type { OrderState } from '../../adapters/gateway';
+import type { Core, Scoped } from '../../context';
+import { conflict, found } from '../../http/errors';
+import { audit } from '../audit/trail';
+import { scopedTo } from '../institutions/records';
+import { findOrder, requireGateway, type OrderRecord } from './orderRecords';
+import type { PaymentRecord, PaymentShare } from './paymentRecords';
+import { issueReceipt } from './receipts';
+import { getStudentInScope } from './scope';
+
+const getAuditTarget = (ctx: Scoped, { id, studentId }: OrderRecord) => ({
+  recordId: id,
+  subject: getStudentInScope(ctx, studentId).name,
+});
+
+export function markOrderFailed({ db }: Core, orderId: string): void {
+  db.run(`UPDATE gatewayOrders SET status = 'failed' WHERE id = ? AND status = 'pending'`, orderId);
+}
+
+function settleOrder(ctx: Scoped, order: OrderRecord) {
+  const shares = ctx.db.all<PaymentShare>(
+    'SELECT id, invoiceId, amount FROM payments WHERE gatewayOrderId = ? ORDER BY id',
+    order.id,
+  );
+  ctx.db.update('gatewayOrders', order.id, { status: 'success', nextCheckAt: null, mismatched: false });
+  issueReceipt(ctx, getStudentInScope(ctx, order.studentId), shares, {
+    method: 'online',
+    gatewayOrderId: order.id,
+  });
+}
+
+function flagMismatch(ctx: Scoped, order: OrderRecord, reported: { amount: number; currency: string }) {
+  const alreadyFlagged = order.reportedAmount !== null;
+  if (alreadyFlagged) return;
+  const after = { reportedAmount: reported.amount, reportedCurrency: reported.currency };
+  ctx.db.update('gatewayOrders', order.id, { mismatched: true, ...after });
+  audit(ctx, {
+    action: 'payment.mismatched',
+    ...getAuditTarget(ctx, order),
+    before: { amount: order.amount },
+    after,
+  });
+}
+
+function applyOrderState(core: Core, orderId: string, state: OrderState) {
+  // Read inside the transaction: another confirmation may have settled it while the gateway answered.
+  const order = found(findOrder(core, orderId), 'Payment');
+  if (state.status === 'failed') markOrderFailed(core, orderId);
+  if (state.status !== 'succeeded' || order.status === 'success') return;
+  const ctx = scopedTo(core, order.institutionId);
+  if (state.amount === order.amount && state.currency === ctx.institution.currency) settleOrder(ctx, order);
+  else flagMismatch(ctx, order, state);
+}
+
+/**
+ * Asks the gateway about an order and settles it. The webhook, the payer's return and the re-check all call this.
+ * Resolves with undefined when the order is unknown or settled, or when the gateway does not answer.
+ */
+export async function syncOrder(core: Core, orderId: string): Promise<OrderState | undefined> {
+  const order = findOrder(core, orderId);
+  if (!order || order.status === 'success') return undefined;
+  const state = await requireGateway(core)
+    .getOrderState(orderId)
+    .catch((err: unknown) => void core.log.warn({ err, orderId }, 'getOrderState failed'));
+  if (state) core.db.transaction(() => applyOrderState(core, orderId, state));
+  return state;
+}
+
+export function resolveMismatch(
+  ctx: Scoped,
+  { gatewayOrderId, mismatched }: PaymentRecord,
+  reason: string,
+): void {
+  const order = mismatched && gatewayOrderId && findOrder(ctx, gatewayOrderId);
+  if (!order) throw conflict('This payment has no mismatch to resolve.');
+  ctx.db.update('gatewayOrders', order.id, { status: 'failed', mismatched: false, nextCheckAt: null });
+  audit(ctx, {
+    action: 'payment.resolved',
+    ...getAuditTarget(ctx, order),
+    after: { status: 'failed' },
+    reason,
+  });
+}

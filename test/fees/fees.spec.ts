@@ -1,0 +1,81 @@
+import { listReceipts } from '@chalkline/domain/fees/payments';
+import { expect } from '@playwright/test';
+import {
+  deskViewport,
+  fillFields,
+  getButton,
+  getField,
+  getPrintedDocument,
+  getVisibleText,
+  pressButton,
+  test,
+} from '../support/browserTest';
+import { createDebtor, toPaise } from './support';
+
+test("the counter takes each student's full dues with admission number, Enter, Enter", async ({
+  school,
+  signInAs,
+}) => {
+  const debtors = [await createDebtor(school, 'Asha Rao'), await createDebtor(school, 'Bina Shah')];
+  const page = await signInAs(school.admin, 'fees/counter', { viewport: deskViewport });
+  for (const { admissionNo } of debtors) {
+    await expect(getField(page, 'Find a student')).toBeFocused();
+    await page.keyboard.type(admissionNo);
+    await page.keyboard.press('Enter');
+    await expect(getField(page, 'Amount')).toBeFocused();
+    await page.keyboard.press('Enter');
+    await expect(getVisibleText(page, '₹5,000 received')).toBeVisible();
+  }
+  expect((await school.admin.call(listReceipts, {})).items).toMatchObject([
+    { studentName: 'Bina Shah', method: 'cash', amount: toPaise(5000) },
+    { studentName: 'Asha Rao', method: 'cash', amount: toPaise(5000) },
+  ]);
+});
+
+test('the counter takes a part payment by cheque with the keyboard alone', async ({ school, signInAs }) => {
+  const { id } = await createDebtor(school);
+  const page = await signInAs(school.admin, `fees/counter?studentId=${id}`, { viewport: deskViewport });
+  await expect(getField(page, 'Amount')).toBeFocused();
+  await page.keyboard.type('3000');
+  for (const key of ['Tab', 'Tab', 'Enter']) await page.keyboard.press(key);
+  await page.keyboard.type('004512\n');
+  await expect(getVisibleText(page, '₹3,000 received')).toBeVisible();
+  expect((await school.admin.call(listReceipts, {})).items).toMatchObject([
+    { method: 'cheque', reference: '004512' },
+  ]);
+});
+
+test('a reversed receipt prints its stamp, and the name as text', async ({ school, signInAs }) => {
+  const name = 'श्रीनिधि <b>ராவ்</b> عائشة';
+  const payment = await (await createDebtor(school, name)).payAtCounter(3000, 'cheque');
+  const page = await signInAs(school.admin, `fees/payments/${payment.id}`);
+  await pressButton(page, 'Reverse');
+  await fillFields(page, { Reason: 'Cheque bounced' });
+  await pressButton(page, 'Reverse');
+  await pressButton(page, 'Print receipt');
+  await expect(getPrintedDocument(page)).toContainText('REVERSED');
+  await expect(getPrintedDocument(page)).toContainText(name);
+});
+
+test('the office defines a fee head and generates its invoices after a preview', async ({
+  school,
+  signInAs,
+}) => {
+  await school.enrolStudent();
+  const page = await signInAs(school.admin, 'fees/heads');
+  await pressButton(page, 'New fee head');
+  await fillFields(page, { Name: 'Tuition', Class: 'Class 5', Amount: '5,000', 'Due date': '2026-07-15' });
+  await pressButton(page, 'Save');
+  await pressButton(page, 'Generate invoices');
+  await expect(getVisibleText(page, '1 invoice for 1 student · Tuition')).toBeVisible();
+  await pressButton(page, 'Generate for Class 5');
+  await pressButton(page, 'Issue invoices');
+  await expect(getVisibleText(page, '1 invoice issued')).toBeVisible();
+});
+
+test('with no gateway, Fees says to pay at the office', async ({ school, signInAs }) => {
+  const page = await signInAs((await createDebtor(school)).parent, 'fees');
+  await expect(getVisibleText(page, '₹5,000')).toBeVisible();
+  await expect(getVisibleText(page, /pay at the office/)).toBeVisible();
+  await expect(getButton(page, 'Pay')).toBeDisabled();
+});
