@@ -6,6 +6,7 @@ import { attendanceRoutes } from './attendance/routes';
 import { authRoutes } from './auth/routes';
 import { courseRoutes } from './courses/routes';
 import { diaryRoutes } from './diary/routes';
+import { eventRoutes } from './events/routes';
 import { examsRoutes } from './exams/routes';
 import { feesJobs } from './fees/jobs';
 import { feesRoutes } from './fees/routes';
@@ -32,6 +33,7 @@ export const routes: Route[] = [
   authRoutes,
   courseRoutes,
   diaryRoutes,
+  eventRoutes,
   examsRoutes,
   feesRoutes,
   fileRoutes,

@@ -34,7 +34,7 @@ export const homeRoutes = [
       exams: getExamsHome(ctx, student),
       fees: getFeesHome(ctx, student),
       library: getLibraryHome(ctx, student),
-      messages: getMessagesHome(ctx, student),
+      messages: getMessagesHome(ctx),
       payroll: getPayrollHome(ctx, student),
     };
   }),

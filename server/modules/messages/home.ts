@@ -1,7 +1,9 @@
 import type { Home } from '@chalkline/domain/home';
-import type { Student } from '@chalkline/domain/students';
-import type { Caller } from '../../context';
+import { isMember, type Caller } from '../../context';
+import { listUpcomingEvents } from '../events/records';
+import { getInboxStatus } from './inbox';
 
-export function getMessagesHome(_ctx: Caller, _student?: Student): Home['messages'] {
-  return undefined;
+export function getMessagesHome(ctx: Caller): Home['messages'] {
+  if (!isMember(ctx)) return undefined;
+  return { unreadCount: getInboxStatus(ctx).unreadCount, upcomingEvents: listUpcomingEvents(ctx) };
 }

@@ -4,7 +4,8 @@ import type { Core } from '../../context';
 import { days, hours, instant, minutes } from '../../time';
 import { codeWording } from '../auth/codes';
 import { resetWording } from '../auth/links';
-import { noticeWording } from '../messages/notices';
+import { enqueuePendingCopies, isCopyObsolete } from '../messages/copies';
+import { getCopyWording } from '../messages/wording';
 import { inviteWording } from '../users/invites';
 import { channels, type Channel, type Outgoing, type Purpose, type Wording } from './queue';
 
@@ -18,7 +19,7 @@ const purposes: Record<Purpose, { giveUpAfter: number; word(core: Core, message:
   code: { giveUpAfter: minutes(10), word: codeWording },
   reset: { giveUpAfter: hours(6), word: resetWording },
   invite: { giveUpAfter: days(3), word: inviteWording },
-  notice: { giveUpAfter: days(3), word: noticeWording },
+  notice: { giveUpAfter: days(3), word: getCopyWording },
 };
 
 const retryDelay = (tries: number) => Math.min(2000 * 2 ** tries, minutes(10));
@@ -33,6 +34,9 @@ function deliver(core: Core, message: Queued) {
 
 async function attempt(core: Core, message: Queued) {
   const outcome = { id: message.id, dueAt: instant(core, retryDelay(message.tries)) };
+  if (message.purpose === 'notice' && isCopyObsolete(core, message)) {
+    return { ...outcome, status: 'cancelled', lastError: null };
+  }
   try {
     await deliver(core, message);
     return { ...outcome, status: 'sent', lastError: null };
@@ -79,16 +83,25 @@ export function createDispatcher(core: Core) {
     }
   }
 
+  async function drainPendingCopies() {
+    do await nextTurn();
+    while (!stopped && enqueuePendingCopies(core));
+  }
+
+  const drainsByLane = new Map([['pending copies', drainPendingCopies]]);
+  for (const purpose of Object.keys(purposes) as Purpose[]) {
+    for (const channel of channels) {
+      if (core[channel]) drainsByLane.set(`${channel} ${purpose}`, () => drain(channel, purpose));
+    }
+  }
+
   function wake() {
-    for (const purpose of Object.keys(purposes) as Purpose[]) {
-      for (const channel of channels) {
-        const lane = `${channel} ${purpose}`;
-        if (!core[channel] || lanes.has(lane)) continue;
-        const draining = drain(channel, purpose)
-          .catch((err: unknown) => core.log.error({ err, lane }, 'Sending stopped'))
-          .finally(() => lanes.delete(lane));
-        lanes.set(lane, draining);
-      }
+    for (const [lane, drainLane] of drainsByLane) {
+      if (lanes.has(lane)) continue;
+      const draining = drainLane()
+        .catch((err: unknown) => core.log.error({ err, lane }, 'Sending stopped'))
+        .finally(() => lanes.delete(lane));
+      lanes.set(lane, draining);
     }
   }
 
@@ -97,7 +110,7 @@ export function createDispatcher(core: Core) {
     /** Resolves when everything that is due has been tried. */
     async flush() {
       wake();
-      await Promise.all(lanes.values());
+      while (lanes.size > 0) await Promise.all(lanes.values());
     },
     async stop() {
       stopped = true;

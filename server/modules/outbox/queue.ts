@@ -30,6 +30,20 @@ export function enqueue(core: Core, message: Outgoing): void {
   core.wakeOutbox();
 }
 
+export function cancelWaitingAbout({ db }: Core, about: string): void {
+  db.run(`UPDATE outbox SET status = 'cancelled' WHERE about = ? AND status = 'waiting'`, about);
+}
+
+/** Restarts the retry period of the failed SMS and e-mail rows that have this `about`. */
+export function requeueFailedAbout(core: Core, about: string): void {
+  core.db.run(
+    `UPDATE outbox SET status = 'waiting', tries = 0, queuedAt = @now, dueAt = @now
+     WHERE about = @about AND status = 'failed' AND channel <> 'push'`,
+    { about, now: instant(core) },
+  );
+  core.wakeOutbox();
+}
+
 export function cancelWaiting({ db }: Core, userId: string, contact: string): void {
   db.run(
     `UPDATE outbox SET status = 'cancelled'

@@ -6,6 +6,14 @@ export const userColumns = `u.id, u.institutionId, u.role, u.name, u.email, u.ph
   u.duties AS "duties:json", u.staffNo, u.designation, u.version,
   (SELECT json_group_array(studentId) FROM guardians WHERE userId = u.id) AS "studentIds:json"`;
 
+/** SQL for the line that tells `users u` apart from others of the same name. */
+export const personDetailSql = `CASE u.role
+  WHEN 'student' THEN (SELECT concat_ws(' · ', (SELECT label FROM sections WHERE id = sectionId), 'No. ' || admissionNo)
+                       FROM students WHERE userId = u.id)
+  WHEN 'parent' THEN (SELECT 'Parent of ' || group_concat(c.name, ', ') FROM guardians g
+                      JOIN students s ON s.id = g.studentId JOIN users c ON c.id = s.userId WHERE g.userId = u.id)
+  ELSE u.designation END`;
+
 /** Checks no scope: for ids that come from the database or the token. */
 export const userById = ({ db }: Pick<Core, 'db'>, id: string) =>
   found(db.get<User>(`SELECT ${userColumns} FROM users u WHERE u.id = ?`, id), 'Person');

@@ -9,7 +9,7 @@ import { institutionInScope } from '../institutions/records';
 import { taughtSections } from '../sections/scope';
 import { addAccount, changeAccount, removeAccount } from './accounts';
 import { invite, invitesOf } from './invites';
-import { managedUser, userById, userColumns } from './records';
+import { managedUser, personDetailSql, userById, userColumns } from './records';
 import { asSearchedFor, hasRole, usersMatching } from './search';
 
 /** The caller, acting in the institution that an account belongs to. */
@@ -50,12 +50,7 @@ export const userRoutes = [
 
   route(api.listPeople, ({ db, institution, user }, query) =>
     page<api.Person>(db, query, {
-      select: `u.id, u.name, u.role, CASE u.role
-        WHEN 'student' THEN (SELECT concat_ws(' · ', (SELECT label FROM sections WHERE id = sectionId), 'No. ' || admissionNo)
-                             FROM students WHERE userId = u.id)
-        WHEN 'parent' THEN (SELECT 'Parent of ' || group_concat(c.name, ', ')
-                            FROM ${children} JOIN users c ON c.id = s.userId WHERE g.userId = u.id)
-        ELSE u.designation END AS detail`,
+      select: `u.id, u.name, u.role, ${personDetailSql} AS detail`,
       from: usersMatching(query.q),
       where: [
         'u.institutionId = @scope AND u.active',

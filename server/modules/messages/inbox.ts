@@ -1,0 +1,56 @@
+import type { Checked, Page } from '@chalkline/domain/endpoint';
+import type { InboxFilter, InboxItem, listInbox } from '@chalkline/domain/messages/messages';
+import type { Caller, Member } from '../../context';
+import { page } from '../../http/paging';
+import {
+  inOwnMailbox,
+  mailboxTables,
+  messageColumns,
+  ownUserKey,
+  toMessagePage,
+  type MessageRow,
+} from './mailbox';
+
+/** A condition: `messages c` is in the same conversation as `messages m`. */
+const inSameConversation = `(c.key = coalesce(m.rootKey, m.key)
+  OR (c.rootKey = m.rootKey AND +c.correspondentId = m.correspondentId))`;
+
+const conversationUnreadCount = `iif(m.rootKey IS NULL, x.received AND x.readAtMs IS NULL,
+  (SELECT count(*) FROM messages c CROSS JOIN mailboxEntries e ON e.userKey = x.userKey AND e.messageKey = c.key
+   WHERE ${inSameConversation} AND e.received AND e.readAtMs IS NULL))`;
+
+const conversationMatchesQuery = `EXISTS (SELECT 1 FROM messages c WHERE ${inSameConversation} AND NOT c.withdrawn
+  AND instr(lower(concat_ws(' ', c.subject, c.body, (SELECT name FROM users WHERE id = c.senderId),
+    (SELECT name FROM users WHERE id = c.correspondentId))), lower(@q)))`;
+
+const conditionsByFilter: Record<InboxFilter, string> = {
+  unread: `${conversationUnreadCount} > 0`,
+  announcements: `(SELECT correspondentId FROM messages WHERE key = coalesce(m.rootKey, m.key)) IS NULL`,
+  conversations: 'm.correspondentId IS NOT NULL',
+};
+
+export function listInboxItems(ctx: Member, query: Checked<typeof listInbox>): Page<InboxItem> {
+  const rows = page<MessageRow & Pick<InboxItem, 'threadSubject' | 'unreadCount'>>(ctx.db, query, {
+    select: `${messageColumns}, ${conversationUnreadCount} AS unreadCount,
+      (SELECT subject FROM messages WHERE key = coalesce(m.rootKey, m.key) AND NOT withdrawn) AS threadSubject`,
+    from: mailboxTables,
+    where: [
+      inOwnMailbox,
+      'x.latest',
+      query.filter && conditionsByFilter[query.filter],
+      query.q && conversationMatchesQuery,
+    ],
+    orderBy: ['m.key'],
+    descending: true,
+    params: { me: ctx.user.id, scope: ctx.institution.id },
+  });
+  return toMessagePage(ctx, rows);
+}
+
+const emptyStatus = { unreadCount: 0, revision: 0 };
+
+export const getInboxStatus = ({ db, user }: Caller) =>
+  db.get<typeof emptyStatus>(
+    `SELECT unreadCount, entryCount AS revision FROM mailboxes WHERE userKey = ${ownUserKey}`,
+    { me: user.id },
+  ) ?? emptyStatus;
