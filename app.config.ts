@@ -4,6 +4,14 @@ const blue = '#2563eb';
 const appId = process.env.APP_ID ?? 'org.chalkline.app';
 const cameraPermission = 'Chalkline uses the camera to scan library barcodes and to photograph attachments.';
 
+const firebaseDirectory = process.env.FIREBASE_CONFIG_DIR;
+const getFirebaseFile = (name: string) => (firebaseDirectory ? `${firebaseDirectory}/${name}` : undefined);
+const firebasePlugins: NonNullable<ExpoConfig['plugins']> = [
+  '@react-native-firebase/app',
+  '@react-native-firebase/crashlytics',
+  ['expo-build-properties', { ios: { useFrameworks: 'dynamic' } }],
+];
+
 /** `root` is the way from the Expo project to this folder. */
 export function chalklineConfig(root: string): ExpoConfig {
   const image = (name: string) => `${root}/assets/images/${name}.png`;
@@ -15,14 +23,20 @@ export function chalklineConfig(root: string): ExpoConfig {
     platforms: ['android', 'ios', 'web'],
     icon: image('icon'),
     userInterfaceStyle: 'automatic',
-    ios: { bundleIdentifier: appId, supportsTablet: true },
+    ios: {
+      bundleIdentifier: appId,
+      supportsTablet: true,
+      googleServicesFile: getFirebaseFile('GoogleService-Info.plist'),
+    },
     android: {
       package: appId,
+      googleServicesFile: getFirebaseFile('google-services.json'),
       allowBackup: false,
       adaptiveIcon: { foregroundImage: image('mark'), backgroundColor: blue },
     },
     web: { favicon: image('logo'), output: 'single', themeColor: blue },
     plugins: [
+      ...(firebaseDirectory ? firebasePlugins : []),
       'expo-font',
       'expo-image',
       'expo-sharing',
@@ -40,7 +54,7 @@ export function chalklineConfig(root: string): ExpoConfig {
       ],
     ],
     experiments: { baseUrl: '/app', reactCompiler: true },
-    extra: { serverUrl: process.env.SERVER_URL },
+    extra: { serverUrl: process.env.SERVER_URL, hasFirebase: Boolean(firebaseDirectory) },
   };
 }
 

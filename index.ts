@@ -1,3 +1,4 @@
 import { startApp } from '@/app/start';
+import { createCrashlyticsReporter } from '@/services/crash/crashlytics';
 
-startApp();
+startApp({ crashReporter: createCrashlyticsReporter() });

@@ -7,11 +7,14 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 import interBold from '@/assets/fonts/Inter-Bold.ttf';
 import interRegular from '@/assets/fonts/Inter-Regular.ttf';
 import interSemiBold from '@/assets/fonts/Inter-SemiBold.ttf';
+import { CrashBoundary } from '@/components/crash/CrashBoundary';
+import { usePushGateway } from '@/components/push/usePushGateway';
 import { FeedbackHost } from '@/components/ui/FeedbackHost';
 import { fonts } from '@/constants/theme';
 import { AppearanceProvider } from '@/contexts/appearance';
 import { queryClient } from '@/services/api/queries';
 import { watchConnection } from '@/services/connection';
+import type { PushGateway } from '@/services/push/gateway';
 import { restoreSession, useSession } from '@/services/session';
 import { SessionRouter } from './SessionRouter';
 
@@ -21,7 +24,12 @@ const fontAssets = {
   [fonts.bold]: interBold,
 };
 
-export function App() {
+interface AppProps {
+  pushGateway?: PushGateway;
+}
+
+function AppContent({ pushGateway }: AppProps) {
+  usePushGateway(pushGateway);
   const [fontsLoaded, fontError] = useFonts(fontAssets);
   const sessionRestored = useSession((state) => state.started);
   const ready = sessionRestored && (fontsLoaded || fontError !== null);
@@ -46,5 +54,14 @@ export function App() {
         </QueryClientProvider>
       </AppearanceProvider>
     </SafeAreaProvider>
+  );
+}
+
+// The boundary is outermost, because an uncaught render error reaches the native crash log unsanitized.
+export function App(props: AppProps) {
+  return (
+    <CrashBoundary>
+      <AppContent {...props} />
+    </CrashBoundary>
   );
 }

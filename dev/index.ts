@@ -1,3 +1,4 @@
 import { startApp } from '@/app/start';
+import { createLocalPushGateway } from './app/localPushGateway';
 
-startApp();
+startApp({ pushGateway: createLocalPushGateway() });

@@ -5,6 +5,7 @@ import { readSettings } from '@chalkline/server/settings';
 import type { FastifyPluginAsync } from 'fastify';
 import { ensureSampleData } from './sample/index';
 import { startGatewayServer } from './standIns/gatewayServer';
+import { createPushRelay } from './standIns/pushRelay';
 import { startSmsServer } from './standIns/smsServer';
 import { startSmtpServer } from './standIns/smtpServer';
 
@@ -35,7 +36,10 @@ export async function startDevServer(options: DevServerOptions) {
   const settings = readSettings({ DATA_DIR: dataDirectory, LOG_LEVEL: 'warn', ...standInSettings });
 
   const db = openData(dataDirectory);
-  const { app } = await buildServer({ db, clock: Date, settings, ...adaptersFor(settings) }, webRoot);
+  const pushRelay = createPushRelay();
+  const parts = { db, clock: Date, settings, ...adaptersFor(settings), push: pushRelay.sender };
+  const { app } = await buildServer(parts, webRoot);
+  await app.register(pushRelay.registerRoutes);
   if (plugin) await app.register(plugin);
   const address = await app.listen({ host, port });
   // Set after validation, which rejects plain HTTP on a LAN address.

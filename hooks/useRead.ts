@@ -82,6 +82,7 @@ export function usePaged<E extends Endpoint>(endpoint: E, input: Asked<E>, optio
       data?.pages.flatMap((each) => each.items),
     ),
     first: data?.pages[0] as Reply<E> | undefined,
+    hasMore: hasNextPage,
     loadingMore: isFetchingNextPage,
     loadMore: () => void (hasNextPage && !isFetching && fetchNextPage()),
   };

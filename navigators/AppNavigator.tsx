@@ -4,6 +4,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useEffect, useState } from 'react';
 import { Platform } from 'react-native';
 import { enableScreens } from 'react-native-screens';
+import { useOpenedPush } from '@/components/push/useOpenedPush';
 import { useColors, useWide } from '@/contexts/appearance';
 import { navigationRef } from '@/hooks/useNav';
 import { useProfile } from '@/hooks/useProfile';
@@ -27,6 +28,8 @@ export function AppNavigator({ startAtHome }: { startAtHome: boolean }) {
   const wide = useWide();
   const { user } = useProfile();
   const [{ tabs, linking }] = useState(() => ({ tabs: getTabs(user), linking: createLinking(user) }));
+  const [ready, setReady] = useState(false);
+  useOpenedPush(ready);
 
   useEffect(() => {
     if (Platform.OS !== 'web') return undefined;
@@ -38,6 +41,7 @@ export function AppNavigator({ startAtHome }: { startAtHome: boolean }) {
     <NavigationContainer
       ref={navigationRef}
       linking={linking}
+      onReady={() => setReady(true)}
       initialState={startAtHome ? homeState : undefined}
       theme={{
         ...DefaultTheme,

@@ -1,5 +1,6 @@
 import { useIsFocused, useNavigation, useRoute } from '@react-navigation/native';
 import { createElement, useEffect, useState, type ComponentType } from 'react';
+import { CrashBoundary } from '@/components/crash/CrashBoundary';
 import { Screen } from '@/components/ui/Screen';
 import { ErrorState, LoadingState } from '@/components/ui/States';
 import { ScreenContext } from '@/contexts/screen';
@@ -57,7 +58,9 @@ export function ScreenHost({ screen }: { screen: RegisteredScreen }) {
   const goBack = screen.name === screen.tab ? undefined : () => navigation.goBack();
   return (
     <ScreenContext value={{ title: screen.title, focused, goBack }}>
-      <LazyScreen screen={screen} params={params} />
+      <CrashBoundary>
+        <LazyScreen screen={screen} params={params} />
+      </CrashBoundary>
     </ScreenContext>
   );
 }

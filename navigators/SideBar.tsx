@@ -1,6 +1,7 @@
 import { CommonActions, type NavigationState, type PartialState } from '@react-navigation/native';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { UnreadBadge } from '@/components/messages/UnreadBadge';
 import { Icon, type IconName } from '@/components/ui/Icon';
 import { Row } from '@/components/ui/Layout';
 import { Logo } from '@/components/ui/Logo';
@@ -15,6 +16,9 @@ import { getShortcuts } from './screens';
 
 export interface TabItem {
   name: TabName;
+  /** The accessible name. */
+  label: string;
+  badgeCount: number;
   icon: IconName;
   focused: boolean;
   onPress(): void;
@@ -22,19 +26,24 @@ export interface TabItem {
 
 type StackState = NavigationState | PartialState<NavigationState>;
 
-function SideBarItem({
-  icon,
-  tone,
-  highlighted,
-  ...props
-}: TouchableProps & { icon: IconName; tone?: Tone; highlighted: boolean }) {
+interface SideBarItemProps extends TouchableProps {
+  /** Defaults to `label`. */
+  title?: string;
+  icon: IconName;
+  tone?: Tone;
+  highlighted: boolean;
+  badgeCount?: number;
+}
+
+function SideBarItem({ title, icon, tone, highlighted, badgeCount = 0, ...props }: SideBarItemProps) {
   const styles = useStyles();
   return (
     <Touchable {...props} style={[styles.item, highlighted && styles.highlightedItem]}>
       <Icon name={icon} tone={tone ?? (highlighted ? 'primary' : undefined)} />
       <Text weight="semibold" tone={highlighted ? 'primary' : undefined} style={styles.itemLabel}>
-        {props.label}
+        {title ?? props.label}
       </Text>
+      <UnreadBadge count={badgeCount} />
     </Touchable>
   );
 }
@@ -68,11 +77,13 @@ export function SideBar({ tabs, homeStack }: { tabs: TabItem[]; homeStack?: Stac
       </Row>
       <ScrollView contentContainerStyle={styles.items}>
         <View role="tablist">
-          {tabs.map(({ name, icon, focused, onPress }) => (
+          {tabs.map(({ name, label, icon, focused, badgeCount, onPress }) => (
             <SideBarItem
               key={name}
               role="tab"
-              label={name}
+              title={name}
+              label={label}
+              badgeCount={badgeCount}
               aria-selected={focused}
               icon={icon}
               highlighted={focused && !activeShortcut}

@@ -2,6 +2,8 @@ import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import { BlurView } from 'expo-blur';
 import { useSyncExternalStore } from 'react';
 import { Keyboard, Platform, StyleSheet, View } from 'react-native';
+import { UnreadBadge } from '@/components/messages/UnreadBadge';
+import { useUnreadCount } from '@/components/messages/useUnreadCount';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
@@ -28,11 +30,11 @@ function BottomBar({ tabs, bottomInset }: { tabs: TabItem[]; bottomInset: number
         <BlurView tint="systemChromeMaterial" intensity={100} style={StyleSheet.absoluteFill} />
       )}
       <View role="tablist" style={styles.tabs}>
-        {tabs.map(({ name, icon, focused, onPress }) => (
+        {tabs.map(({ name, label, icon, focused, badgeCount, onPress }) => (
           <Touchable
             key={name}
             role="tab"
-            label={name}
+            label={label}
             aria-selected={focused}
             onPress={onPress}
             style={styles.tab}
@@ -47,6 +49,7 @@ function BottomBar({ tabs, bottomInset }: { tabs: TabItem[]; bottomInset: number
             >
               {name}
             </Text>
+            <UnreadBadge count={badgeCount} style={styles.badge} />
           </Touchable>
         ))}
       </View>
@@ -56,6 +59,7 @@ function BottomBar({ tabs, bottomInset }: { tabs: TabItem[]; bottomInset: number
 
 export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
   const wide = useWide();
+  const unreadCount = useUnreadCount();
   const tabs = state.routes.map((route, index): TabItem => {
     const name = route.name.replace(/Tab$/, '') as TabName;
     const focused = index === state.index;
@@ -64,7 +68,16 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
       navigation.emit({ type: 'tabPress', target: route.key, canPreventDefault: true });
       if (!focused) navigation.navigate(route.name);
     }
-    return { name, focused, icon: tabIcons[name][focused ? 'focused' : 'unfocused'], onPress };
+    const badgeCount = name === 'Messages' ? unreadCount : 0;
+    const label = badgeCount > 0 ? `${name}, ${badgeCount} unread` : name;
+    return {
+      name,
+      label,
+      focused,
+      badgeCount,
+      icon: tabIcons[name][focused ? 'focused' : 'unfocused'],
+      onPress,
+    };
   });
   return wide ? (
     <SideBar tabs={tabs} homeStack={state.routes[0]?.state} />
@@ -80,5 +93,6 @@ const useStyles = themedStyles((colors) => ({
     backgroundColor: Platform.OS === 'ios' ? undefined : colors.card,
   },
   tabs: { flexDirection: 'row' },
+  badge: { position: 'absolute', top: 3, left: '54%' },
   tab: { flex: 1, alignItems: 'center', justifyContent: 'center', gap: 2, minHeight: 58 },
 }));

@@ -3,6 +3,7 @@ import { useProfile } from '@/hooks/useProfile';
 import { useRead } from '@/hooks/useRead';
 import { useWrite } from '@/hooks/useWrite';
 import { toast, toastSaveFailure } from '@/services/feedback';
+import { usePushState } from '@/services/push/subscription';
 import { Card } from '../ui/Card';
 import { Toggle } from '../ui/Choices';
 import { Section } from '../ui/Layout';
@@ -18,6 +19,15 @@ export function NotificationSettings() {
   const { services } = useProfile();
   const read = useRead(getMe, {});
   const saveSettings = useWrite(updateMe);
+  const permissionDenied = usePushState((state) => state.permissionDenied);
+
+  function getHint(channel: (typeof channels)[number]['channel']) {
+    if (!services[channel]) return 'Not set up here. Messages stay in the app.';
+    return channel === 'push' && permissionDenied
+      ? "Blocked in this device's settings. Messages stay in the app."
+      : undefined;
+  }
+
   return (
     <Section title="Notifications">
       <Loaded read={read}>
@@ -27,7 +37,7 @@ export function NotificationSettings() {
               <Toggle
                 key={channel}
                 label={label}
-                hint={services[channel] ? undefined : 'Not set up here. Messages stay in the app.'}
+                hint={getHint(channel)}
                 disabled={!services[channel]}
                 value={services[channel] && notifications[channel]}
                 onChange={(enabled) =>

@@ -9,6 +9,7 @@ import { openData } from '@chalkline/server/dataDir';
 import { readSettings } from '@chalkline/server/settings';
 import { ApiClient } from '../../dev/apiClient';
 import { ManualClock } from '../../dev/clock';
+import { createPushRelay } from '../../dev/standIns/pushRelay';
 import type { ReceivedMail } from '../../dev/standIns/smtpServer';
 
 /** Wednesday 1 July 2026, 10:00 in Asia/Kolkata. */
@@ -20,6 +21,8 @@ export interface TestServerOptions {
   /** Overrides, such as `{ sms: undefined }` for a server without SMS. */
   parts?: Partial<Parts>;
   webRoot?: string;
+  /** Delivers pushes to the app's local gateway instead of recording them. */
+  relayPush?: boolean;
 }
 
 export type TestServer = Awaited<ReturnType<typeof createTestServer>>;
@@ -35,17 +38,19 @@ export async function createTestServer(options: TestServerOptions = {}) {
     send: async (message: Message) => void messages.push(message),
   });
   const adapters = adaptersFor(settings);
+  const pushRelay = options.relayPush ? createPushRelay() : undefined;
   const parts = {
     db,
     clock,
     settings,
     email: adapters.email ?? createRecorder(sent.email),
     sms: adapters.sms ?? createRecorder(sent.sms),
-    push: createRecorder(sent.push),
+    push: pushRelay?.sender ?? createRecorder(sent.push),
     gateway: adapters.gateway,
     ...options.parts,
   };
   const server = await buildServer(parts, options.webRoot);
+  if (pushRelay) await server.app.register(pushRelay.registerRoutes);
 
   return {
     ...server,

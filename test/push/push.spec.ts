@@ -1,0 +1,20 @@
+import { sendMessage } from '@chalkline/domain/messages/messages';
+import { expect } from '@playwright/test';
+import { getVisibleText, test } from '../support/browserTest';
+import { createSchool } from '../support/school';
+import { waitForPushToken } from './waitForPushToken';
+
+test.use({ serverOptions: { relayPush: true } });
+
+test("opening a push for one's other profile switches to it", async ({ server, school, signInAs }) => {
+  const college = await createSchool(server, { name: 'Test College' });
+  const secondProfile = await college.addStaff({ email: school.teacher.user.email });
+  const page = await signInAs(school.teacher);
+  await waitForPushToken(server);
+
+  await college.admin.call(sendMessage, { audience: [`user:${secondProfile.user.id}`], body: 'Welcome' });
+  await page.getByRole('button', { name: /^Notification/ }).click();
+
+  await expect(getVisibleText(page, 'Welcome')).toBeVisible();
+  await expect(getVisibleText(page, 'Read')).toBeVisible();
+});
