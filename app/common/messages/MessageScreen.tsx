@@ -33,7 +33,7 @@ export default function MessageScreen({ id }: { id: string }) {
         <Screen
           narrow
           scrollable={false}
-          title={(firstMessage.kind === 'direct' && replyToName) || capitalised(firstMessage.kind)}
+          title={replyToName ?? capitalised(firstMessage.kind)}
           footer={
             replyToName !== null && (
               <ReplyBox

@@ -29,7 +29,9 @@ function buildCopyColumn(channel: CopyChannel): string {
   return `coalesce(
     (SELECT json_object('status', status, 'detail', lastError) FROM ${buildCopySource(channel)}),
     json_object('status', 'skipped', 'detail', CASE
-      WHEN ${address} IS NULL THEN '${contactsByChannel[channel].whenMissing}' WHEN NOT ${enabled} THEN 'Turned off' END))`;
+      WHEN ${address} IS NULL THEN '${contactsByChannel[channel].whenMissing}'
+      WHEN NOT ${enabled} THEN 'Turned off'
+      WHEN EXISTS (SELECT 1 FROM pendingCopies WHERE messageKey = @key) THEN 'About to be queued' END))`;
 }
 
 const conditionsByFilter: Record<RecipientFilter, string> = {
