@@ -58,6 +58,12 @@ WHEN old.readAtMs IS NULL AND new.readAtMs IS NOT NULL BEGIN
   UPDATE mailboxes SET unreadCount = unreadCount - 1 WHERE userKey = new.userKey;
 END;
 
+-- Who received each message, by public id, for queries from outside the messages module.
+CREATE VIEW messageRecipients AS
+  SELECT m.id AS messageId, u.id AS userId
+  FROM mailboxEntries x JOIN messages m ON m.key = x.messageKey JOIN users u ON u.searchId = x.userKey
+  WHERE x.received;
+
 -- Copies that are not yet in the outbox: those to the addresses that sort after `lastAddress`.
 CREATE TABLE pendingCopies (
   messageKey INTEGER NOT NULL REFERENCES messages (key),
