@@ -45,7 +45,7 @@ function GenerateCopiesSheet({ book, onClose }: AddCopiesSheetProps) {
 
 export function AddCopiesSheet({ book, onClose }: AddCopiesSheetProps) {
   const sendCopy = useWrite(createCopy);
-  const { enqueue, latestEntry, earlierEntries } = useScanLog();
+  const { enqueue, busy, latestEntry, earlierEntries } = useScanLog();
   const [generating, setGenerating] = useState(false);
 
   function addCopy(barcode: string): Promise<ScanOutcome> {
@@ -74,6 +74,7 @@ export function AddCopiesSheet({ book, onClose }: AddCopiesSheetProps) {
       <Scanner
         label="Barcode"
         hint="One copy after another. For copies with no label, choose Make barcodes."
+        busy={busy}
         onScan={(barcode) => enqueue(() => addCopy(barcode))}
       />
       {latestEntry && <LatestScan entry={latestEntry} />}

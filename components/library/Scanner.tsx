@@ -1,5 +1,5 @@
 import { use, useEffect, useRef, useState, type RefObject } from 'react';
-import { Linking, Platform, type TextInput } from 'react-native';
+import { ActivityIndicator, Linking, Platform, type TextInput } from 'react-native';
 import { ScreenContext } from '@/contexts/screen';
 import { Banner } from '../ui/Banner';
 import { Button, IconButton } from '../ui/Button';
@@ -27,12 +27,13 @@ function useKeyboardCapture(inputRef: RefObject<TextInput | null>, enabled: bool
 interface ScannerProps {
   label: string;
   hint?: string;
+  busy: boolean;
   disabled?: boolean;
   onScan(code: string): void;
 }
 
 /** Takes one code after another from the camera, a USB scanner or the keyboard. */
-export function Scanner({ label, hint, disabled = false, onScan }: ScannerProps) {
+export function Scanner({ label, hint, busy, disabled = false, onScan }: ScannerProps) {
   const active = use(ScreenContext).focused && !disabled;
   const inputRef = useRef<TextInput>(null);
   const [text, setText] = useState('');
@@ -83,21 +84,24 @@ export function Scanner({ label, hint, disabled = false, onScan }: ScannerProps)
         onChangeText={setText}
         onSubmitEditing={disabled ? undefined : ({ nativeEvent }) => submitCode(nativeEvent.text)}
         trailing={
-          text ? (
-            <IconButton
-              icon="arrow-forward"
-              label="Enter"
-              disabled={disabled}
-              onPress={() => submitCode(text)}
-            />
-          ) : (
-            <IconButton
-              icon={camera.status === 'on' ? 'videocam-off-outline' : 'camera-outline'}
-              label={camera.status === 'on' ? 'Turn the camera off' : 'Scan with the camera'}
-              disabled={disabled}
-              onPress={toggleCamera}
-            />
-          )
+          <>
+            {busy && <ActivityIndicator aria-label="Working on a scan" />}
+            {text ? (
+              <IconButton
+                icon="arrow-forward"
+                label="Enter"
+                disabled={disabled}
+                onPress={() => submitCode(text)}
+              />
+            ) : (
+              <IconButton
+                icon={camera.status === 'on' ? 'videocam-off-outline' : 'camera-outline'}
+                label={camera.status === 'on' ? 'Turn the camera off' : 'Scan with the camera'}
+                disabled={disabled}
+                onPress={toggleCamera}
+              />
+            )}
+          </>
         }
       />
     </Stack>

@@ -1,4 +1,4 @@
-import { formatLocalTime, formatShortDate } from '@chalkline/domain/dates';
+import { formatShortDate, formatTime } from '@chalkline/domain/dates';
 import type { Book, Copy } from '@chalkline/domain/library/books';
 import type { Hold } from '@chalkline/domain/library/holds';
 import type { Loan } from '@chalkline/domain/library/loans';
@@ -44,5 +44,5 @@ export const getHoldBadge = ({ position }: Hold): BadgeProps =>
 
 export const describeHoldTiming = ({ expiresAtLocal, placedOn }: Hold) =>
   expiresAtLocal
-    ? `Collect by ${formatLocalTime(expiresAtLocal)}`
+    ? `Collect by ${formatShortDate(expiresAtLocal)}, ${formatTime(expiresAtLocal.slice(11))}`
     : `Waiting since ${formatShortDate(placedOn)}`;

@@ -27,7 +27,7 @@ export function useDesk() {
   const sendIssue = useWrite(createLoan);
   const sendReturn = useWrite(returnLoan);
   const sendFound = useWrite(reportCopyFound);
-  const { enqueue, latestEntry, earlierEntries } = useScanLog();
+  const { enqueue, busy, latestEntry, earlierEntries } = useScanLog();
   const [state, setState] = useState<DeskState>({ stage: 'returning' });
   // A queued scan can run before React renders the state left by the previous one.
   const stateRef = useRef(state);
@@ -101,8 +101,8 @@ export function useDesk() {
   }
 
   async function processCode(code: string): Promise<ScanOutcome | undefined> {
-    const { stage, ambiguousScan } = stateRef.current;
-    const meaning = interpretScan(await request(lookUpCode, { code }), stage);
+    const { stage, borrower, ambiguousScan } = stateRef.current;
+    const meaning = interpretScan(await request(lookUpCode, { code }), stage, borrower?.id);
     switch (meaning.kind) {
       case 'unknown':
         return { tone: 'danger', message: 'Unknown barcode', detail: `No copy or borrower matches ${code}.` };
@@ -124,6 +124,7 @@ export function useDesk() {
 
   return {
     ...state,
+    busy,
     latestEntry,
     earlierEntries,
     scanCode: (code: string) => enqueue(() => processCode(code)),

@@ -27,19 +27,21 @@ export const toFailure = (refusalMessage: string, error: unknown): ScanOutcome =
 /** Runs tasks strictly in order, because a scanner can be faster than the network, and logs their outcomes. */
 export function useScanLog() {
   const queueRef = useRef<Promise<void>>(undefined);
-  const [log, setLog] = useState<{ taskCount: number; entries: ScanLogEntry[] }>({
-    taskCount: 0,
+  const [enqueuedCount, setEnqueuedCount] = useState(0);
+  const [log, setLog] = useState<{ finishedCount: number; entries: ScanLogEntry[] }>({
+    finishedCount: 0,
     entries: [],
   });
 
   function appendOutcome(outcome: ScanOutcome | undefined) {
-    setLog(({ taskCount, entries }) => ({
-      taskCount: taskCount + 1,
-      entries: outcome ? [{ ...outcome, id: taskCount + 1 }, ...entries].slice(0, maxLogLength) : entries,
+    setLog(({ finishedCount, entries }) => ({
+      finishedCount: finishedCount + 1,
+      entries: outcome ? [{ ...outcome, id: finishedCount + 1 }, ...entries].slice(0, maxLogLength) : entries,
     }));
   }
 
   function enqueue(task: () => Promise<ScanOutcome | undefined> | undefined) {
+    setEnqueuedCount((count) => count + 1);
     queueRef.current = Promise.resolve(queueRef.current)
       .then(task)
       .catch((error: unknown) => toFailure('Could not read that code', error))
@@ -48,8 +50,9 @@ export function useScanLog() {
 
   return {
     enqueue,
+    busy: enqueuedCount > log.finishedCount,
     /** The outcome of the last task, if it had one. */
-    latestEntry: log.entries.find(({ id }) => id === log.taskCount),
-    earlierEntries: log.entries.filter(({ id }) => id !== log.taskCount),
+    latestEntry: log.entries.find(({ id }) => id === log.finishedCount),
+    earlierEntries: log.entries.filter(({ id }) => id !== log.finishedCount),
   };
 }

@@ -11,9 +11,15 @@ export type ScanMeaning =
 export type DeskStage = 'returning' | 'firstCopy' | 'nextCopy';
 
 /** Admission numbers, staff numbers and barcodes are separate series, so one code can match several. */
-export function interpretScan({ copy, borrowers, nameMatches }: CodeMatches, stage: DeskStage): ScanMeaning {
+export function interpretScan(
+  { copy, borrowers, nameMatches }: CodeMatches,
+  stage: DeskStage,
+  selectedUserId?: string,
+): ScanMeaning {
   const [borrower] = borrowers;
-  if (copy && (!borrower || stage === 'firstCopy')) return { kind: 'copy', copy };
+  // The selected borrower's own number may be their card, scanned twice.
+  const expectsCopy = stage === 'firstCopy' && !borrowers.some(({ id }) => id === selectedUserId);
+  if (copy && (!borrower || expectsCopy)) return { kind: 'copy', copy };
   if (!borrower)
     return nameMatches.length > 0
       ? { kind: 'ambiguous', copy: null, borrowers: nameMatches }

@@ -73,3 +73,8 @@ test.each([
     expected,
   );
 });
+
+test('scanning a card twice does not issue the copy that shares its number', () => {
+  const matches = { copy: { status: 'available' }, borrowers: [{ id: '1' }], nameMatches: [] };
+  expect(interpretScan(matches, 'firstCopy', '1').kind).toBe('ambiguous');
+});

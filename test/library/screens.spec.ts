@@ -16,7 +16,7 @@ test('a parent finds a book and places a hold for their child', async ({ school,
   await pressButton(page, 'Matilda, Roald Dahl, 2 of 2 available');
   await pressButton(page, 'Place hold');
 
-  await expect(getVisibleText(page, 'Collect by 4 Jul 2026, 10:00 am')).toBeVisible();
+  await expect(getVisibleText(page, 'Collect by 4 Jul, 10:00 am')).toBeVisible();
   await expect(getVisibleText(page, '1 of 2 available')).toBeVisible();
 });
 

@@ -140,6 +140,7 @@ export default function DeskScreen() {
             <Scanner
               label="Barcode or borrower"
               hint={borrower && 'Scan each book, or the next borrower.'}
+              busy={desk.busy}
               disabled={!online}
               onScan={desk.scanCode}
             />
