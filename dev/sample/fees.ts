@@ -7,8 +7,11 @@ import {
   waiveInvoice,
   type Invoice,
 } from '@chalkline/domain/fees/invoices';
-import { createPayment, reversePayment } from '@chalkline/domain/fees/payments';
+import { checkPayment, createPayment, reversePayment } from '@chalkline/domain/fees/payments';
 import { createConcession } from '@chalkline/domain/fees/waivers';
+import { httpGateway } from '@chalkline/server/adapters/gateway';
+import type { UserClient } from '../apiClient';
+import { startGatewayServer, type GatewayServer } from '../standIns/gatewayServer';
 import type { SampleInstitution } from './institution';
 import { getCyclicItem, getSeededFraction, pickSeededItem } from './random';
 
@@ -79,9 +82,22 @@ function getPaymentOffset(
   return undefined;
 }
 
-async function seedPayments(institution: SampleInstitution, invoices: Invoice[]) {
-  const { admin, limitedAdmins, today, setDate } = institution;
+async function payOnline(parent: UserClient, gateway: GatewayServer, invoice: Invoice, status: string) {
+  const { id, gatewayOrderId } = await parent.call(createPayment, {
+    invoiceId: invoice.id,
+    amount: invoice.balance,
+    method: 'online',
+  });
+  gateway.setStatus(gatewayOrderId ?? '', status);
+  await parent.call(checkPayment, { id });
+}
+
+async function seedPayments(institution: SampleInstitution, gateway: GatewayServer, invoices: Invoice[]) {
+  const { admin, limitedAdmins, sections, today, setDate } = institution;
   const cashiers = [admin, ...limitedAdmins.filter(({ user }) => user.duties?.includes('fees'))];
+  const parentsByStudentId = new Map(
+    sections.flatMap(({ students }) => students.map(({ id, parent }) => [id, parent])),
+  );
   const plannedPayments = invoices
     .flatMap((invoice) => {
       const offset = getPaymentOffset(institution, invoice);
@@ -91,6 +107,11 @@ async function seedPayments(institution: SampleInstitution, invoices: Invoice[])
 
   for (const [index, { invoice, offset }] of plannedPayments.entries()) {
     setDate(addDays(today, offset));
+    const parent = parentsByStudentId.get(invoice.studentId);
+    if (parent && index % 5 === 1) {
+      await payOnline(parent, gateway, invoice, index % 100 === 96 ? 'failed' : 'succeeded');
+      continue;
+    }
     const cashier = pickSeededItem(cashiers, 'cashier', index);
     const isCheque = index % 3 === 0;
     const payment = await cashier.call(createPayment, {
@@ -104,13 +125,22 @@ async function seedPayments(institution: SampleInstitution, invoices: Invoice[])
 }
 
 export async function seedFees(institution: SampleInstitution): Promise<void> {
-  const { admin, sections, today, setDate } = institution;
+  const { server, admin, sections, today, setDate } = institution;
   setDate(addDays(today, termOffsets.first - 20));
   const invoices = [];
   for (const className of new Set(sections.map((section) => section.className))) {
     invoices.push(...(await seedClassFees(institution, className)));
   }
-  await seedPayments(institution, invoices);
+
+  // The seeding server is built with no services, so it gets a gateway for these payments only.
+  const gateway = await startGatewayServer();
+  server.core.gateway = httpGateway({ ...server.core.settings, ...gateway.settings });
+  try {
+    await seedPayments(institution, gateway, invoices);
+  } finally {
+    server.core.gateway = undefined;
+    await gateway.close();
+  }
 
   setDate(today);
   const { className, students } = getCyclicItem(sections, 0);
