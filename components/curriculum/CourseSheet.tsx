@@ -1,5 +1,4 @@
-import { createCourse, deleteCourse, updateCourse, type Course } from '@chalkline/domain/courses';
-import { DeleteButton } from '../form/ActionButton';
+import { createCourse, updateCourse, type Course } from '@chalkline/domain/courses';
 import { ArrayField } from '../form/ArrayField';
 import { TextField } from '../form/fields';
 import { EndpointSheet } from '../form/Form';
@@ -12,16 +11,6 @@ export function CourseSheet({ course, onClose }: { course?: Course; onClose(): v
       initialValues={{ title: '', code: '', units: [], ...course }}
       successMessage="Course saved"
       onClose={onClose}
-      extraButtons={
-        course && (
-          <DeleteButton
-            endpoint={deleteCourse}
-            input={{ id: course.id }}
-            recordName={course.title}
-            onSuccess={onClose}
-          />
-        )
-      }
     >
       <TextField name="title" label="Title" autoFocus={!course} />
       <TextField

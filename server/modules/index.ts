@@ -18,13 +18,16 @@ import { institutionRoutes } from './institutions/routes';
 import { libraryJobs } from './library/jobs';
 import { libraryRoutes } from './library/routes';
 import { messagesRoutes } from './messages/routes';
+import { outcomeRoutes } from './outcomes/routes';
 import { oversightJobs } from './oversight/jobs';
 import { oversightRoutes } from './oversight/routes';
 import { payrollRoutes } from './payroll/routes';
+import { resultRoutes } from './results/routes';
 import { sectionRoutes } from './sections/routes';
 import { studentRoutes } from './students/routes';
 import { systemRoutes } from './system/routes';
 import { timetableRoutes } from './timetable/routes';
+import { trainingRoutes } from './training/routes';
 import { userRoutes } from './users/routes';
 
 export const routes: Route[] = [
@@ -42,12 +45,15 @@ export const routes: Route[] = [
   institutionRoutes,
   libraryRoutes,
   messagesRoutes,
+  outcomeRoutes,
   oversightRoutes,
   payrollRoutes,
+  resultRoutes,
   sectionRoutes,
   studentRoutes,
   systemRoutes,
   timetableRoutes,
+  trainingRoutes,
   userRoutes,
 ].flat();
 

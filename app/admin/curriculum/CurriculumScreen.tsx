@@ -6,6 +6,7 @@ import { List } from '@/components/ui/List';
 import { Screen } from '@/components/ui/Screen';
 import type { Column } from '@/components/ui/Table';
 import { topics } from '@/constants/topics';
+import { useNav } from '@/hooks/useNav';
 import { usePaged } from '@/hooks/useRead';
 
 const columns: Column<Course>[] = [
@@ -15,9 +16,10 @@ const columns: Column<Course>[] = [
 ];
 
 export default function CurriculumScreen() {
-  const [sheet, setSheet] = useState<{ course?: Course }>();
+  const nav = useNav();
+  const [creating, setCreating] = useState(false);
   const read = usePaged(listCourses, {});
-  const createAction = { label: 'New course', onPress: () => setSheet({}) };
+  const createAction = { label: 'New course', onPress: () => setCreating(true) };
   return (
     <Screen scrollable={false} createAction={createAction}>
       <List
@@ -29,9 +31,9 @@ export default function CurriculumScreen() {
           subtitle: dotted(code, counted(units.length, 'unit')),
           topic: topics.curriculum,
         })}
-        onItemPress={(course) => setSheet({ course })}
+        onItemPress={({ id }) => nav.go('Course', { id })}
       />
-      {sheet && <CourseSheet course={sheet.course} onClose={() => setSheet(undefined)} />}
+      {creating && <CourseSheet onClose={() => setCreating(false)} />}
     </Screen>
   );
 }

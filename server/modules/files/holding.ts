@@ -3,7 +3,7 @@ import type { Member } from '../../context';
 import { found } from '../../http/errors';
 import { instant } from '../../time';
 
-export type HolderKind = 'logo' | 'application' | 'diary';
+export type HolderKind = 'logo' | 'application' | 'diary' | 'module';
 
 interface Holder {
   kind: HolderKind;

@@ -12,6 +12,7 @@ import { asyncRoute, route } from '../../http/route';
 import { readUpload } from '../../http/upload';
 import { instant } from '../../time';
 import { findEntry } from '../diary/entries';
+import { findModule } from '../training/records';
 import type { HolderKind } from './holding';
 import { identify, storedPath } from './store';
 
@@ -27,6 +28,7 @@ const maySeeHolder: Record<HolderKind, (ctx: Member, holderId: string) => boolea
   logo: () => true,
   application: (ctx) => allows(getApplication.access, ctx.user),
   diary: (ctx, id) => !!findEntry(ctx, id),
+  module: (ctx, id) => !!findModule(ctx, id),
 };
 
 const maySee = (ctx: Member, file: StoredFile) =>

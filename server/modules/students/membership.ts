@@ -1,5 +1,6 @@
 import type { Student } from '@chalkline/domain/students';
 import type { Core, Scoped } from '../../context';
+import { refillAfterPlacement } from '../outcomes/refill';
 
 /** A SQL condition: `memberships m` covers the date that the expression gives. */
 export const memberOn = (date: string) =>
@@ -23,9 +24,17 @@ export interface Placement {
 }
 
 /** The one way that students join, change or leave sections. Hand it a whole batch at once. */
-export function placeStudents({ db }: Scoped, placements: Placement[]): void {
+export function placeStudents(ctx: Scoped, placements: Placement[]): void {
+  const { db } = ctx;
+  const affectedSectionIds = new Set<string>();
   for (const placement of placements) {
     const { studentId, sectionId, from } = placement;
+    const previousSectionId = db.value<string | null>(
+      'SELECT sectionId FROM students WHERE id = ?',
+      studentId,
+    );
+    if (previousSectionId) affectedSectionIds.add(previousSectionId);
+    if (sectionId) affectedSectionIds.add(sectionId);
     db.run(
       `UPDATE memberships SET endsOn = max(@from, coalesce(startsOn, @from))
        WHERE studentId = @studentId AND endsOn IS NULL`,
@@ -37,4 +46,5 @@ export function placeStudents({ db }: Scoped, placements: Placement[]): void {
       placement,
     );
   }
+  refillAfterPlacement(ctx, affectedSectionIds);
 }

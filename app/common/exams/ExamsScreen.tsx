@@ -1,0 +1,141 @@
+import { useState } from 'react';
+import { formatDate, formatShortDate } from '@chalkline/domain/dates';
+import type { Input } from '@chalkline/domain/endpoint';
+import { createExam, listExams, type Exam } from '@chalkline/domain/exams/exams';
+import { dotted } from '@chalkline/domain/words';
+import { getExamBadge } from '@/components/exams/examBadge';
+import { SectionFilter } from '@/components/sections/SectionFilter';
+import { ChildSwitcher } from '@/components/students/ChildSwitcher';
+import { Badge } from '@/components/ui/Badge';
+import { Button } from '@/components/ui/Button';
+import { Chips } from '@/components/ui/Choices';
+import { Grid } from '@/components/ui/Layout';
+import { List } from '@/components/ui/List';
+import { Screen } from '@/components/ui/Screen';
+import { Select } from '@/components/ui/Select';
+import type { Column } from '@/components/ui/Table';
+import { topics } from '@/constants/topics';
+import { useCourseChoices } from '@/hooks/useChoices';
+import { useNav } from '@/hooks/useNav';
+import { useProfile } from '@/hooks/useProfile';
+import { usePaged } from '@/hooks/useRead';
+
+const filters = {
+  all: { label: 'All', query: {}, emptyMessage: 'No exams yet' },
+  upcoming: { label: 'Upcoming', query: { view: 'upcoming' }, emptyMessage: 'No upcoming exams' },
+  past: { label: 'Past', query: { view: 'past' }, emptyMessage: 'No past exams' },
+  toMark: { label: 'To mark', query: { view: 'toMark' }, emptyMessage: 'No sheets to mark' },
+  submitted: { label: 'To publish', query: { status: 'submitted' }, emptyMessage: 'No sheets to publish' },
+  published: { label: 'Published', query: { status: 'published' }, emptyMessage: 'No published results yet' },
+} satisfies Record<string, { label: string; query: Input<typeof listExams>; emptyMessage: string }>;
+
+type FilterName = keyof typeof filters;
+
+/** The first is the default. */
+function listFilterNames(family: boolean, isOffice: boolean): [FilterName, ...FilterName[]] {
+  if (family) return ['upcoming', 'past'];
+  return isOffice
+    ? ['all', 'submitted', 'upcoming', 'toMark', 'published']
+    : ['toMark', 'upcoming', 'published', 'all'];
+}
+
+const columns: Column<Exam>[] = [
+  { title: 'Course', flex: 1.4, getValue: (exam) => exam.courseTitle },
+  { title: 'Exam', flex: 1.4, getValue: (exam) => exam.name },
+  { title: 'Section', getValue: (exam) => exam.sectionLabel },
+  { title: 'Date', format: 'date', getValue: (exam) => exam.date },
+  {
+    title: 'Status',
+    getValue: (exam) => getExamBadge(exam).label,
+    renderCell: (exam) => <Badge {...getExamBadge(exam)} />,
+  },
+];
+
+function CourseFilter(props: { value: string; onChange(courseId: string): void }) {
+  const { options } = useCourseChoices();
+  return (
+    <Select
+      hideLabel
+      label="Filter by course"
+      options={[{ value: '', label: 'All courses' }, ...options]}
+      {...props}
+    />
+  );
+}
+
+export default function ExamsScreen({ filter }: { filter?: string }) {
+  const nav = useNav();
+  const { family, student, can } = useProfile();
+  const isOffice = can(createExam);
+  const filterNames = listFilterNames(family, isOffice);
+  const [filterName, setFilterName] = useState(filterNames.find((name) => name === filter) ?? filterNames[0]);
+  const [sectionId, setSectionId] = useState('');
+  const [courseId, setCourseId] = useState('');
+  const read = usePaged(listExams, {
+    ...filters[filterName].query,
+    sectionId,
+    courseId,
+    studentId: student?.id,
+  });
+  const createAction = isOffice && {
+    label: 'New exam',
+    onPress: () => nav.go('NewExam', { ...(sectionId && { sectionId }), ...(courseId && { courseId }) }),
+  };
+  const opensSheet = ({ status }: Exam) => (isOffice ? status === 'submitted' : filterName === 'toMark');
+
+  return (
+    <Screen
+      scrollable={false}
+      createAction={createAction}
+      footer={
+        !family && (
+          <Button
+            variant="secondary"
+            icon="ribbon-outline"
+            label="Report cards"
+            onPress={() => nav.go('ReportCards')}
+          />
+        )
+      }
+    >
+      <List
+        read={read}
+        empty={{ topic: topics.exams, message: filters[filterName].emptyMessage, action: createAction }}
+        header={
+          <>
+            {family ? (
+              <ChildSwitcher />
+            ) : (
+              <Grid columnCount={2} gap={8}>
+                <SectionFilter value={sectionId} onChange={setSectionId} />
+                <CourseFilter value={courseId} onChange={setCourseId} />
+              </Grid>
+            )}
+            <Chips
+              label="Show"
+              options={filterNames.map((value) => ({ value, label: filters[value].label }))}
+              value={filterName}
+              onChange={setFilterName}
+            />
+          </>
+        }
+        columns={columns}
+        getRow={(exam) =>
+          family && filterName === 'upcoming'
+            ? {
+                topic: topics.exams,
+                title: exam.courseTitle,
+                subtitle: exam.name,
+                value: formatShortDate(exam.date),
+              }
+            : {
+                title: dotted(exam.courseTitle, !family && exam.sectionLabel),
+                subtitle: dotted(exam.name, formatDate(exam.date)),
+                badge: getExamBadge(exam),
+              }
+        }
+        onItemPress={(exam) => nav.go(opensSheet(exam) ? 'MarkSheet' : 'Exam', { id: exam.id })}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,90 @@
+import { useState } from 'react';
+import { updateGradeScale } from '@chalkline/domain/results/grades';
+import { listReportCards, type ReportCard } from '@chalkline/domain/results/results';
+import { listSections } from '@chalkline/domain/sections';
+import { dotted } from '@chalkline/domain/words';
+import { formatTotalPercent } from '@/components/results/formatting';
+import { GradeScaleButton } from '@/components/results/GradeScaleButton';
+import { printReportCards } from '@/components/results/printReportCards';
+import { ReportCardView } from '@/components/results/StudentResults';
+import { Button } from '@/components/ui/Button';
+import { List } from '@/components/ui/List';
+import { Screen } from '@/components/ui/Screen';
+import { Select } from '@/components/ui/Select';
+import { Sheet } from '@/components/ui/Sheet';
+import type { Column } from '@/components/ui/Table';
+import { topics } from '@/constants/topics';
+import { useInstitution, useProfile } from '@/hooks/useProfile';
+import { useAll } from '@/hooks/useRead';
+
+const columns: Column<ReportCard>[] = [
+  { title: 'Student', flex: 2, getValue: (card) => card.studentName },
+  { title: 'Admission no.', getValue: (card) => card.admissionNo },
+  { title: 'Grade', getValue: (card) => card.total.grade },
+  { title: 'Marks', format: 'number', getValue: (card) => card.total.score },
+  { title: 'Out of', format: 'number', getValue: (card) => card.total.maxMarks },
+  { title: 'Percentage', format: 'percent', getValue: (card) => card.total.percent },
+];
+
+export default function ReportCardsScreen() {
+  const institution = useInstitution();
+  const { can } = useProfile();
+  const [chosenSectionId, setChosenSectionId] = useState<string>();
+  const [openCard, setOpenCard] = useState<ReportCard>();
+  const sectionsRead = useAll(listSections, {});
+  const sections = sectionsRead.data?.filter(({ year }) => year <= institution.currentYear);
+  const section = sections?.find(({ id }) => id === chosenSectionId) ?? sections?.[0];
+  const cardsRead = useAll(listReportCards, section ? { id: section.id } : false);
+  const cards = cardsRead.data ?? [];
+  const sectionOptions = (sections ?? []).map(({ id, label, year }) => ({
+    value: id,
+    label: year === institution.currentYear ? label : `${label} (${year})`,
+  }));
+
+  return (
+    <Screen
+      scrollable={false}
+      footer={
+        <>
+          {can(updateGradeScale) && <GradeScaleButton />}
+          <Button
+            icon="print-outline"
+            label="Print all"
+            disabled={cards.length === 0}
+            onPress={() => printReportCards(institution, `Report cards – ${section?.label}`, cards)}
+          />
+        </>
+      }
+    >
+      <List
+        read={section ? cardsRead : { ...sectionsRead, data: sections && cards }}
+        empty={{
+          topic: topics.results,
+          message: section ? 'No students in this section' : 'No sections yet',
+        }}
+        header={
+          <Select
+            hideLabel
+            label="Section"
+            options={sectionOptions}
+            value={section?.id}
+            onChange={setChosenSectionId}
+          />
+        }
+        columns={columns}
+        getRow={({ studentName, admissionNo, total }) => ({
+          title: studentName,
+          avatarName: studentName,
+          subtitle: dotted(`No. ${admissionNo}`, total.grade && `Grade ${total.grade}`),
+          value: formatTotalPercent(total),
+        })}
+        onItemPress={(card) => setOpenCard(card)}
+      />
+      {openCard && (
+        <Sheet title={openCard.studentName} onClose={() => setOpenCard(undefined)}>
+          <ReportCardView card={openCard} />
+        </Sheet>
+      )}
+    </Screen>
+  );
+}

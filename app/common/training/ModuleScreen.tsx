@@ -1,0 +1,125 @@
+import { useState } from 'react';
+import { completeModule, deleteModule, type TrainingModule } from '@chalkline/domain/training/modules';
+import { dotted } from '@chalkline/domain/words';
+import { ProgressBar } from '@/components/charts/ProgressBar';
+import { Attachments } from '@/components/files/Attachments';
+import { ActionButton, DeleteButton } from '@/components/form/ActionButton';
+import { MarkdownText } from '@/components/training/MarkdownText';
+import { ModuleProgress } from '@/components/training/ModuleProgress';
+import {
+  formatCompletion,
+  formatDueDate,
+  getCompletionBadge,
+  getCompletionPercent,
+} from '@/components/training/moduleStatus';
+import { useModule } from '@/components/training/useModule';
+import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
+import { Segments } from '@/components/ui/Choices';
+import { SummaryCard } from '@/components/ui/Details';
+import { LoadedScreen, Screen } from '@/components/ui/Screen';
+import { Text } from '@/components/ui/Text';
+import { topics } from '@/constants/topics';
+import { useNav } from '@/hooks/useNav';
+import { useClock, useProfile } from '@/hooks/useProfile';
+
+const tabOptions = [
+  { value: 'students', label: 'Students' },
+  { value: 'content', label: 'Content' },
+];
+
+function ModuleContent({ trainingModule: { bodyMd, files } }: { trainingModule: TrainingModule }) {
+  return (
+    <Card>
+      {bodyMd ? <MarkdownText source={bodyMd} /> : <Text muted>This module has no text.</Text>}
+      <Attachments urls={files} />
+    </Card>
+  );
+}
+
+function StudentModule({ trainingModule, studentId }: { trainingModule: TrainingModule; studentId: string }) {
+  const { id, title, authorName, dueDate, completedBy } = trainingModule;
+  const { today } = useClock();
+  const completed = completedBy.includes(studentId);
+  return (
+    <Screen
+      narrow
+      footer={
+        <ActionButton
+          variant={completed ? 'secondary' : 'primary'}
+          icon={completed ? 'arrow-undo' : 'checkmark'}
+          label={completed ? 'Mark as not complete' : 'Mark complete'}
+          endpoint={completeModule}
+          input={{ id, studentId, completed: !completed }}
+          successMessage={completed ? 'Marked as not complete' : 'Module completed'}
+        />
+      }
+    >
+      <SummaryCard
+        topic={topics.training}
+        title={title}
+        subtitle={dotted(authorName, formatDueDate(dueDate, today))}
+        badge={getCompletionBadge(trainingModule, studentId, today)}
+      />
+      <ModuleContent trainingModule={trainingModule} />
+    </Screen>
+  );
+}
+
+function StaffModule({ trainingModule }: { trainingModule: TrainingModule }) {
+  const { id, title, sectionLabel, authorId, authorName, dueDate, outcomeLabel } = trainingModule;
+  const nav = useNav();
+  const { user } = useProfile();
+  const [tab, setTab] = useState('students');
+  const editActions = (authorId === user.id || user.role === 'admin') && (
+    <>
+      <DeleteButton
+        endpoint={deleteModule}
+        input={{ id }}
+        recordName="this module"
+        onSuccess={() => nav.back()}
+      />
+      <Button
+        variant="secondary"
+        icon="create-outline"
+        label="Edit"
+        onPress={() => nav.go('EditModule', { id })}
+      />
+    </>
+  );
+  return (
+    <Screen narrow footer={editActions}>
+      <SummaryCard
+        topic={topics.training}
+        title={title}
+        subtitle={dotted(sectionLabel, authorName, formatDueDate(dueDate))}
+      >
+        {outcomeLabel ? <Text muted>{`For outcome ${outcomeLabel}`}</Text> : null}
+        <Text weight="semibold">{formatCompletion(trainingModule)}</Text>
+        <ProgressBar label="Completion" tone="success" percent={getCompletionPercent(trainingModule)} />
+      </SummaryCard>
+      <Segments label="Show" options={tabOptions} value={tab} onChange={setTab} />
+      {tab === 'students' ? (
+        <ModuleProgress trainingModule={trainingModule} />
+      ) : (
+        <ModuleContent trainingModule={trainingModule} />
+      )}
+    </Screen>
+  );
+}
+
+export default function ModuleScreen({ id }: { id: string }) {
+  const read = useModule(id);
+  const { student } = useProfile();
+  return (
+    <LoadedScreen read={read}>
+      {(trainingModule) =>
+        student ? (
+          <StudentModule trainingModule={trainingModule} studentId={student.id} />
+        ) : (
+          <StaffModule trainingModule={trainingModule} />
+        )
+      }
+    </LoadedScreen>
+  );
+}

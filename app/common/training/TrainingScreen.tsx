@@ -1,0 +1,60 @@
+import { useState } from 'react';
+import { listModules, type TrainingModule } from '@chalkline/domain/training/modules';
+import { SectionFilter } from '@/components/sections/SectionFilter';
+import { ChildSwitcher } from '@/components/students/ChildSwitcher';
+import { getCompletionPercent, getStaffModuleRow } from '@/components/training/moduleStatus';
+import { StudentModules } from '@/components/training/StudentModules';
+import { List } from '@/components/ui/List';
+import { Screen } from '@/components/ui/Screen';
+import { EmptyState } from '@/components/ui/States';
+import type { Column } from '@/components/ui/Table';
+import { topics } from '@/constants/topics';
+import { useNav } from '@/hooks/useNav';
+import { useProfile } from '@/hooks/useProfile';
+import { usePaged } from '@/hooks/useRead';
+
+const columns: Column<TrainingModule>[] = [
+  { title: 'Module', flex: 2.6, getValue: ({ title }) => title },
+  { title: 'Section', getValue: ({ sectionLabel }) => sectionLabel },
+  { title: 'Posted by', flex: 1.4, getValue: ({ authorName }) => authorName },
+  { title: 'Due', format: 'date', getValue: ({ dueDate }) => dueDate },
+  { title: 'Students left', format: 'number', getValue: ({ pendingCount }) => pendingCount },
+  { title: 'Completed', format: 'percent', getValue: getCompletionPercent },
+];
+
+function StaffTraining() {
+  const nav = useNav();
+  const [sectionId, setSectionId] = useState('');
+  const read = usePaged(listModules, { sectionId, limit: 20 });
+  const createAction = {
+    label: 'New module',
+    onPress: () => nav.go('NewModule', sectionId ? { sectionId } : {}),
+  };
+  return (
+    <Screen scrollable={false} createAction={createAction}>
+      <List
+        read={read}
+        empty={{ topic: topics.training, message: 'No modules yet', action: createAction }}
+        header={<SectionFilter value={sectionId} onChange={setSectionId} />}
+        columns={columns}
+        getRow={getStaffModuleRow}
+        onItemPress={({ id }) => nav.go('Module', { id })}
+      />
+    </Screen>
+  );
+}
+
+export default function TrainingScreen() {
+  const { family, student } = useProfile();
+  if (!family) return <StaffTraining />;
+  return (
+    <Screen narrow>
+      <ChildSwitcher />
+      {student ? (
+        <StudentModules studentId={student.id} />
+      ) : (
+        <EmptyState topic={topics.training} message="No child is linked to this account" />
+      )}
+    </Screen>
+  );
+}

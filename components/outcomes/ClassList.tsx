@@ -1,0 +1,78 @@
+import { useState } from 'react';
+import {
+  listClassAttainment,
+  listInstitutionAttainment,
+  type ClassAttainment,
+} from '@chalkline/domain/outcomes/attainment';
+import { dotted } from '@chalkline/domain/words';
+import { topics } from '@/constants/topics';
+import { useNav } from '@/hooks/useNav';
+import { useInstitution, useProfile } from '@/hooks/useProfile';
+import { usePaged, useRead } from '@/hooks/useRead';
+import { YearChips } from '../results/YearChips';
+import { SectionFilter } from '../sections/SectionFilter';
+import { Badge } from '../ui/Badge';
+import { List } from '../ui/List';
+import type { Column } from '../ui/Table';
+import { flaggedBadge, onTrackBadge } from './attainmentDisplay';
+import { FlagRuleNote } from './FlagRuleNote';
+import { PooledStats } from './PooledStats';
+import { UnassessedClasses } from './UnassessedClasses';
+
+const getClassBadge = ({ flaggedCount }: ClassAttainment) =>
+  flaggedCount > 0 ? { ...flaggedBadge, label: `${flaggedCount} flagged` } : onTrackBadge;
+
+const columns: Column<ClassAttainment>[] = [
+  { title: 'Section', getValue: (item) => item.sectionLabel },
+  { title: 'Course', flex: 1.6, getValue: (item) => item.courseTitle },
+  {
+    title: 'Status',
+    getValue: (item) => getClassBadge(item).label,
+    renderCell: (item) => <Badge {...getClassBadge(item)} />,
+  },
+  { title: 'Outcomes assessed', format: 'number', getValue: (item) => item.outcomeCount },
+  { title: 'Reach targets', format: 'percent', getValue: (item) => item.percentReached },
+];
+
+/** Each section and course, flagged ones first. */
+export function ClassList() {
+  const nav = useNav();
+  const { currentYear } = useInstitution();
+  const isOffice = useProfile().can(listInstitutionAttainment);
+  const [year, setYear] = useState(currentYear);
+  const [sectionId, setSectionId] = useState('');
+  const read = usePaged(listClassAttainment, { year, sectionId }, { keepPrevious: true });
+  const pooledRead = useRead(listInstitutionAttainment, isOffice && { year }, { keepPrevious: true });
+  const showsUnassessed = sectionId !== '' || (!isOffice && year === currentYear);
+  return (
+    <List
+      read={read}
+      empty={{
+        topic: topics.outcomes,
+        message: 'No published exam assesses an outcome yet',
+        action: isOffice && { label: 'Add outcomes', onPress: () => nav.go('Curriculum') },
+      }}
+      header={
+        <>
+          {!sectionId && (
+            <YearChips years={[currentYear, ...(read.first?.years ?? [])]} value={year} onChange={setYear} />
+          )}
+          {pooledRead.data && <PooledStats total={pooledRead.data.total} />}
+          {year === currentYear && <SectionFilter value={sectionId} onChange={setSectionId} />}
+          <FlagRuleNote />
+        </>
+      }
+      footer={
+        showsUnassessed &&
+        read.data && <UnassessedClasses sectionId={sectionId} assessedClasses={read.data} />
+      }
+      columns={columns}
+      getRow={(item) => ({
+        title: dotted(item.courseTitle, item.sectionLabel),
+        subtitle: `${item.percentReached}% reach the targets`,
+        badge: getClassBadge(item),
+      })}
+      onItemPress={(item) => nav.go('ClassOutcomes', { sectionId: item.sectionId, courseId: item.courseId })}
+    />
+  );
+}

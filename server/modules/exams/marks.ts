@@ -1,0 +1,118 @@
+import type { Exam } from '@chalkline/domain/exams/exams';
+import {
+  validateMark,
+  type Mark,
+  type MarkInput,
+  type MarkSheet,
+  type RosterStudent,
+} from '@chalkline/domain/exams/marks';
+import type { Core, Scoped } from '../../context';
+import { saveChanges } from '../../db/records';
+import { invalid } from '../../http/errors';
+import { assertExamStatus, auditExam } from './records';
+import { assertStudentInScope, getRoster } from './roster';
+
+/** Null is an absence; undefined is a blank cell. */
+type CellValue = number | null | undefined;
+
+/** A component with its stored scores, keyed by student id. */
+export interface ScoreColumn {
+  position: number;
+  name: string;
+  maxMarks: number;
+  scores: Record<string, CellValue>;
+}
+
+export const listScoreColumns = ({ db }: Core, examId: string) =>
+  db.all<ScoreColumn>(
+    `SELECT position, name, maxMarks,
+       (SELECT json_group_object(studentId, score) FROM marks WHERE examId = c.examId AND position = c.position) AS "scores:json"
+     FROM examComponents c WHERE examId = ? ORDER BY position`,
+    examId,
+  );
+
+export const toMark = (
+  examId: string,
+  studentId: string,
+  { position, name }: Pick<ScoreColumn, 'position' | 'name'>,
+  score: number | null,
+): Mark => ({
+  id: `${examId}.${position}.${studentId}`,
+  examId,
+  studentId,
+  component: name,
+  score,
+  absent: score === null,
+});
+
+function buildMarkSheet(exam: Exam, students: RosterStudent[], columns: ScoreColumn[]): MarkSheet {
+  const marks: Mark[] = [];
+  for (const student of students) {
+    for (const column of columns) {
+      const score = column.scores[student.id];
+      if (score !== undefined) marks.push(toMark(exam.id, student.id, column, score));
+    }
+  }
+  return { ...exam, students, marks };
+}
+
+export const loadMarkSheet = (ctx: Core, exam: Exam) =>
+  buildMarkSheet(exam, getRoster(ctx, exam), listScoreColumns(ctx, exam.id));
+
+/** Validates every mark, and resolves it to its student and column. */
+function resolveCells(ctx: Scoped, marks: MarkInput[], students: RosterStudent[], columns: ScoreColumn[]) {
+  const studentsById = new Map(students.map((student) => [student.id, student]));
+  const cellKeys = new Set<string>();
+  return marks.map((mark, index) => {
+    const student = studentsById.get(mark.studentId);
+    if (!student) {
+      assertStudentInScope(ctx, mark.studentId);
+      throw invalid(`marks.${index}.studentId`, 'This student is not on the mark sheet');
+    }
+    const column = columns.find(({ name }) => name === mark.component);
+    if (!column) throw invalid(`marks.${index}.component`, `This exam has no component "${mark.component}"`);
+
+    const cellKey = `${column.position}.${student.id}`;
+    const error = cellKeys.has(cellKey) ? 'Given twice' : validateMark(mark, column.maxMarks);
+    if (error) throw invalid(`marks.${index}.score`, `${student.name}, ${column.name}: ${error}`);
+    cellKeys.add(cellKey);
+    const value: CellValue = mark.absent ? null : (mark.score ?? undefined);
+    return { student, column, value };
+  });
+}
+
+function writeCell({ db }: Core, examId: string, studentId: string, position: number, value: CellValue) {
+  if (value === undefined)
+    db.run(
+      'DELETE FROM marks WHERE examId = ? AND studentId = ? AND position = ?',
+      examId,
+      studentId,
+      position,
+    );
+  else db.run('INSERT OR REPLACE INTO marks VALUES (?, ?, ?, ?)', examId, studentId, position, value);
+}
+
+const toAuditValue = (value: CellValue) => (value === null ? 'absent' : value);
+
+/** Saves these cells as a draft, or none when one is invalid. `version` is the exam's, as it was read. */
+export function saveDraftMarks(ctx: Scoped, exam: Exam, marks: MarkInput[], version?: number): MarkSheet {
+  assertExamStatus(exam, 'scheduled', 'marking');
+  saveChanges(ctx.db, 'exams', exam, { status: 'marking', version });
+  const students = getRoster(ctx, exam);
+  const columns = listScoreColumns(ctx, exam.id);
+  const changedCells = resolveCells(ctx, marks, students, columns).filter(
+    ({ student, column, value }) => column.scores[student.id] !== value,
+  );
+
+  const before: Record<string, unknown> = {};
+  const after: Record<string, unknown> = {};
+  for (const { student, column, value } of changedCells) {
+    const cellLabel = `${student.name} (${student.admissionNo}), ${column.name}`;
+    before[cellLabel] = toAuditValue(column.scores[student.id]);
+    after[cellLabel] = toAuditValue(value);
+    writeCell(ctx, exam.id, student.id, column.position, value);
+    column.scores[student.id] = value;
+  }
+  if (changedCells.length > 0) auditExam(ctx, 'marks.saved', exam, { before, after });
+  return buildMarkSheet({ ...exam, status: 'marking', version: exam.version + 1 }, students, columns);
+}

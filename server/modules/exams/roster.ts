@@ -1,0 +1,43 @@
+import type { Exam } from '@chalkline/domain/exams/exams';
+import type { RosterStudent } from '@chalkline/domain/exams/marks';
+import type { Core, Scoped } from '../../context';
+import { invalid, notFound } from '../../http/errors';
+import { rosterOn } from '../students/membership';
+
+export function getRoster(ctx: Core, exam: Exam): RosterStudent[] {
+  const fixedRoster = ctx.db.all<RosterStudent>(
+    `SELECT s.id, u.name, s.admissionNo
+     FROM examStudents r JOIN students s ON s.id = r.studentId JOIN users u ON u.id = s.userId
+     WHERE r.examId = ? ORDER BY u.name, s.id`,
+    exam.id,
+  );
+  return fixedRoster.length > 0 ? fixedRoster : rosterOn(ctx, exam.sectionId, exam.date);
+}
+
+/** With null, the roster follows the section's membership again. */
+export function setRoster({ db }: Core, examId: string, studentIds: string[] | null): void {
+  db.run('DELETE FROM examStudents WHERE examId = ?', examId);
+  db.run(
+    'INSERT INTO examStudents SELECT DISTINCT ?, value FROM json_each(?)',
+    examId,
+    JSON.stringify(studentIds ?? []),
+  );
+  db.update('exams', examId, { rosterFixed: studentIds !== null });
+}
+
+export function assertStudentInScope({ db, institution }: Scoped, studentId: string): void {
+  if (!db.has('SELECT 1 FROM students WHERE id = ? AND institutionId = ?', studentId, institution.id))
+    throw notFound('Student');
+}
+
+/** Each student must be, or once have been, a member of the section. */
+export function assertSectionMembers(ctx: Scoped, sectionId: string, studentIds: string[]): void {
+  const nonMemberId = ctx.db.value(
+    'SELECT value FROM json_each(?) WHERE value NOT IN (SELECT studentId FROM memberships WHERE sectionId = ?)',
+    JSON.stringify(studentIds),
+    sectionId,
+  );
+  if (nonMemberId === undefined) return;
+  assertStudentInScope(ctx, nonMemberId);
+  throw invalid('studentIds', 'Choose students of this section');
+}

@@ -1,0 +1,82 @@
+import type { Trend } from '@chalkline/domain/outcomes/attainment';
+import {
+  computeAttainment,
+  computeAveragePercent,
+  type Attainment,
+  type WeightedScore,
+} from '@chalkline/domain/outcomes/rules';
+import type { Core, Scoped } from '../../context';
+import { nextNumber } from '../institutions/counters';
+
+/** A published component's weight for one outcome, with its scores. */
+export interface WeightedComponent {
+  outcomeId: string;
+  courseId: string;
+  examName: string;
+  date: string;
+  year: number;
+  publicationNo: number;
+  component: string;
+  maxMarks: number;
+  weight: number;
+  /** Keyed by student id. Null is an absence. */
+  scores: Record<string, number | null>;
+}
+
+interface ComponentFilter {
+  studentIds: string[];
+  courseId?: string;
+  outcomeId?: string;
+  maxYear?: number;
+}
+
+/** The next number of the sequence that orders an institution's publications and modules. */
+export const takePublicationNo = (ctx: Scoped) => nextNumber(ctx, 'publication');
+
+/** The published components in which any of these students has a mark, from any section, by exam date. */
+export function listWeightedComponents({ db }: Core, filter: ComponentFilter): WeightedComponent[] {
+  const { studentIds, courseId, outcomeId, maxYear } = filter;
+  // For one student a key lookup is cheapest; for a class, the plus makes SQLite read the component's range.
+  const studentColumn = studentIds.length === 1 ? 'studentId' : '+studentId';
+  const components = db.all<WeightedComponent>(
+    `SELECT w.outcomeId, e.courseId, e.name AS examName, e.date, s.year, e.publicationNo,
+       c.name AS component, c.maxMarks, w.weight,
+       (SELECT json_group_object(studentId, score) FROM marks
+        WHERE examId = e.id AND position = c.position AND ${studentColumn} IN (SELECT value FROM json_each(@ids))
+       ) AS "scores:json"
+     FROM sections s
+     CROSS JOIN exams e INDEXED BY examsByClass ON e.sectionId = s.id
+     CROSS JOIN outcomeWeights w ON w.examId = e.id
+     CROSS JOIN examComponents c ON c.examId = e.id AND c.position = w.position
+     WHERE s.id IN (SELECT sectionId FROM memberships WHERE studentId IN (SELECT value FROM json_each(@ids)))
+       AND s.year <= coalesce(@maxYear, s.year) AND e.effective
+       ${courseId ? 'AND e.courseId = @courseId' : ''} AND w.outcomeId = coalesce(@outcomeId, w.outcomeId)
+     ORDER BY e.date, e.publicationNo, c.position`,
+    { ids: JSON.stringify(studentIds), courseId, outcomeId, maxYear },
+  );
+  return components.filter(({ scores }) => studentIds.some((studentId) => studentId in scores));
+}
+
+export function computeStudentAttainment(
+  components: WeightedComponent[],
+  studentId: string,
+  target: number,
+): Attainment {
+  const scores = components.map(({ scores, maxMarks, weight }): WeightedScore => ({
+    score: scores[studentId] ?? null,
+    maxMarks,
+    weight,
+  }));
+  return computeAttainment(scores, target);
+}
+
+/** The students' mean cumulative attainment at each exam date. `components` are one outcome's, by date. */
+export function computeTrend(components: WeightedComponent[], studentIds: string[], target: number): Trend {
+  return [...new Set(components.map(({ date }) => date))].flatMap((date) => {
+    const componentsToDate = components.filter((component) => component.date <= date);
+    const percent = computeAveragePercent(
+      studentIds.map((studentId) => computeStudentAttainment(componentsToDate, studentId, target)),
+    );
+    return percent === null ? [] : { date, percent };
+  });
+}
