@@ -12,7 +12,7 @@ export function ExamCard({ exam, children }: PropsWithChildren<{ exam: Exam }>) 
     <SummaryCard
       topic={topics.exams}
       title={exam.name}
-      subtitle={dotted(exam.courseTitle, exam.sectionLabel, formatDate(exam.date))}
+      subtitle={`${dotted(exam.courseTitle, exam.sectionLabel)}\n${formatDate(exam.date)}`}
       badge={getExamBadge(exam)}
     >
       {exam.returnNote ? (

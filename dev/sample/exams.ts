@@ -61,7 +61,7 @@ function getPaperDate(firstDate: string, paperIndex: number): string {
 }
 
 function createMarks(exam: Exam, section: SampleSection, focusShift: number): MarkInput[] {
-  return section.students.flatMap(({ id: studentId, name: studentName }) =>
+  return section.students.flatMap(({ id: studentId, name: studentName }, studentIndex) =>
     exam.components.map(({ name: component, maxMarks }, position) => {
       if (getSeededFraction('absent', studentName, exam.name, exam.courseTitle) < 0.015)
         return { studentId, component, absent: true };
@@ -71,9 +71,11 @@ function createMarks(exam: Exam, section: SampleSection, focusShift: number): Ma
         0.16 * getSeededFraction(studentName, exam.courseTitle);
       const topicShift = 0.14 * (getSeededFraction(section.label, exam.courseTitle, position) - 0.4);
       const noise = 0.24 * (getSeededFraction(studentName, exam.name, exam.courseTitle, position) - 0.5);
+      // The test logins' student is weaker still, so they have an outcome below target.
+      const studentFocusShift = studentIndex === 0 ? focusShift - 0.15 : focusShift;
       const fraction = Math.min(
         1,
-        ability + noise + (position === 1 && focusShift ? focusShift : topicShift),
+        ability + noise + (position === 1 && focusShift ? studentFocusShift : topicShift),
       );
       return { studentId, component, score: Math.round(2 * maxMarks * fraction) / 2 };
     }),

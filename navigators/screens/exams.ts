@@ -55,7 +55,7 @@ export const examsScreens = {
     load: () => import('@/app/student/results/ResultsScreen'),
   }),
   ReportCards: defineScreen({
-    path: 'report-cards',
+    path: 'exams/report-cards',
     title: 'Report cards',
     access: academicStaff,
     load: () => import('@/app/common/results/ReportCardsScreen'),

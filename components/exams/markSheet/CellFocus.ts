@@ -1,5 +1,7 @@
 export type EntryDirection = 'down' | 'across';
 
+type FocusListener = (rowIndex: number, columnIndex: number) => void;
+
 interface Focusable {
   focus(): void;
   blur(): void;
@@ -11,15 +13,15 @@ export class CellFocus {
   private keysByRow: string[][] = [];
   private direction: EntryDirection = 'down';
   private activeKey?: string;
-  private rowListener?: (rowIndex: number) => void;
+  private focusListener?: FocusListener;
 
   setLayout(keysByRow: string[][], direction: EntryDirection): void {
     this.keysByRow = keysByRow;
     this.direction = direction;
   }
 
-  setRowListener(listener: (rowIndex: number) => void): void {
-    this.rowListener = listener;
+  setFocusListener(listener: FocusListener): void {
+    this.focusListener = listener;
   }
 
   registerInput(key: string, input: Focusable | null): void {
@@ -34,7 +36,8 @@ export class CellFocus {
 
   setActiveKey(key: string): void {
     this.activeKey = key;
-    this.rowListener?.(this.keysByRow.findIndex((keys) => keys.includes(key)));
+    const rowIndex = this.keysByRow.findIndex((keys) => keys.includes(key));
+    this.focusListener?.(rowIndex, this.keysByRow[rowIndex]?.indexOf(key) ?? 0);
   }
 
   focusCell(key: string): void {

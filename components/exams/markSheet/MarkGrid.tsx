@@ -1,5 +1,5 @@
 import { memo, useDeferredValue, useEffect, useRef, type ReactNode } from 'react';
-import { ScrollView, useWindowDimensions, View } from 'react-native';
+import { ScrollView, useWindowDimensions, View, type NativeScrollEvent, type NativeSyntheticEvent } from 'react-native';
 import { acceptsMarks, type ExamComponent } from '@chalkline/domain/exams/exams';
 import type { MarkSheet, RosterStudent } from '@chalkline/domain/exams/marks';
 import { Text } from '@/components/ui/Text';
@@ -11,6 +11,10 @@ import { LockedMarkCell, MarkCell, maxFontScale } from './MarkCell';
 
 /** Enough to fill a screen. The other rows mount in a deferred render. */
 const initialRowCount = 14;
+
+/** The scroll offset nearest to `offset` that shows `length` points from `start`. */
+const getOffsetToReveal = (offset: number, viewportLength: number, start: number, length: number) =>
+  Math.min(start, Math.max(offset, start + length - viewportLength));
 
 function useGridMetrics(componentCount: number) {
   const { width, fontScale } = useWindowDimensions();
@@ -87,20 +91,27 @@ export function MarkGrid({ sheet, cellFocus, summary }: MarkGridProps) {
   const { rowHeight, columnWidth, nameWidth } = useGridMetrics(sheet.components.length);
   const verticalScroller = useRef<ScrollView>(null);
   const headerScroller = useRef<ScrollView>(null);
-  const viewport = useRef({ offset: 0, height: 0, summaryHeight: 0 });
+  const cellScroller = useRef<ScrollView>(null);
+  const viewport = useRef({ x: 0, y: 0, width: 0, height: 0, summaryHeight: 0 });
   const students = sheet.students.slice(0, useDeferredValue(sheet.students.length, initialRowCount));
   const lockedCells = acceptsMarks(sheet) ? undefined : mergeSavedMarks(sheet, {});
 
-  // Keeps the focused row and the next one between the fixed header and the keyboard.
+  // Keeps the focused cell and the row below it clear of the fixed header, the name column and the keyboard.
   useEffect(() => {
-    cellFocus.setRowListener((rowIndex) => {
-      const { offset, height, summaryHeight } = viewport.current;
-      const maxOffset = summaryHeight + rowIndex * rowHeight;
-      const y = Math.min(maxOffset, Math.max(offset, maxOffset + 3 * rowHeight - height));
-      if (y !== offset) verticalScroller.current?.scrollTo({ y, animated: false });
-      viewport.current.offset = y;
+    cellFocus.setFocusListener((rowIndex, columnIndex) => {
+      const { width, height, summaryHeight } = viewport.current;
+      const y = getOffsetToReveal(viewport.current.y, height, summaryHeight + rowIndex * rowHeight, 3 * rowHeight);
+      const x = getOffsetToReveal(viewport.current.x, width, columnIndex * columnWidth, columnWidth);
+      if (y !== viewport.current.y) verticalScroller.current?.scrollTo({ y, animated: false });
+      if (x !== viewport.current.x) cellScroller.current?.scrollTo({ x, animated: false });
+      viewport.current = { ...viewport.current, x, y };
     });
-  }, [cellFocus, rowHeight]);
+  }, [cellFocus, rowHeight, columnWidth]);
+
+  function handleCellScroll({ nativeEvent: { contentOffset } }: NativeSyntheticEvent<NativeScrollEvent>) {
+    viewport.current.x = contentOffset.x;
+    headerScroller.current?.scrollTo({ x: contentOffset.x, animated: false });
+  }
 
   return (
     <ScrollView
@@ -109,7 +120,7 @@ export function MarkGrid({ sheet, cellFocus, summary }: MarkGridProps) {
       stickyHeaderIndices={[1]}
       keyboardShouldPersistTaps="handled"
       scrollEventThrottle={32}
-      onScroll={({ nativeEvent }) => (viewport.current.offset = nativeEvent.contentOffset.y)}
+      onScroll={({ nativeEvent }) => (viewport.current.y = nativeEvent.contentOffset.y)}
       onLayout={({ nativeEvent }) => (viewport.current.height = nativeEvent.layout.height)}
     >
       <View
@@ -146,15 +157,15 @@ export function MarkGrid({ sheet, cellFocus, summary }: MarkGridProps) {
           ))}
         </View>
         <ScrollView
+          ref={cellScroller}
           horizontal
           tabIndex={0}
           bounces={false}
           keyboardShouldPersistTaps="handled"
           scrollEventThrottle={16}
           contentContainerStyle={styles.cells}
-          onScroll={({ nativeEvent }) =>
-            headerScroller.current?.scrollTo({ x: nativeEvent.contentOffset.x, animated: false })
-          }
+          onScroll={handleCellScroll}
+ onLayout={({ nativeEvent }) => (viewport.current.width = nativeEvent.layout.width)}
         >
           {students.map((student) => (
             <CellRow

@@ -39,6 +39,7 @@ CREATE TABLE exams (
 ) STRICT;
 CREATE INDEX examsByInstitution ON exams (institutionId, date, id);
 CREATE INDEX examsByStatus ON exams (institutionId, status, date, id);
+CREATE INDEX openExamsByDate ON exams (institutionId, date, id) WHERE status IN ('scheduled', 'marking');
 CREATE INDEX examsBySection ON exams (sectionId, date, id);
 CREATE INDEX examsByClass ON exams (sectionId, courseId, status, date);
 CREATE INDEX examsByCourse ON exams (courseId, date, id);

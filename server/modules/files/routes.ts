@@ -3,6 +3,7 @@ import { rm, writeFile } from 'node:fs/promises';
 import { allows } from '@chalkline/domain/access';
 import { getApplication } from '@chalkline/domain/admissions';
 import * as api from '@chalkline/domain/files';
+import { getModule } from '@chalkline/domain/training/modules';
 import { create as contentDisposition } from 'content-disposition';
 import type { Member } from '../../context';
 import { newId } from '../../db/db';
@@ -28,7 +29,7 @@ const maySeeHolder: Record<HolderKind, (ctx: Member, holderId: string) => boolea
   logo: () => true,
   application: (ctx) => allows(getApplication.access, ctx.user),
   diary: (ctx, id) => !!findEntry(ctx, id),
-  module: (ctx, id) => !!findModule(ctx, id),
+  module: (ctx, id) => allows(getModule.access, ctx.user) && !!findModule(ctx, id),
 };
 
 const maySee = (ctx: Member, file: StoredFile) =>

@@ -33,26 +33,38 @@ interface ComponentFilter {
 /** The next number of the sequence that orders an institution's publications and modules. */
 export const takePublicationNo = (ctx: Scoped) => nextNumber(ctx, 'publication');
 
+/** SQL for every section that one of the students in the JSON array `@ids` has belonged to. */
+const attendedSectionsSql =
+  'SELECT sectionId FROM memberships WHERE studentId IN (SELECT value FROM json_each(@ids))';
+
+/** The courses in which these students may have published marks of `year`. */
+export const listExaminedCourseIds = ({ db }: Core, studentIds: string[], year: number) =>
+  db.column(
+    `SELECT DISTINCT e.courseId FROM sections s CROSS JOIN exams e ON e.sectionId = s.id
+     WHERE s.id IN (${attendedSectionsSql}) AND s.year = @year AND e.status = 'published'`,
+    { ids: JSON.stringify(studentIds), year },
+  );
+
 /** The published components in which any of these students has a mark, from any section, by exam date. */
 export function listWeightedComponents({ db }: Core, filter: ComponentFilter): WeightedComponent[] {
   const { studentIds, courseId, outcomeId, maxYear } = filter;
   // For one student a key lookup is cheapest; for a class, the plus makes SQLite read the component's range.
-  const studentColumn = studentIds.length === 1 ? 'studentId' : '+studentId';
+  const studentCondition =
+    studentIds.length === 1 ? 'studentId = @firstId' : '+studentId IN (SELECT value FROM json_each(@ids))';
   const components = db.all<WeightedComponent>(
     `SELECT w.outcomeId, e.courseId, e.name AS examName, e.date, s.year, e.publicationNo,
        c.name AS component, c.maxMarks, w.weight,
        (SELECT json_group_object(studentId, score) FROM marks
-        WHERE examId = e.id AND position = c.position AND ${studentColumn} IN (SELECT value FROM json_each(@ids))
-       ) AS "scores:json"
+        WHERE examId = e.id AND position = c.position AND ${studentCondition}) AS "scores:json"
      FROM sections s
      CROSS JOIN exams e INDEXED BY examsByClass ON e.sectionId = s.id
      CROSS JOIN outcomeWeights w ON w.examId = e.id
      CROSS JOIN examComponents c ON c.examId = e.id AND c.position = w.position
-     WHERE s.id IN (SELECT sectionId FROM memberships WHERE studentId IN (SELECT value FROM json_each(@ids)))
+     WHERE s.id IN (${attendedSectionsSql})
        AND s.year <= coalesce(@maxYear, s.year) AND e.effective
        ${courseId ? 'AND e.courseId = @courseId' : ''} AND w.outcomeId = coalesce(@outcomeId, w.outcomeId)
      ORDER BY e.date, e.publicationNo, c.position`,
-    { ids: JSON.stringify(studentIds), courseId, outcomeId, maxYear },
+    { ids: JSON.stringify(studentIds), firstId: studentIds[0], courseId, outcomeId, maxYear },
   );
   return components.filter(({ scores }) => studentIds.some((studentId) => studentId in scores));
 }

@@ -5,7 +5,7 @@ import type { Section } from '@chalkline/domain/sections';
 import type { Scoped } from '../../context';
 import { sectionInScope } from '../sections/scope';
 import { listCohortIds, syncCohort } from './cohorts';
-import { computeStudentAttainment, listWeightedComponents, type WeightedComponent } from './evidence';
+import { computeStudentAttainment, listExaminedCourseIds, listWeightedComponents, type WeightedComponent } from './evidence';
 
 type OutcomeTarget = Pick<Outcome, 'id' | 'target'>;
 type OutcomeFigures = ReturnType<typeof computeOutcomeFigures>;
@@ -63,7 +63,10 @@ function storeClassFigures(
 /** Recomputes a section's stored figures, in one course or in all. */
 export function refillSection(ctx: Scoped, section: Section, courseId?: string): void {
   const studentIds = listCohortIds(ctx, section.id);
-  const components = listWeightedComponents(ctx, { studentIds, courseId, maxYear: section.year });
+  const courseIds = courseId ? [courseId] : listExaminedCourseIds(ctx, studentIds, section.year);
+  const components = courseIds.flatMap((id) =>
+    listWeightedComponents(ctx, { studentIds, courseId: id, maxYear: section.year }),
+  );
   // Marks of earlier years alone give no figure, or a promoted class would start its year flagged.
   const assessedOutcomeIds = components
     .filter(({ year, scores }) => year === section.year && studentIds.some((id) => scores[id] != null))
