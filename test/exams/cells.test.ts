@@ -1,6 +1,11 @@
 import type { MarkSheet } from '@chalkline/domain/exams/marks';
 import { expect, test } from 'vitest';
-import { countConflicts, getCellKey, listEditedMarks, mergeSavedMarks } from '../../components/exams/markSheet/cells';
+import {
+  countConflicts,
+  getCellKey,
+  listEditedMarks,
+  mergeSavedMarks,
+} from '../../components/exams/markSheet/cells';
 
 const cellKey = getCellKey('sam', 0);
 
@@ -11,7 +16,9 @@ const createSheet = (score: number) =>
     marks: [{ studentId: 'sam', component: 'Written', score, absent: false }],
   }) as MarkSheet;
 
-const createCells = (savedText: string, text: string) => ({ [cellKey]: { text, savedText, conflicted: false } });
+const createCells = (savedText: string, text: string) => ({
+  [cellKey]: { text, savedText, conflicted: false },
+});
 
 test('an unedited cell takes the mark that someone else saved', () => {
   expect(mergeSavedMarks(createSheet(20), createCells('10', '10'))).toEqual(createCells('20', '20'));

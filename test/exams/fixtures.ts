@@ -6,7 +6,12 @@ import { createOutcome } from '@chalkline/domain/outcomes/outcomes';
 import type { School } from '../support/school';
 
 export const addOutcome = (school: School, overrides: Partial<Input<typeof createOutcome>> = {}) =>
-  school.admin.call(createOutcome, { courseId: school.course.id, code: 'LO1', text: 'Adds fractions', ...overrides });
+  school.admin.call(createOutcome, {
+    courseId: school.course.id,
+    code: 'LO1',
+    text: 'Adds fractions',
+    ...overrides,
+  });
 
 /** By default "Unit test", held yesterday, with one component: "Written", out of 50. */
 export const addExam = (school: School, overrides: Partial<Input<typeof createExam>> = {}) =>
@@ -19,14 +24,23 @@ export const addExam = (school: School, overrides: Partial<Input<typeof createEx
     ...overrides,
   });
 
-export const createComponent = (outcomeId: string, name = 'Written', maxMarks = 50, weight = 1): ComponentInput => ({
+export const createComponent = (
+  outcomeId: string,
+  name = 'Written',
+  maxMarks = 50,
+  weight = 1,
+): ComponentInput => ({
   name,
   maxMarks,
   outcomeWeights: { [outcomeId]: weight },
 });
 
 /** A null score is an absence. */
-export const createMark = (student: { id: string }, score: number | null, component = 'Written'): MarkInput => ({
+export const createMark = (
+  student: { id: string },
+  score: number | null,
+  component = 'Written',
+): MarkInput => ({
   studentId: student.id,
   component,
   score,
@@ -38,8 +52,11 @@ export async function submitAndPublish({ admin }: School, id: string, marks: Mar
   return admin.call(publishExam, { id });
 }
 
-export const addPublishedExam = async (school: School, marks: MarkInput[], overrides: Partial<Input<typeof createExam>> = {}) =>
-  submitAndPublish(school, (await addExam(school, overrides)).id, marks);
+export const addPublishedExam = async (
+  school: School,
+  marks: MarkInput[],
+  overrides: Partial<Input<typeof createExam>> = {},
+) => submitAndPublish(school, (await addExam(school, overrides)).id, marks);
 
 export async function publishCorrection(school: School, examId: string, marks: MarkInput[]) {
   const revision = await school.admin.call(reviseExam, { id: examId, reason: 'Totalled wrongly' });
@@ -50,7 +67,9 @@ export async function publishCorrection(school: School, examId: string, marks: M
 export async function enrolStudents(school: School, studentCount: number, sectionId = school.section.id) {
   const students = [];
   for (let index = 1; index <= studentCount; index++)
-    students.push(await school.enrolStudent({ name: `Student ${String(index).padStart(2, '0')}`, sectionId }));
+    students.push(
+      await school.enrolStudent({ name: `Student ${String(index).padStart(2, '0')}`, sectionId }),
+    );
   return students;
 }
 

@@ -35,7 +35,10 @@ test('one invalid cell refuses the whole draft', async ({ school }) => {
   ];
 
   for (const invalidMark of invalidMarks) {
-    const { status } = await school.teacher.send(saveMarks, { id, marks: [createMark(first, 50), invalidMark] });
+    const { status } = await school.teacher.send(saveMarks, {
+      id,
+      marks: [createMark(first, 50), invalidMark],
+    });
     expect(status, JSON.stringify(invalidMark)).toBe(422);
   }
   expect(await school.teacher.call(getMarkSheet, { id })).toMatchObject({ status: 'scheduled', marks: [] });
@@ -56,9 +59,15 @@ test('zero completes a sheet, and blank does not', async ({ school }) => {
   const { id } = await addExam(school);
 
   const blank = await school.teacher.send(submitMarks, { id, marks: [createMark(first, 30)] });
-  const zero = await school.teacher.send(submitMarks, { id, marks: [createMark(first, 30), createMark(second, 0)] });
+  const zero = await school.teacher.send(submitMarks, {
+    id,
+    marks: [createMark(first, 30), createMark(second, 0)],
+  });
 
-  expect(blank).toMatchObject({ status: 422, body: { message: 'Enter a score or mark absent for Student 02.' } });
+  expect(blank).toMatchObject({
+    status: 422,
+    body: { message: 'Enter a score or mark absent for Student 02.' },
+  });
   expect(zero).toMatchObject({ status: 200, body: { status: 'submitted' } });
 });
 
@@ -82,7 +91,10 @@ test('a submitted sheet is locked until it is sent back', async ({ school }) => 
 
   expect((await teacher.send(saveMarks, change)).status).toBe(409);
   await admin.call(sendExamBack, { id, note: 'Check the total' });
-  expect(await teacher.call(saveMarks, change)).toMatchObject({ returnNote: 'Check the total', marks: [{ score: 20 }] });
+  expect(await teacher.call(saveMarks, change)).toMatchObject({
+    returnNote: 'Check the total',
+    marks: [{ score: 20 }],
+  });
 });
 
 test("the roster is the section's members on the exam's date", async ({ school }) => {
@@ -112,14 +124,20 @@ test('an elective needs marks only for the students it lists', async ({ school }
   const [listed] = await enrolStudents(school, 2);
   const { id } = await addExam(school, { studentIds: [listed.id] });
 
-  expect((await school.teacher.call(submitMarks, { id, marks: [createMark(listed, 10)] })).status).toBe('submitted');
+  expect((await school.teacher.call(submitMarks, { id, marks: [createMark(listed, 10)] })).status).toBe(
+    'submitted',
+  );
 });
 
 test("a teacher of the section's other course sees the exam but not its marks", async ({ school }) => {
   const { admin, section } = school;
   const scienceTeacher = await school.addStaff();
   const science = await admin.call(createCourse, { code: 'SCI5', title: 'Science' });
-  await admin.call(assignTeacher, { sectionId: section.id, courseId: science.id, teacherId: scienceTeacher.user.id });
+  await admin.call(assignTeacher, {
+    sectionId: section.id,
+    courseId: science.id,
+    teacherId: scienceTeacher.user.id,
+  });
   const { id } = await addExam(school);
 
   expect((await scienceTeacher.call(getExam, { id })).canMark).toBe(false);

@@ -6,10 +6,21 @@ import { routes } from '@chalkline/server/modules/index';
 import { expect } from 'vitest';
 import { test } from '../support/apiTest';
 import type { TestServer } from '../support/testServer';
-import { addExam, addOutcome, addPublishedExam, createComponent, createMark, enrolStudents, publishCorrection } from './fixtures';
+import {
+  addExam,
+  addOutcome,
+  addPublishedExam,
+  createComponent,
+  createMark,
+  enrolStudents,
+  publishCorrection,
+} from './fixtures';
 
 const listNoticeSubjects = (server: TestServer, userId: string) =>
-  server.db.column('SELECT subject FROM messages m JOIN messageRecipients r ON r.messageId = m.id WHERE r.userId = ? ORDER BY m.id', userId);
+  server.db.column(
+    'SELECT subject FROM messages m JOIN messageRecipients r ON r.messageId = m.id WHERE r.userId = ? ORDER BY m.id',
+    userId,
+  );
 
 test('only a submitted sheet is published', async ({ school }) => {
   const { id } = await addExam(school);
@@ -32,7 +43,9 @@ test('no GET route gives a family a mark before it is published', async ({ schoo
   const { id } = await addExam(school, { components: [createComponent(outcome.id, 'Written', 100)] });
   async function listPathsShowingMark() {
     const paths = new Set<string>();
-    for (const { endpoint } of routes.filter((route) => route.endpoint.method === 'GET' && route.endpoint.access !== 'public')) {
+    for (const { endpoint } of routes.filter(
+      (route) => route.endpoint.method === 'GET' && route.endpoint.access !== 'public',
+    )) {
       for (const recordId of [id, student.id, section.id]) {
         const { body } = await student.parent.send(endpoint, { id: recordId, outcomeId: outcome.id });
         if (JSON.stringify(body).includes('73.25')) paths.add(endpoint.path);
@@ -52,7 +65,9 @@ test('no GET route gives a family a mark before it is published', async ({ schoo
 
 test('the database refuses to change a published sheet', async ({ server, school }) => {
   const outcome = await addOutcome(school);
-  await addPublishedExam(school, [createMark(await school.enrolStudent(), 10)], { components: [createComponent(outcome.id)] });
+  await addPublishedExam(school, [createMark(await school.enrolStudent(), 10)], {
+    components: [createComponent(outcome.id)],
+  });
 
   for (const sql of [
     'UPDATE marks SET score = 11',
@@ -77,7 +92,9 @@ test('a corrected sheet opens prefilled and stays hidden from the family', async
   expect((await student.client.call(api.listExams, {})).items).toMatchObject([{ id: original.id }]);
 });
 
-test('a published correction replaces the result and leaves the first sheet as it was', async ({ school }) => {
+test('a published correction replaces the result and leaves the first sheet as it was', async ({
+  school,
+}) => {
   const student = await school.enrolStudent();
   const original = await addPublishedExam(school, [createMark(student, 30)]);
 
@@ -85,7 +102,10 @@ test('a published correction replaces the result and leaves the first sheet as i
 
   const { items } = await student.client.call(listResults, { id: student.id });
   expect(items).toMatchObject([{ corrected: true, marks: [{ score: 38 }] }]);
-  expect(await school.admin.call(getMarkSheet, { id: original.id })).toMatchObject({ status: 'published', marks: [{ score: 30 }] });
+  expect(await school.admin.call(getMarkSheet, { id: original.id })).toMatchObject({
+    status: 'published',
+    marks: [{ score: 30 }],
+  });
 });
 
 test('an exam has one open corrected sheet at a time', async ({ school }) => {
@@ -98,12 +118,18 @@ test('an exam has one open corrected sheet at a time', async ({ school }) => {
   expect((await admin.send(api.reviseExam, { id, reason: 'Second' })).status).toBe(200);
 });
 
-test('publishing notifies every family, and a correction only those whose marks changed', async ({ server, school }) => {
+test('publishing notifies every family, and a correction only those whose marks changed', async ({
+  server,
+  school,
+}) => {
   const [corrected, unchanged] = await enrolStudents(school, 2);
   const { id } = await addPublishedExam(school, [createMark(corrected, 30), createMark(unchanged, 20)]);
 
   await publishCorrection(school, id, [createMark(corrected, 38)]);
 
-  expect(listNoticeSubjects(server, corrected.parent.user.id)).toEqual(['Results published: Mathematics', 'Results corrected: Mathematics']);
+  expect(listNoticeSubjects(server, corrected.parent.user.id)).toEqual([
+    'Results published: Mathematics',
+    'Results corrected: Mathematics',
+  ]);
   expect(listNoticeSubjects(server, unchanged.userId)).toEqual(['Results published: Mathematics']);
 });

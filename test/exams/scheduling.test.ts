@@ -5,7 +5,14 @@ import { getHome } from '@chalkline/domain/home';
 import { expect } from 'vitest';
 import { test } from '../support/apiTest';
 import { createSchool } from '../support/school';
-import { addExam, addOutcome, addPublishedExam, createComponent, createMark, enrolStudents } from './fixtures';
+import {
+  addExam,
+  addOutcome,
+  addPublishedExam,
+  createComponent,
+  createMark,
+  enrolStudents,
+} from './fixtures';
 
 test('scheduling for a class creates an exam in each of its sections of this year', async ({ school }) => {
   await school.addSection('Class 5', 'B');
@@ -13,7 +20,13 @@ test('scheduling for a class creates an exam in each of its sections of this yea
   await school.addSection('Class 6', 'A');
   const { components, courseId, name, date } = await addExam(school);
 
-  const { items } = await school.admin.call(api.createClassExams, { className: 'Class 5', components, courseId, name, date });
+  const { items } = await school.admin.call(api.createClassExams, {
+    className: 'Class 5',
+    components,
+    courseId,
+    name,
+    date,
+  });
 
   expect(items.map((exam) => exam.sectionLabel)).toEqual(['Class 5 A', 'Class 5 B']);
 });
@@ -21,18 +34,28 @@ test('scheduling for a class creates an exam in each of its sections of this yea
 test('a change applies to the other sections of a class only on request', async ({ school }) => {
   const { admin, course } = school;
   await school.addSection('Class 5', 'B');
-  const fields = { courseId: course.id, name: 'Term', date: '2026-07-10', components: [{ name: 'Written', maxMarks: 50 }] };
+  const fields = {
+    courseId: course.id,
+    name: 'Term',
+    date: '2026-07-10',
+    components: [{ name: 'Written', maxMarks: 50 }],
+  };
   const [first, second] = (await admin.call(api.createClassExams, { ...fields, className: 'Class 5' })).items;
 
   await admin.call(api.updateExam, { id: first.id, name: 'Mock' });
   await admin.call(api.updateExam, { id: first.id, date: '2026-07-11', applyToSiblings: true });
 
-  expect(await admin.call(api.getExam, { id: second.id })).toMatchObject({ name: 'Term', date: '2026-07-11' });
+  expect(await admin.call(api.getExam, { id: second.id })).toMatchObject({
+    name: 'Term',
+    date: '2026-07-11',
+  });
 });
 
 test('a weight must be above 0', async ({ school }) => {
   const outcome = await addOutcome(school);
-  await expect(addExam(school, { components: [createComponent(outcome.id, 'Written', 50, 0)] })).rejects.toThrow('422');
+  await expect(
+    addExam(school, { components: [createComponent(outcome.id, 'Written', 50, 0)] }),
+  ).rejects.toThrow('422');
 });
 
 test('component names are unique whatever their case', async ({ school }) => {
@@ -68,7 +91,10 @@ test('publishing fixes the weights', async ({ school }) => {
   const outcome = await addOutcome(school);
   const { id } = await addPublishedExam(school, [createMark(await school.enrolStudent(), 40)]);
 
-  const { status } = await school.admin.send(api.updateExam, { id, components: [createComponent(outcome.id)] });
+  const { status } = await school.admin.send(api.updateExam, {
+    id,
+    components: [createComponent(outcome.id)],
+  });
 
   expect(status).toBe(409);
 });
@@ -97,5 +123,8 @@ test("a teacher's Home separates sheets to mark from upcoming exams", async ({ s
 
   const { exams } = await school.teacher.call(getHome, {});
 
-  expect(exams).toMatchObject({ toMark: { count: 1, oldest: [{ id: held.id }] }, upcoming: [{ id: upcoming.id }] });
+  expect(exams).toMatchObject({
+    toMark: { count: 1, oldest: [{ id: held.id }] },
+    upcoming: [{ id: upcoming.id }],
+  });
 });

@@ -20,7 +20,12 @@ import { test } from '../support/apiTest';
 import type { School } from '../support/school';
 
 /** Enrols a student for each score, and publishes the scores, out of 50, on the outcome. */
-async function assessSection(school: School, outcomeId: string, scores: (number | null)[], sectionId = school.section.id) {
+async function assessSection(
+  school: School,
+  outcomeId: string,
+  scores: (number | null)[],
+  sectionId = school.section.id,
+) {
   const students = await enrolStudents(school, scores.length, sectionId);
   const marks = students.map((student, index) => createMark(student, scores[index]));
   const exam = await addPublishedExam(school, marks, { sectionId, components: [createComponent(outcomeId)] });
@@ -31,12 +36,17 @@ test('the default target is 60', async ({ school }) => {
   expect((await addOutcome(school)).target).toBe(60);
 });
 
-test('an outcome that no exam assesses is pointed out, and only such an outcome can be deleted', async ({ school }) => {
+test('an outcome that no exam assesses is pointed out, and only such an outcome can be deleted', async ({
+  school,
+}) => {
   const { admin, course } = school;
   const [mapped, unmapped] = [await addOutcome(school), await addOutcome(school, { code: 'LO2' })];
   await addExam(school, { components: [createComponent(mapped.id)] });
 
-  expect((await admin.call(listOutcomes, { courseId: course.id })).items).toMatchObject([{ mapped: true }, { mapped: false }]);
+  expect((await admin.call(listOutcomes, { courseId: course.id })).items).toMatchObject([
+    { mapped: true },
+    { mapped: false },
+  ]);
   expect((await admin.send(deleteOutcome, { id: mapped.id })).status).toBe(409);
   expect((await admin.send(deleteOutcome, { id: unmapped.id })).status).toBe(200);
 });
@@ -45,7 +55,9 @@ test('correcting 30/50 to 38 beside 40/50 turns 70% into 78%', async ({ school }
   const student = await school.enrolStudent();
   const outcome = await addOutcome(school);
   const components = [createComponent(outcome.id), createComponent(outcome.id, 'Oral')];
-  const { id } = await addPublishedExam(school, [createMark(student, 40), createMark(student, 30, 'Oral')], { components });
+  const { id } = await addPublishedExam(school, [createMark(student, 40), createMark(student, 30, 'Oral')], {
+    components,
+  });
   expect((await getStudentFigure(school, student)).percent).toBe(70);
 
   await publishCorrection(school, id, [createMark(student, 38, 'Oral')]);
@@ -61,24 +73,44 @@ test('components pool across exams to 66.25%, cumulatively by exam date', async 
     ['2026-06-01', 40, 50, 2],
     ['2026-06-10', 15, 20, 1],
   ] as const) {
-    await addPublishedExam(school, [createMark(student, score)], { date, components: [createComponent(outcomeId, 'Written', maxMarks, weight)] });
+    await addPublishedExam(school, [createMark(student, score)], {
+      date,
+      components: [createComponent(outcomeId, 'Written', maxMarks, weight)],
+    });
   }
 
-  const { percent, trend, evidence } = await student.client.call(api.getStudentOutcome, { id: student.id, outcomeId });
+  const { percent, trend, evidence } = await student.client.call(api.getStudentOutcome, {
+    id: student.id,
+    outcomeId,
+  });
 
   expect(percent).toBe(66.25);
   expect(trend.map((point) => point.percent)).toEqual([80, 78.33, 66.25]);
-  expect(evidence.map(({ score, weight }) => [score, weight])).toEqual([[40, 2], [15, 1], [30, 1]]);
+  expect(evidence.map(({ score, weight }) => [score, weight])).toEqual([
+    [40, 2],
+    [15, 1],
+    [30, 1],
+  ]);
 });
 
 test('24 of 40 is not flagged, and 23 of 40 is, even with two unassessed', async ({ school }) => {
   const outcome = await addOutcome(school);
-  const { students, exam } = await assessSection(school, outcome.id, [...Array(24).fill(30), ...Array(14).fill(29.99), null, null]);
+  const { students, exam } = await assessSection(school, outcome.id, [
+    ...Array(24).fill(30),
+    ...Array(14).fill(29.99),
+    null,
+    null,
+  ]);
   expect(await getSectionFigure(school)).toMatchObject({ assessed: 38, reached: 24, flagged: false });
 
   await publishCorrection(school, exam.id, [createMark(students[0], 29)]);
 
-  expect(await getSectionFigure(school)).toMatchObject({ studentCount: 40, assessed: 38, reached: 23, flagged: true });
+  expect(await getSectionFigure(school)).toMatchObject({
+    studentCount: 40,
+    assessed: 38,
+    reached: 23,
+    flagged: true,
+  });
 });
 
 test('the office sees flagged classes first', async ({ school }) => {
@@ -88,18 +120,26 @@ test('the office sees flagged classes first', async ({ school }) => {
 
   const { items } = await school.admin.call(api.listClassAttainment, {});
 
-  expect(items.map(({ sectionLabel, flaggedCount }) => [sectionLabel, flaggedCount])).toEqual([['Class 5 B', 1], ['Class 5 A', 0]]);
+  expect(items.map(({ sectionLabel, flaggedCount }) => [sectionLabel, flaggedCount])).toEqual([
+    ['Class 5 B', 1],
+    ['Class 5 A', 0],
+  ]);
 });
 
 test('a student who leaves during the year is no longer counted', async ({ server, school }) => {
   const { students } = await assessSection(school, (await addOutcome(school)).id, [45, 10]);
 
-  placeStudents(scopedTo(server.core, school.institution.id), [{ studentId: students[1].id, sectionId: null, from: '2026-07-01' }]);
+  placeStudents(scopedTo(server.core, school.institution.id), [
+    { studentId: students[1].id, sectionId: null, from: '2026-07-01' },
+  ]);
 
   expect(await getSectionFigure(school)).toMatchObject({ studentCount: 1, reached: 1, flagged: false });
 });
 
-test('a year keeps its last figures through promotion, graduation and a later change of target', async ({ server, school }) => {
+test('a year keeps its last figures through promotion, graduation and a later change of target', async ({
+  server,
+  school,
+}) => {
   const outcome = await addOutcome(school);
   const { students } = await assessSection(school, outcome.id, [45, 10]);
   const expected = await getSectionFigure(school);
@@ -121,5 +161,9 @@ test("last year's marks do not flag a new section", async ({ school }) => {
 
   await school.admin.call(moveStudent, { id: students[0].id, sectionId: nextSection.id });
 
-  expect(await getSectionFigure(school, nextSection.id)).toMatchObject({ studentCount: 1, assessed: 0, flagged: false });
+  expect(await getSectionFigure(school, nextSection.id)).toMatchObject({
+    studentCount: 1,
+    assessed: 0,
+    flagged: false,
+  });
 });

@@ -11,7 +11,18 @@ import { createTestServer } from '../support/testServer';
 import { calculatePool, calculateSection, calculateStudent, type ModelComponent } from './referenceModel';
 
 const stepArbitrary = fc.record({
-  action: fc.constantFrom('submit', 'submit', 'publish', 'publish', 'publish', 'correct', 'move', 'move', 'enrol', 'setTarget'),
+  action: fc.constantFrom(
+    'submit',
+    'submit',
+    'publish',
+    'publish',
+    'publish',
+    'correct',
+    'move',
+    'move',
+    'enrol',
+    'setTarget',
+  ),
   institutionIndex: fc.constantFrom(0, 0, 1),
   sectionIndex: fc.nat(1),
   itemIndex: fc.nat(100),
@@ -21,7 +32,10 @@ const stepArbitrary = fc.record({
     fc.record({ maxMarks: fc.constantFrom(300, 700, 1250, 5000), weights: fc.tuple(fc.nat(30), fc.nat(3)) }),
     { minLength: 1, maxLength: 3 },
   ),
-  scorePercents: fc.array(fc.oneof(fc.nat(100), fc.constantFrom(null, 60, 60)), { minLength: 3, maxLength: 12 }),
+  scorePercents: fc.array(fc.oneof(fc.nat(100), fc.constantFrom(null, 60, 60)), {
+    minLength: 3,
+    maxLength: 12,
+  }),
 });
 type Step = typeof stepArbitrary extends fc.Arbitrary<infer Value> ? Value : never;
 
@@ -82,7 +96,9 @@ class InstitutionModel {
   }
 
   async correct(step: Step) {
-    const correctableSheets = this.publishedSheets.filter((sheet) => !this.submittedSheets.some(({ revises }) => revises === sheet));
+    const correctableSheets = this.publishedSheets.filter(
+      (sheet) => !this.submittedSheets.some(({ revises }) => revises === sheet),
+    );
     const sheet = pickItem(correctableSheets, step.itemIndex);
     if (!sheet) return;
     const { id } = await this.school.admin.call(reviseExam, { id: sheet.id, reason: 'Marked again' });
@@ -97,7 +113,12 @@ class InstitutionModel {
     this.publishedSheets = [...this.publishedSheets.filter((other) => other !== sheet.revises), sheet];
   }
 
-  private async submitScores(id: string, shapes: Omit<ModelComponent, 'scores'>[], step: Step, revises?: ModelSheet) {
+  private async submitScores(
+    id: string,
+    shapes: Omit<ModelComponent, 'scores'>[],
+    step: Step,
+    revises?: ModelSheet,
+  ) {
     const { students } = await this.school.admin.call(getMarkSheet, { id });
     if (students.length === 0) return;
     const components = shapes.map((shape, position) => {
@@ -108,7 +129,12 @@ class InstitutionModel {
       return { ...shape, scores: new Map(scores) };
     });
     const marks = components.flatMap(({ scores }, position) =>
-      [...scores].map(([studentId, score]) => ({ studentId, component: `Part ${position}`, score: score && score / 100, absent: score === null })),
+      [...scores].map(([studentId, score]) => ({
+        studentId,
+        component: `Part ${position}`,
+        score: score && score / 100,
+        absent: score === null,
+      })),
     );
     await this.school.admin.call(submitMarks, { id, marks });
     this.submittedSheets.push({ id, components, revises });
@@ -128,38 +154,51 @@ class InstitutionModel {
     }
     const sectionFigures = [];
     for (const id of this.sectionIds) {
-      const members = this.students.filter(({ sectionId }) => sectionId === id).map((student) => this.calculateFigures(student.id));
-      const expected = this.outcomes.map((_, index) => calculateSection(members.map((figures) => figures[index])));
-      expect((await admin.call(api.listSectionAttainment, { id, courseId: course.id })).items).toMatchObject(expected);
+      const members = this.students
+        .filter(({ sectionId }) => sectionId === id)
+        .map((student) => this.calculateFigures(student.id));
+      const expected = this.outcomes.map((_, index) =>
+        calculateSection(members.map((figures) => figures[index])),
+      );
+      expect((await admin.call(api.listSectionAttainment, { id, courseId: course.id })).items).toMatchObject(
+        expected,
+      );
       sectionFigures.push(...expected);
     }
-    expect((await admin.call(api.listInstitutionAttainment, {})).items).toMatchObject([calculatePool(sectionFigures)]);
+    expect((await admin.call(api.listInstitutionAttainment, {})).items).toMatchObject([
+      calculatePool(sectionFigures),
+    ]);
     return sectionFigures;
   }
 }
 
 test('every figure equals an exact calculation after any order of publishing, correcting and moving', async () => {
   let correctedSheetCount = 0;
-  const property = fc.asyncProperty(fc.array(stepArbitrary, { minLength: 30, maxLength: 40 }), async (steps) => {
-    const server = await createTestServer();
-    try {
-      const models = [
-        await new InstitutionModel(await createSchool(server)).initialize(),
-        await new InstitutionModel(await createSchool(server)).initialize(),
-      ];
-      const figuresByInstitution = [[], []];
-      for (const step of steps) {
-        const model = models[step.institutionIndex];
-        await model[step.action](step);
-        figuresByInstitution[step.institutionIndex] = await model.assertFigures();
-        const { total } = await model.school.trustAdmin.call(api.listInstitutionAttainment, {});
-        expect(total).toMatchObject(calculatePool(figuresByInstitution.flat()));
+  const property = fc.asyncProperty(
+    fc.array(stepArbitrary, { minLength: 30, maxLength: 40 }),
+    async (steps) => {
+      const server = await createTestServer();
+      try {
+        const models = [
+          await new InstitutionModel(await createSchool(server)).initialize(),
+          await new InstitutionModel(await createSchool(server)).initialize(),
+        ];
+        const figuresByInstitution = [[], []];
+        for (const step of steps) {
+          const model = models[step.institutionIndex];
+          await model[step.action](step);
+          figuresByInstitution[step.institutionIndex] = await model.assertFigures();
+          const { total } = await model.school.trustAdmin.call(api.listInstitutionAttainment, {});
+          expect(total).toMatchObject(calculatePool(figuresByInstitution.flat()));
+        }
+        correctedSheetCount += models
+          .flatMap((model) => model.publishedSheets)
+          .filter(({ revises }) => revises).length;
+      } finally {
+        await server.close();
       }
-      correctedSheetCount += models.flatMap((model) => model.publishedSheets).filter(({ revises }) => revises).length;
-    } finally {
-      await server.close();
-    }
-  });
+    },
+  );
 
   await fc.assert(property, { numRuns: 6, endOnFailure: true });
   expect(correctedSheetCount).toBeGreaterThan(0);

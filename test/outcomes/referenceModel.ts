@@ -17,7 +17,12 @@ function roundPercent(numerator: bigint, denominator: bigint): number | null {
   return Number(2n * remainder >= denominator ? quotient + 1n : quotient) / 100;
 }
 
-export function calculateStudent(components: ModelComponent[], studentId: string, outcomeIndex: number, target: number) {
+export function calculateStudent(
+  components: ModelComponent[],
+  studentId: string,
+  outcomeIndex: number,
+  target: number,
+) {
   const sat = components.filter(({ scores }) => scores.get(studentId) != null);
   const maxProduct = sat.reduce((product, { maxMarks }) => product * BigInt(maxMarks), 1n);
   let earned = 0n;
@@ -26,13 +31,21 @@ export function calculateStudent(components: ModelComponent[], studentId: string
     earned += (BigInt(scores.get(studentId)) * BigInt(weights[outcomeIndex]) * maxProduct) / BigInt(maxMarks);
     possible += BigInt(weights[outcomeIndex]) * maxProduct;
   }
-  return { percent: roundPercent(earned, possible), reached: possible > 0n && earned * 100n >= BigInt(target) * possible };
+  return {
+    percent: roundPercent(earned, possible),
+    reached: possible > 0n && earned * 100n >= BigInt(target) * possible,
+  };
 }
 
 export function calculateSection(students: ReturnType<typeof calculateStudent>[]) {
   const assessed = students.filter(({ percent }) => percent !== null).length;
   const reached = students.filter((student) => student.reached).length;
-  return { studentCount: students.length, assessed, reached, flagged: assessed > 0 && 5 * reached < 3 * students.length };
+  return {
+    studentCount: students.length,
+    assessed,
+    reached,
+    flagged: assessed > 0 && 5 * reached < 3 * students.length,
+  };
 }
 
 export function calculatePool(sectionFigures: ReturnType<typeof calculateSection>[]) {

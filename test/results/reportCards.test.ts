@@ -41,7 +41,10 @@ test("last year's report card is unchanged by promotion and by new grade bands",
   await addPublishedExam(school, [createMark(student, 45)]);
   const expected = await student.parent.call(getReportCard, { id: student.id });
 
-  await admin.call(moveStudent, { id: student.id, sectionId: (await school.addSection('Class 6', 'A', 2027)).id });
+  await admin.call(moveStudent, {
+    id: student.id,
+    sectionId: (await school.addSection('Class 6', 'A', 2027)).id,
+  });
   await admin.call(updateInstitution, { id: institution.id, currentYear: 2027 });
   await admin.call(updateGradeScale, { bands: passFailBands });
 

@@ -13,5 +13,7 @@ test('offline, a parent prints a report card from the saved results', async ({ s
   await pressButton(page, 'Results');
   await pressButton(page, 'Report card');
 
-  await expect(getPrintedDocument(page)).toContainText(/Test School.*Sam <b>Student<\/b>.*Written 41 \/ 50.*82%\s*A/s);
+  await expect(getPrintedDocument(page)).toContainText(
+    /Test School.*Sam <b>Student<\/b>.*Written 41 \/ 50.*82%\s*A/s,
+  );
 });

@@ -5,12 +5,24 @@ import * as api from '@chalkline/domain/training/modules';
 import { scopedTo } from '@chalkline/server/modules/institutions/records';
 import { listOverdueModules } from '@chalkline/server/modules/training/progress';
 import { expect } from 'vitest';
-import { addOutcome, addPublishedExam, createComponent, createMark, enrolStudents, publishCorrection } from '../exams/fixtures';
+import {
+  addOutcome,
+  addPublishedExam,
+  createComponent,
+  createMark,
+  enrolStudents,
+  publishCorrection,
+} from '../exams/fixtures';
 import { test } from '../support/apiTest';
 import type { School } from '../support/school';
 
 const addModule = ({ teacher, section }: School, overrides: Partial<Input<typeof api.createModule>> = {}) =>
-  teacher.call(api.createModule, { sectionId: section.id, title: 'Fractions', bodyMd: '# Halves', ...overrides });
+  teacher.call(api.createModule, {
+    sectionId: section.id,
+    title: 'Fractions',
+    bodyMd: '# Halves',
+    ...overrides,
+  });
 
 /** Publishes 20/50, 40/50 and an absence on one outcome, and posts a module for that outcome. */
 async function addOutcomeModule(school: School) {
@@ -33,7 +45,11 @@ test('a parent and their child together count as one completion', async ({ schoo
   await student.client.call(api.completeModule, { id });
   await student.parent.call(api.completeModule, { id, studentId: student.id });
 
-  expect(await school.teacher.call(api.getModule, { id })).toMatchObject({ completedCount: 1, pendingCount: 1, completedBy: [student.id] });
+  expect(await school.teacher.call(api.getModule, { id })).toMatchObject({
+    completedCount: 1,
+    pendingCount: 1,
+    completedBy: [student.id],
+  });
 });
 
 test('a completion can be undone', async ({ school }) => {
@@ -78,7 +94,10 @@ test("a family's Home counts the modules left, with the earliest due date", asyn
   await addModule(school);
   await client.call(api.completeModule, { id: completed.id });
 
-  expect((await client.call(getHome, {})).exams.incompleteModules).toEqual({ count: 2, firstDueDate: '2026-07-09' });
+  expect((await client.call(getHome, {})).exams.incompleteModules).toEqual({
+    count: 2,
+    firstDueDate: '2026-07-09',
+  });
 });
 
 test('a module is overdue from the day after its due date', async ({ server, school }) => {
@@ -86,7 +105,9 @@ test('a module is overdue from the day after its due date', async ({ server, sch
   await addModule(school, { dueDate: '2026-07-01' });
   const { id } = await addModule(school, { dueDate: '2026-06-30' });
 
-  const overdueModules = listOverdueModules(scopedTo(server.core, school.institution.id), [school.section.id]);
+  const overdueModules = listOverdueModules(scopedTo(server.core, school.institution.id), [
+    school.section.id,
+  ]);
 
   expect(overdueModules).toMatchObject([{ id, pendingStudentIds: [student.id] }]);
 });

@@ -2,11 +2,22 @@ import { expect } from '@playwright/test';
 import { addOutcome, addPublishedExam, createComponent, createMark, enrolStudents } from '../exams/fixtures';
 import { fillFields, getActiveView, getVisibleText, pressButton, test } from '../support/browserTest';
 
-test('a module assigned from an outcome reaches the student below target as inert text', async ({ server, school, signInAs }) => {
-  const bodyMd = ['**Halves**', '<script>document.body.remove()</script>', '[Run](javascript:alert(1))', `![Pie](${server.settings.PUBLIC_URL}/pie.png)`].join('\n\n');
+test('a module assigned from an outcome reaches the student below target as inert text', async ({
+  server,
+  school,
+  signInAs,
+}) => {
+  const bodyMd = [
+    '**Halves**',
+    '<script>document.body.remove()</script>',
+    '[Run](javascript:alert(1))',
+    `![Pie](${server.settings.PUBLIC_URL}/pie.png)`,
+  ].join('\n\n');
   const [below, reached] = await enrolStudents(school, 2);
   const outcome = await addOutcome(school);
-  await addPublishedExam(school, [createMark(below, 20), createMark(reached, 45)], { components: [createComponent(outcome.id)] });
+  await addPublishedExam(school, [createMark(below, 20), createMark(reached, 45)], {
+    components: [createComponent(outcome.id)],
+  });
 
   const teacherPage = await signInAs(school.teacher);
   await pressButton(teacherPage, '1 class flagged on outcomes');

@@ -76,6 +76,7 @@ export default function ExamsScreen({ filter }: { filter?: string }) {
     sectionId,
     courseId,
     studentId: student?.id,
+    limit: 25,
   });
   const createAction = isOffice && {
     label: 'New exam',

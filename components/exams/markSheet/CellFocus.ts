@@ -7,12 +7,14 @@ interface Focusable {
   blur(): void;
 }
 
-/** Moves the focus between cells. It is kept outside React state, so a move renders nothing. */
+/** Moves the focus between cells. Its identity is stable, so cells need not render again to use it. */
 export class CellFocus {
   private readonly inputs = new Map<string, Focusable>();
   private keysByRow: string[][] = [];
   private direction: EntryDirection = 'down';
   private activeKey?: string;
+  /** A cell that takes the focus as soon as its row mounts. */
+  private pendingKey?: string;
   private focusListener?: FocusListener;
 
   setLayout(keysByRow: string[][], direction: EntryDirection): void {
@@ -24,9 +26,11 @@ export class CellFocus {
     this.focusListener = listener;
   }
 
-  registerInput(key: string, input: Focusable | null): void {
-    if (input) this.inputs.set(key, input);
-    else this.inputs.delete(key);
+  /** Returns the function that unregisters the input. */
+  registerInput(key: string, input: Focusable): () => void {
+    this.inputs.set(key, input);
+    if (key === this.pendingKey) this.focusCell(key);
+    return () => this.inputs.delete(key);
   }
 
   /** The cell that was focused last. It outlives a blur, because pressing a button blurs the input in a browser. */
@@ -41,7 +45,10 @@ export class CellFocus {
   }
 
   focusCell(key: string): void {
-    this.inputs.get(key)?.focus();
+    const input = this.inputs.get(key);
+    this.pendingKey = input ? undefined : key;
+    this.setActiveKey(key);
+    input?.focus();
   }
 
   /** Returns false when there is no cell at `offset`. A column's last cell is followed by the next one's first. */

@@ -1,11 +1,11 @@
 import { FastField, type FastFieldProps } from 'formik';
-import { useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { Platform, TextInput, View, type FocusEvent, type TextInputKeyPressEvent } from 'react-native';
 import { fontStyles, Text } from '@/components/ui/Text';
 import { radius, tint } from '@/constants/theme';
 import { themedStyles } from '@/contexts/appearance';
 import type { CellFocus } from './CellFocus';
-import { blankCell, isEdited, validateCellText, type Cell } from './cells';
+import { blankCell, hasConflict, isEdited, validateCellText, type Cell } from './cells';
 
 /** Rows have a fixed height, which follows the system's text size up to this factor. */
 export const maxFontScale = 1.5;
@@ -28,11 +28,17 @@ interface CellInputProps extends MarkCellProps {
 
 function CellInput({ cellKey, label, maxMarks, cellFocus, cell, required, onChange }: CellInputProps) {
   const styles = useStyles();
+  const inputRef = useRef<TextInput>(null);
   const [focused, setFocused] = useState(false);
   const edited = isEdited(cell);
-  const conflicted = cell.conflicted && edited;
+  const conflicted = hasConflict(cell);
   const error = required && cell.text.trim() === '' ? 'Required' : validateCellText(cell.text, maxMarks);
   const message = error ?? (conflicted ? `Theirs: ${cell.savedText || 'blank'}` : undefined);
+
+  useEffect(
+    () => (inputRef.current ? cellFocus.registerInput(cellKey, inputRef.current) : undefined),
+    [cellFocus, cellKey],
+  );
 
   function handleFocus({ target }: FocusEvent) {
     // react-native-web's selectTextOnFocus selects on a timer, which can swallow a fast typist's first digit.
@@ -51,7 +57,7 @@ function CellInput({ cellKey, label, maxMarks, cellFocus, cell, required, onChan
   return (
     <View style={styles.cell}>
       <TextInput
-        ref={(input) => cellFocus.registerInput(cellKey, input)}
+        ref={inputRef}
         aria-label={label}
         aria-invalid={!!error}
         value={cell.text}

@@ -1,5 +1,5 @@
-import { memo, useDeferredValue, useEffect, useRef, type ReactNode } from 'react';
-import { ScrollView, useWindowDimensions, View, type NativeScrollEvent, type NativeSyntheticEvent } from 'react-native';
+import { memo, type ReactNode } from 'react';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { acceptsMarks, type ExamComponent } from '@chalkline/domain/exams/exams';
 import type { MarkSheet, RosterStudent } from '@chalkline/domain/exams/marks';
 import { Text } from '@/components/ui/Text';
@@ -8,13 +8,7 @@ import { themedStyles, useWide } from '@/contexts/appearance';
 import type { CellFocus } from './CellFocus';
 import { getCellKey, mergeSavedMarks, type Cells } from './cells';
 import { LockedMarkCell, MarkCell, maxFontScale } from './MarkCell';
-
-/** Enough to fill a screen. The other rows mount in a deferred render. */
-const initialRowCount = 14;
-
-/** The scroll offset nearest to `offset` that shows `length` points from `start`. */
-const getOffsetToReveal = (offset: number, viewportLength: number, start: number, length: number) =>
-  Math.min(start, Math.max(offset, start + length - viewportLength));
+import { useGridViewport } from './useGridViewport';
 
 function useGridMetrics(componentCount: number) {
   const { width, fontScale } = useWindowDimensions();
@@ -51,15 +45,16 @@ interface CellRowProps {
   /** Given for a sheet that no longer accepts marks. */
   lockedCells?: Cells;
   cellFocus: CellFocus;
+  top: number;
   rowHeight: number;
   columnWidth: number;
 }
 
 const CellRow = memo(function CellRow(props: CellRowProps) {
-  const { student, components, lockedCells, cellFocus, rowHeight, columnWidth } = props;
+  const { student, components, lockedCells, cellFocus, top, rowHeight, columnWidth } = props;
   const styles = useStyles();
   return (
-    <View style={[styles.row, { height: rowHeight }]}>
+    <View style={[styles.row, styles.positioned, { top, height: rowHeight }]}>
       {components.map(({ name, maxMarks }, position) => {
         const cellKey = getCellKey(student.id, position);
         const label = `${student.name}, ${name}`;
@@ -84,63 +79,46 @@ interface MarkGridProps {
   summary: ReactNode;
 }
 
-/** Students × components, with the name column and the header row fixed. */
+/** Students × components, with the name column and the header row fixed, which FlashList cannot do. */
 export function MarkGrid({ sheet, cellFocus, summary }: MarkGridProps) {
+  const { students, components } = sheet;
   const styles = useStyles();
   const wide = useWide();
-  const { rowHeight, columnWidth, nameWidth } = useGridMetrics(sheet.components.length);
-  const verticalScroller = useRef<ScrollView>(null);
-  const headerScroller = useRef<ScrollView>(null);
-  const cellScroller = useRef<ScrollView>(null);
-  const viewport = useRef({ x: 0, y: 0, width: 0, height: 0, summaryHeight: 0 });
-  const students = sheet.students.slice(0, useDeferredValue(sheet.students.length, initialRowCount));
+  const { rowHeight, columnWidth, nameWidth } = useGridMetrics(components.length);
+  const { rowScrollerRef, columnScrollerRef, headerScrollerRef, ...viewport } = useGridViewport(
+    { rowCount: students.length, columnCount: components.length, rowHeight, columnWidth },
+    cellFocus,
+  );
+  const mountedRows = students
+    .map((student, index) => ({ student, top: index * rowHeight }))
+    .filter((_, index) => viewport.mountedRowIndexes.includes(index));
   const lockedCells = acceptsMarks(sheet) ? undefined : mergeSavedMarks(sheet, {});
-
-  // Keeps the focused cell and the row below it clear of the fixed header, the name column and the keyboard.
-  useEffect(() => {
-    cellFocus.setFocusListener((rowIndex, columnIndex) => {
-      const { width, height, summaryHeight } = viewport.current;
-      const y = getOffsetToReveal(viewport.current.y, height, summaryHeight + rowIndex * rowHeight, 3 * rowHeight);
-      const x = getOffsetToReveal(viewport.current.x, width, columnIndex * columnWidth, columnWidth);
-      if (y !== viewport.current.y) verticalScroller.current?.scrollTo({ y, animated: false });
-      if (x !== viewport.current.x) cellScroller.current?.scrollTo({ x, animated: false });
-      viewport.current = { ...viewport.current, x, y };
-    });
-  }, [cellFocus, rowHeight, columnWidth]);
-
-  function handleCellScroll({ nativeEvent: { contentOffset } }: NativeSyntheticEvent<NativeScrollEvent>) {
-    viewport.current.x = contentOffset.x;
-    headerScroller.current?.scrollTo({ x: contentOffset.x, animated: false });
-  }
 
   return (
     <ScrollView
-      ref={verticalScroller}
+      ref={rowScrollerRef}
       tabIndex={0}
       stickyHeaderIndices={[1]}
       keyboardShouldPersistTaps="handled"
-      scrollEventThrottle={32}
-      onScroll={({ nativeEvent }) => (viewport.current.y = nativeEvent.contentOffset.y)}
-      onLayout={({ nativeEvent }) => (viewport.current.height = nativeEvent.layout.height)}
+      scrollEventThrottle={16}
+      onScroll={viewport.handleRowScroll}
+      onLayout={(event) => viewport.recordLayout('height', event)}
     >
-      <View
-        style={styles.summary}
-        onLayout={({ nativeEvent }) => (viewport.current.summaryHeight = nativeEvent.layout.height)}
-      >
+      <View style={styles.summary} onLayout={(event) => viewport.recordLayout('summaryHeight', event)}>
         {summary}
       </View>
       <View>
         <View style={[styles.row, styles.header, wide && styles.inset, { height: rowHeight }]}>
           <View style={{ width: nameWidth }}>
-            <LabelCell title="Student" caption={`${sheet.students.length} in all`} />
+            <LabelCell title="Student" caption={`${students.length} in all`} />
           </View>
           <ScrollView
-            ref={headerScroller}
+            ref={headerScrollerRef}
             horizontal
             scrollEnabled={false}
             showsHorizontalScrollIndicator={false}
           >
-            {sheet.components.map(({ name, maxMarks }) => (
+            {components.map(({ name, maxMarks }) => (
               <View key={name} style={{ width: columnWidth }}>
                 <LabelCell title={name} caption={`out of ${maxMarks}`} align="center" />
               </View>
@@ -148,32 +126,33 @@ export function MarkGrid({ sheet, cellFocus, summary }: MarkGridProps) {
           </ScrollView>
         </View>
       </View>
-      <View style={[styles.body, wide && styles.inset]}>
+      <View style={[styles.body, wide && styles.inset, { height: students.length * rowHeight }]}>
         <View style={{ width: nameWidth }}>
-          {students.map(({ id, name, admissionNo }) => (
-            <View key={id} style={[styles.row, { height: rowHeight }]}>
-              <LabelCell title={name} caption={`No. ${admissionNo}`} />
+          {mountedRows.map(({ student, top }) => (
+            <View key={student.id} style={[styles.row, styles.positioned, { top, height: rowHeight }]}>
+              <LabelCell title={student.name} caption={`No. ${student.admissionNo}`} />
             </View>
           ))}
         </View>
         <ScrollView
-          ref={cellScroller}
+          ref={columnScrollerRef}
           horizontal
           tabIndex={0}
           bounces={false}
           keyboardShouldPersistTaps="handled"
           scrollEventThrottle={16}
-          contentContainerStyle={styles.cells}
-          onScroll={handleCellScroll}
- onLayout={({ nativeEvent }) => (viewport.current.width = nativeEvent.layout.width)}
+          contentContainerStyle={[styles.cells, { width: components.length * columnWidth }]}
+          onScroll={viewport.handleColumnScroll}
+          onLayout={(event) => viewport.recordLayout('width', event)}
         >
-          {students.map((student) => (
+          {mountedRows.map(({ student, top }) => (
             <CellRow
               key={student.id}
               student={student}
-              components={sheet.components}
+              components={components}
               lockedCells={lockedCells}
               cellFocus={cellFocus}
+              top={top}
               rowHeight={rowHeight}
               columnWidth={columnWidth}
             />
@@ -189,7 +168,8 @@ const useStyles = themedStyles((colors) => ({
   header: { backgroundColor: colors.page, borderTopWidth: 1 },
   body: { flexDirection: 'row', marginBottom: gutter, backgroundColor: colors.card },
   inset: { marginHorizontal: gutter, borderLeftWidth: 1, borderRightWidth: 1, borderColor: colors.border },
-  cells: { flexDirection: 'column', flexGrow: 1 },
+  cells: { flexGrow: 1 },
+  positioned: { position: 'absolute', left: 0, right: 0 },
   row: { flexDirection: 'row', borderBottomWidth: 1, borderColor: colors.border },
   label: { flex: 1, justifyContent: 'center', paddingRight: 6 },
   nameLabel: { paddingLeft: gutter },

@@ -8,7 +8,15 @@ import { Row, Stack } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
 import { useLeaveGuard } from '@/hooks/useLeaveGuard';
 import type { PropsWithChildren } from 'react';
-import { countCompleteRows, countConflicts, discardConflictedEdits, isEdited, type Cells } from './cells';
+import {
+  countCompleteRows,
+  countConflicts,
+  discardConflictedEdits,
+  hasConflict,
+  isEdited,
+  listCells,
+  type Cells,
+} from './cells';
 
 /** The counter: the only part of the screen that follows every keystroke. `children` sit beside it. */
 export function SheetStatus({ sheet, children }: PropsWithChildren<{ sheet: MarkSheet }>) {
@@ -32,6 +40,7 @@ export function SheetStatus({ sheet, children }: PropsWithChildren<{ sheet: Mark
         <Banner
           tone="warning"
           message={`Someone else saved ${counted(conflictCount, 'different mark')}`}
+          detail={`See ${listCells(sheet, cells).find(({ cell }) => hasConflict(cell))?.student.name}`}
           action={
             <Button
               compact

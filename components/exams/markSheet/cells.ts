@@ -78,8 +78,9 @@ export const listEditedMarks = (sheet: MarkSheet, cells: Cells): MarkInput[] =>
       ...parseMarkText(cell.text),
     }));
 
-export const countConflicts = (cells: Cells) =>
-  Object.values(cells).filter((cell) => cell.conflicted && isEdited(cell)).length;
+export const hasConflict = (cell: Cell) => cell.conflicted && isEdited(cell);
+
+export const countConflicts = (cells: Cells) => Object.values(cells).filter(hasConflict).length;
 
 /** The students who have a valid mark in every component. */
 export const countCompleteRows = (sheet: MarkSheet, cells: Cells) =>

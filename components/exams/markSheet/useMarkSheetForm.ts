@@ -21,8 +21,7 @@ export interface SheetError {
   detail?: string;
 }
 
-const staleDetail =
-  'Someone else changed this sheet. Their changes are shown with yours. Check them and try again.';
+const staleDetail = 'Someone else saved first. Their marks now show too.';
 
 function findBlockingError(sheet: MarkSheet, cells: Cells, requireAll: boolean) {
   const entries = listCells(sheet, cells);

@@ -5,7 +5,12 @@ import type { Section } from '@chalkline/domain/sections';
 import type { Scoped } from '../../context';
 import { sectionInScope } from '../sections/scope';
 import { listCohortIds, syncCohort } from './cohorts';
-import { computeStudentAttainment, listExaminedCourseIds, listWeightedComponents, type WeightedComponent } from './evidence';
+import {
+  computeStudentAttainment,
+  listExaminedCourseIds,
+  listWeightedComponents,
+  type WeightedComponent,
+} from './evidence';
 
 type OutcomeTarget = Pick<Outcome, 'id' | 'target'>;
 type OutcomeFigures = ReturnType<typeof computeOutcomeFigures>;
