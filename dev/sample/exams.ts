@@ -1,6 +1,8 @@
 import { addDays, weekday } from '@chalkline/domain/dates';
 import { createClassExams, publishExam, type Exam } from '@chalkline/domain/exams/exams';
 import { saveMarks, submitMarks, type MarkInput } from '@chalkline/domain/exams/marks';
+import { listMessages, markMessageRead } from '@chalkline/domain/messages/messages';
+import { UserClient } from '../apiClient';
 import { seedOutcomes, type SampleCourse } from './curriculum';
 import type { SampleInstitution, SampleSection } from './institution';
 import { getCyclicItem, getSeededFraction } from './random';
@@ -138,6 +140,18 @@ async function seedOpenSheets(institution: SampleInstitution, courses: SampleCou
   }
 }
 
+/** The test logins belong to a section's first family, whose inbox should not open on old notices. */
+async function markNoticesRead({ server, sections }: SampleInstitution) {
+  for (const { students } of sections) {
+    const { parent, userId, email } = getCyclicItem(students, 0);
+    for (const reader of email ? [parent, new UserClient(server, userId)] : [parent]) {
+      const { items } = await reader.call(listMessages, {});
+      const resultNotices = items.filter(({ link }) => link?.startsWith('results'));
+      for (const { id } of resultNotices) await reader.call(markMessageRead, { id });
+    }
+  }
+}
+
 export async function seedExams(institution: SampleInstitution): Promise<void> {
   const { sections, today, setDate } = institution;
   const courses = await seedOutcomes(institution);
@@ -152,6 +166,7 @@ export async function seedExams(institution: SampleInstitution): Promise<void> {
     addDays(today, -50),
   );
   await publishSeries(institution, unitTestCourses, series.secondUnitTest);
+  await markNoticesRead(institution);
   await seedRevisionModules(institution);
 
   setDate(today);

@@ -91,7 +91,7 @@ export function MarkGrid({ sheet, cellFocus, summary }: MarkGridProps) {
   );
   const mountedRows = students
     .map((student, index) => ({ student, top: index * rowHeight }))
-    .filter((_, index) => viewport.mountedRowIndexes.includes(index));
+    .filter((_, index) => viewport.isRowMounted(index));
   const lockedCells = acceptsMarks(sheet) ? undefined : mergeSavedMarks(sheet, {});
 
   return (

@@ -1,6 +1,5 @@
 import { useEffect, useRef, useState } from 'react';
 import {
-  useWindowDimensions,
   type LayoutChangeEvent,
   type NativeScrollEvent,
   type NativeSyntheticEvent,
@@ -17,39 +16,47 @@ interface GridSize {
   columnWidth: number;
 }
 
+interface Viewport {
+  x: number;
+  y: number;
+  width: number;
+  height: number;
+  /** The height of the content above the grid. */
+  summaryHeight: number;
+}
+
 /** Each mounted input slows every keystroke, so a larger sheet mounts only the rows around the viewport. */
 const maxMountedCells = 120;
-const minOffscreenRows = 6;
+/** Rows mounted beyond each edge of the viewport while scrolling. Typing needs none. */
+const scrollOverscan = 6;
 
 /** The scroll offset nearest to `offset` that shows `length` points from `start`. */
 const getOffsetToReveal = (offset: number, viewportLength: number, start: number, length: number) =>
   Math.min(start, Math.max(offset, start + length - viewportLength));
 
-function useMountedRowIndexes(
-  { rowCount, columnCount, rowHeight }: GridSize,
-  topRowIndex: number,
-  focusedRowIndex: number,
-) {
-  const visibleCount = Math.ceil(useWindowDimensions().height / rowHeight);
-  const mountedCount = Math.max(visibleCount + minOffscreenRows, Math.floor(maxMountedCells / columnCount));
-  const centeredStart = topRowIndex - Math.floor((mountedCount - visibleCount) / 2);
-  const start = Math.max(0, Math.min(centeredStart, rowCount - mountedCount));
-  // Unmounting the focused row would close the keyboard.
-  return Array.from({ length: rowCount }, (_, index) => index).filter(
-    (index) => index === focusedRowIndex || (index >= start && index < start + mountedCount),
-  );
+function getRowRange({ y, height, summaryHeight }: Viewport, rowHeight: number, overscan: number) {
+  const firstVisibleIndex = Math.floor((y - summaryHeight) / rowHeight);
+  return {
+    first: firstVisibleIndex - overscan,
+    last: firstVisibleIndex + Math.ceil(height / rowHeight) + overscan,
+  };
 }
 
 /** Tracks the grid's scroll position, chooses the rows to mount, and keeps the focused cell in view. */
 export function useGridViewport(size: GridSize, cellFocus: CellFocus) {
-  const { rowHeight, columnWidth } = size;
+  const { rowCount, columnCount, rowHeight, columnWidth } = size;
   const rowScrollerRef = useRef<ScrollView>(null);
   const columnScrollerRef = useRef<ScrollView>(null);
   const headerScrollerRef = useRef<ScrollView>(null);
-  const viewport = useRef({ x: 0, y: 0, width: 0, height: 0, summaryHeight: 0 });
-  const [topRowIndex, setTopRowIndex] = useState(0);
+  const viewport = useRef<Viewport>({ x: 0, y: 0, width: 0, height: 0, summaryHeight: 0 });
+  const [rowRange, setRowRange] = useState({ first: 0, last: scrollOverscan });
   const [focusedRowIndex, setFocusedRowIndex] = useState(-1);
-  const mountedRowIndexes = useMountedRowIndexes(size, topRowIndex, focusedRowIndex);
+
+  // Unmounting the focused row would close the keyboard, and Tab needs its neighbours.
+  const isRowMounted = (index: number) =>
+    rowCount * columnCount <= maxMountedCells ||
+    (index >= rowRange.first && index <= rowRange.last) ||
+    Math.abs(index - focusedRowIndex) <= 1;
 
   useEffect(() => {
     cellFocus.setFocusListener((rowIndex, columnIndex) => {
@@ -65,14 +72,23 @@ export function useGridViewport(size: GridSize, cellFocus: CellFocus) {
       if (y !== viewport.current.y) rowScrollerRef.current?.scrollTo({ y, animated: false });
       if (x !== viewport.current.x) columnScrollerRef.current?.scrollTo({ x, animated: false });
       viewport.current = { ...viewport.current, x, y };
-      setTopRowIndex(Math.floor((y - summaryHeight) / rowHeight));
+      setRowRange(getRowRange(viewport.current, rowHeight, 0));
       setFocusedRowIndex(rowIndex);
     });
   }, [cellFocus, rowHeight, columnWidth]);
 
+  function mountRowsAroundViewport() {
+    const nextRange = getRowRange(viewport.current, rowHeight, scrollOverscan);
+    setRowRange((range) =>
+      range.first === nextRange.first && range.last === nextRange.last ? range : nextRange,
+    );
+  }
+
   function handleRowScroll({ nativeEvent: { contentOffset } }: ScrollEvent) {
+    const isFocusScroll = Math.abs(contentOffset.y - viewport.current.y) < 1;
+    if (isFocusScroll) return;
     viewport.current.y = contentOffset.y;
-    setTopRowIndex(Math.floor((contentOffset.y - viewport.current.summaryHeight) / rowHeight));
+    mountRowsAroundViewport();
   }
 
   function handleColumnScroll({ nativeEvent: { contentOffset } }: ScrollEvent) {
@@ -85,13 +101,14 @@ export function useGridViewport(size: GridSize, cellFocus: CellFocus) {
     { nativeEvent: { layout } }: LayoutChangeEvent,
   ) {
     viewport.current[name] = name === 'width' ? layout.width : layout.height;
+    mountRowsAroundViewport();
   }
 
   return {
     rowScrollerRef,
     columnScrollerRef,
     headerScrollerRef,
-    mountedRowIndexes,
+    isRowMounted,
     handleRowScroll,
     handleColumnScroll,
     recordLayout,
