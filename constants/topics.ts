@@ -12,6 +12,7 @@ export const topics = {
   admissions: { icon: 'person-add', tone: 'secondary' },
   students: { icon: 'school', tone: 'primary' },
   attendance: { icon: 'checkmark-done', tone: 'success' },
+  holidays: { icon: 'sunny', tone: 'secondary' },
   attention: { icon: 'flag', tone: 'danger' },
   timetable: { icon: 'calendar', tone: 'primary' },
   diary: { icon: 'book', tone: 'warning' },

@@ -13,6 +13,9 @@ import { slot } from './timetable';
 
 const home = z.object({
   today: z.string(),
+  /** With `sectionId`, lets the app notice that its saved profile is out of date. */
+  currentYear: z.number().optional(),
+  sectionId: z.string().nullish(),
   /** Today's timetable, for a family or a teacher. */
   lessons: z.array(slot).optional(),
   /** The last two weeks' entries that the student has not seen. */

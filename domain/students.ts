@@ -21,7 +21,25 @@ const contacts = { email: z.string().nullable(), phone: z.string().nullable() };
 const guardian = z.object({ userId: z.string(), name: z.string(), ...contacts });
 export type Guardian = z.infer<typeof guardian>;
 
-const studentRecord = student.extend({ ...contacts, guardians: z.array(guardian) });
+const membership = z.object({
+  sectionId: z.string(),
+  sectionLabel: z.string(),
+  year: z.number(),
+  startsOn: z.string().nullable(),
+  /** The first day on which the student no longer belonged. */
+  endsOn: z.string().nullable(),
+  /** Set when the student left the institution from this section. */
+  leavingReason: z.string().nullable(),
+  graduated: z.boolean(),
+});
+export type Membership = z.infer<typeof membership>;
+
+/** `memberships` is latest first. */
+const studentRecord = student.extend({
+  ...contacts,
+  guardians: z.array(guardian),
+  memberships: z.array(membership),
+});
 export type StudentRecord = z.infer<typeof studentRecord>;
 
 const office = ['admin:admissions'] as const;

@@ -1,17 +1,21 @@
 import { listCourses } from '@chalkline/domain/courses';
 import { listSections, type Section } from '@chalkline/domain/sections';
 import { listPeople } from '@chalkline/domain/users';
-import { useInstitution } from './useProfile';
+import { useInstitution, useProfile } from './useProfile';
 import { useAll, type Read } from './useRead';
 
-/** The caller's sections of this year, then of later ones, whose labels name their year. */
+/**
+ * The caller's sections of this year, then of later ones, whose labels name their year.
+ * A later section that has no students yet is only the office's concern.
+ */
 export function useSections(): Read<Section[]> {
+  const isOffice = useProfile().user.role === 'admin';
   const { currentYear } = useInstitution();
   const read = useAll(listSections, {});
   const data = read.data && [
     ...read.data.filter(({ year }) => year === currentYear),
     ...read.data
-      .filter(({ year }) => year > currentYear)
+      .filter(({ year, studentCount }) => year > currentYear && (isOffice || studentCount > 0))
       .map((each) => ({ ...each, label: `${each.label} (${each.year})` })),
   ];
   return { ...read, data };

@@ -1,6 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { onlineManager } from '@tanstack/react-query';
 import { create } from 'zustand';
+import { saveRegister } from '@chalkline/domain/attendance/registers';
 import { createDiaryEntry } from '@chalkline/domain/diary';
 import type { Endpoint } from '@chalkline/domain/endpoint';
 import { uploadAndRequest } from './api/client';
@@ -10,7 +11,7 @@ import { discardCopy, keepCopy } from './files/device';
 import { pickedFilesIn, replacePickedFiles } from './files/pick';
 import { currentUserId } from './session';
 
-const endpoints = { diary: createDiaryEntry } satisfies Record<string, Endpoint>;
+const endpoints = { diary: createDiaryEntry, attendance: saveRegister } satisfies Record<string, Endpoint>;
 
 /** Stored on devices: a later release must still read this shape. */
 export interface Draft {
@@ -82,14 +83,18 @@ export async function sendOrQueueDraft(draft: NewDraft): Promise<'sent' | 'queue
   return 'queued';
 }
 
+/** False when the draft was edited or discarded while it was being sent. */
+const isStillQueued = async ({ userId, key, queuedAt }: Draft) =>
+  (await draftsOf(userId)).some((draft) => draft.key === key && draft.queuedAt === queuedAt);
+
 async function sendDraft(draft: Draft) {
   const { userId } = draft;
   try {
     await postDraft(draft);
     await reloadReads();
-    await discardDraft(draft);
+    if (await isStillQueued(draft)) await discardDraft(draft);
   } catch (error) {
-    if (!isRefusal(error)) return;
+    if (!isRefusal(error) || !(await isStillQueued(draft))) return;
     await store({ ...draft, refusal: error.message });
     await show(userId);
   }

@@ -1,6 +1,8 @@
 import { Fragment } from 'react';
+import { listOwnRegisters } from '@chalkline/domain/attendance/registers';
 import { getHome, type Home } from '@chalkline/domain/home';
 import { getAttendancePart } from '@/components/attendance/home';
+import { UnsentRegisters } from '@/components/attendance/UnsentRegisters';
 import { getExamsPart } from '@/components/exams/home';
 import { getFeesPart } from '@/components/fees/home';
 import { getDiaryPart, getOfficePart } from '@/components/home/coreParts';
@@ -11,6 +13,8 @@ import { TodayLessons } from '@/components/home/TodayLessons';
 import { getLibraryPart } from '@/components/library/home';
 import { getMessagesPart } from '@/components/messages/home';
 import { getPayrollPart } from '@/components/payroll/home';
+import { StudentSearch } from '@/components/students/StudentSearch';
+import { Banner } from '@/components/ui/Banner';
 import { RowGroup } from '@/components/ui/Card';
 import { Section } from '@/components/ui/Layout';
 import { ListRow } from '@/components/ui/ListRow';
@@ -19,6 +23,7 @@ import { Loaded } from '@/components/ui/States';
 import { StatGrid } from '@/components/ui/StatGrid';
 import { useNav } from '@/hooks/useNav';
 import { useProfile } from '@/hooks/useProfile';
+import { useProfileRefresh } from '@/hooks/useProfileRefresh';
 import { useRead } from '@/hooks/useRead';
 
 const homeParts = [
@@ -35,13 +40,20 @@ const homeParts = [
 function HomeContent({ home }: { home: Home }) {
   const profile = useProfile();
   const nav = useNav();
+  useProfileRefresh(home);
+  const holidayName = home.attendance?.holidayName;
   const parts = homeParts.map((getPart) => getPart({ home, profile, nav }));
   const stats = parts.flatMap((part) => part.stats ?? []).filter((stat) => !!stat);
   const tasks = parts.flatMap((part) => part.tasks ?? []).filter((task) => !!task);
   return (
     <>
+      {profile.user.role === 'admin' && home.headcount?.students !== 0 && <StudentSearch />}
       {home.firstSteps && <FirstSteps progress={home.firstSteps} />}
-      {home.lessons && <TodayLessons lessons={home.lessons} />}
+      {holidayName ? (
+        <Banner {...topics.holidays} message={`Holiday today: ${holidayName}`} />
+      ) : (
+        home.lessons && <TodayLessons lessons={home.lessons} />
+      )}
       <StatGrid stats={stats} gradient={home.headcount !== undefined} />
       {tasks.length > 0 && (
         <Section title="To do">
@@ -61,11 +73,14 @@ function HomeContent({ home }: { home: Home }) {
 }
 
 export default function HomeScreen() {
-  const { student } = useProfile();
+  const { user, student } = useProfile();
+  // Saves a teacher's rosters, so that attendance can be marked offline.
+  useRead(listOwnRegisters, user.role === 'faculty' && {});
   const read = useRead(getHome, { studentId: student?.id });
   return (
     <Screen>
       <Greeting />
+      <UnsentRegisters />
       <Loaded read={read}>{(home) => <HomeContent home={home} />}</Loaded>
     </Screen>
   );

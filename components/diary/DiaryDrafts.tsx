@@ -8,7 +8,7 @@ import { Card } from '../ui/Card';
 import { Row } from '../ui/Layout';
 import { Text } from '../ui/Text';
 
-async function confirmAndDiscard(draft: Draft) {
+export async function confirmAndDiscard(draft: Draft) {
   const question = {
     title: 'Discard this draft?',
     message: 'It has not been sent.',

@@ -3,21 +3,26 @@ import { topics } from '@/constants/topics';
 import { useWide } from '@/contexts/appearance';
 import { useNav } from '@/hooks/useNav';
 import { useProfile } from '@/hooks/useProfile';
+import { LessonAttendanceButton } from '../attendance/LessonAttendanceButton';
 import { LessonRow } from '../timetable/LessonRow';
 import { Button, IconButton } from '../ui/Button';
 import { Card, RowGroup } from '../ui/Card';
 import { Grid, Section } from '../ui/Layout';
 import { Text } from '../ui/Text';
 
-function LessonActions({ lesson: { sectionId, sectionLabel } }: { lesson: Slot }) {
+function LessonActions({ lesson }: { lesson: Slot }) {
+  const { sectionId, sectionLabel } = lesson;
   const nav = useNav();
   return (
-    <IconButton
-      variant="secondary"
-      icon={topics.diary.icon}
-      label={`Write diary for ${sectionLabel}`}
-      onPress={() => nav.go('NewDiaryEntry', { sectionId })}
-    />
+    <>
+      <LessonAttendanceButton lesson={lesson} />
+      <IconButton
+        variant="secondary"
+        icon={topics.diary.icon}
+        label={`Write diary for ${sectionLabel}`}
+        onPress={() => nav.go('NewDiaryEntry', { sectionId })}
+      />
+    </>
   );
 }
 

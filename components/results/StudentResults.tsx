@@ -5,8 +5,10 @@ import { onGradient } from '@/constants/theme';
 import { topics } from '@/constants/topics';
 import { useInstitution } from '@/hooks/useProfile';
 import { useRead } from '@/hooks/useRead';
+import { formatAttendance } from '../attendance/presentation';
 import { Button } from '../ui/Button';
-import { GradientCard, RowGroup } from '../ui/Card';
+import { Card, GradientCard, RowGroup } from '../ui/Card';
+import { DetailRow } from '../ui/Details';
 import { Row, Stack } from '../ui/Layout';
 import { EmptyState, Loaded } from '../ui/States';
 import { Text } from '../ui/Text';
@@ -51,6 +53,11 @@ export function ReportCardView({ card }: { card: ReportCard }) {
           <CourseResultRow key={course.courseId} course={course} />
         ))}
       </RowGroup>
+      {card.attendance.percent !== null && (
+        <Card>
+          <DetailRow label="Attendance" value={formatAttendance(card.attendance)} />
+        </Card>
+      )}
       {absenceNote ? (
         <Text variant="caption" muted>
           {absenceNote}

@@ -4,6 +4,7 @@ import type { CourseResult, ExamResult, ReportCard } from '@chalkline/domain/res
 import { dotted } from '@chalkline/domain/words';
 import { printDocument } from '@/services/printing/document';
 import { html } from '@/utils/html';
+import { formatAttendance } from '../attendance/presentation';
 import { formatAbsenceNote, formatExamName, formatScore, formatTotalPercent } from './formatting';
 
 const css = html`<style>
@@ -72,6 +73,7 @@ const renderReportCard = (card: ReportCard) =>
       </tr>
     </table>
     ${card.courses.length > 0 ? renderResults(card) : html`<p>No results have been published for this year.</p>`}
+    ${card.attendance.percent !== null && html`<p><b>Attendance:</b> ${formatAttendance(card.attendance)}</p>`}
     <div class="signatures muted">
       <div>Class teacher</div>
       <div>Principal</div>

@@ -3,13 +3,21 @@ import { useInstitution } from '@/hooks/useProfile';
 import { NumberField, TextField } from '../form/fields';
 import { EndpointSheet } from '../form/Form';
 
-export function SectionSheet({ section, onClose }: { section?: Section; onClose(): void }) {
+export function SectionSheet({
+  section,
+  year,
+  onClose,
+}: {
+  section?: Section;
+  year?: number;
+  onClose(): void;
+}) {
   const { currentYear } = useInstitution();
   return (
     <EndpointSheet
       title={section ? 'Edit section' : 'New section'}
       endpoint={section ? updateSection : createSection}
-      initialValues={{ className: '', name: '', year: currentYear, ...section }}
+      initialValues={{ className: '', name: '', year: year ?? currentYear, ...section }}
       successMessage="Section saved"
       onClose={onClose}
     >

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { attendanceSummary } from '../attendance/rules';
 import { endpoint } from '../endpoint';
 import { academicReaders, academicStaff } from '../exams/exams';
 import { mark } from '../exams/marks';
@@ -28,6 +29,7 @@ const reportCard = z.object({
   year: z.number(),
   courses: z.array(courseResult),
   total: gradedTotal,
+  attendance: attendanceSummary,
   gradeBands: z.array(gradeBand),
 });
 export type ReportCard = z.infer<typeof reportCard>;

@@ -3,6 +3,7 @@ import { housekeepingJobs } from '../jobs/housekeeping';
 import type { Job } from '../jobs/timer';
 import { admissionRoutes } from './admissions/routes';
 import { attendanceRoutes } from './attendance/routes';
+import { attentionRoutes } from './attention/routes';
 import { authRoutes } from './auth/routes';
 import { courseRoutes } from './courses/routes';
 import { diaryRoutes } from './diary/routes';
@@ -24,15 +25,18 @@ import { oversightRoutes } from './oversight/routes';
 import { payrollRoutes } from './payroll/routes';
 import { resultRoutes } from './results/routes';
 import { sectionRoutes } from './sections/routes';
+import { leavingRoutes } from './students/leavingRoutes';
 import { studentRoutes } from './students/routes';
 import { systemRoutes } from './system/routes';
 import { timetableRoutes } from './timetable/routes';
 import { trainingRoutes } from './training/routes';
 import { userRoutes } from './users/routes';
+import { yearEndRoutes } from './yearEnd/routes';
 
 export const routes: Route[] = [
   admissionRoutes,
   attendanceRoutes,
+  attentionRoutes,
   authRoutes,
   courseRoutes,
   diaryRoutes,
@@ -43,6 +47,7 @@ export const routes: Route[] = [
   homeRoutes,
   importsRoutes,
   institutionRoutes,
+  leavingRoutes,
   libraryRoutes,
   messagesRoutes,
   outcomeRoutes,
@@ -55,6 +60,7 @@ export const routes: Route[] = [
   timetableRoutes,
   trainingRoutes,
   userRoutes,
+  yearEndRoutes,
 ].flat();
 
 export const jobs: Job[] = [housekeepingJobs, feesJobs, importsJobs, libraryJobs, oversightJobs].flat();

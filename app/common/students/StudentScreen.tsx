@@ -1,72 +1,57 @@
+import { useState, type ReactNode } from 'react';
+import { staff, type Access } from '@chalkline/domain/access';
+import { attendanceStaff } from '@chalkline/domain/attendance/registers';
 import { formatDate } from '@chalkline/domain/dates';
-import { getStudent, moveStudent, updateStudent, type StudentRecord } from '@chalkline/domain/students';
-import { updateUser } from '@chalkline/domain/users';
-import { DateField, TextField } from '@/components/form/fields';
-import { EndpointSheet, SheetButton } from '@/components/form/Form';
-import { SectionField } from '@/components/form/recordFields';
+import { academicStaff } from '@chalkline/domain/exams/exams';
+import { issueCertificate } from '@chalkline/domain/leaving';
+import { librarians } from '@chalkline/domain/library/access';
+import { getStudent, type StudentRecord } from '@chalkline/domain/students';
+import { capitalised } from '@chalkline/domain/words';
+import { AttendanceCalendar } from '@/components/attendance/AttendanceCalendar';
+import { StudentDues } from '@/components/fees/StudentDues';
+import { BorrowerAccount } from '@/components/library/BorrowerAccount';
+import { StudentOutcomes } from '@/components/outcomes/StudentOutcomes';
+import { StudentResults } from '@/components/results/StudentResults';
+import { Certificates } from '@/components/students/Certificates';
 import { Guardians } from '@/components/students/Guardians';
+import { SectionHistory } from '@/components/students/SectionHistory';
+import { StudentActions } from '@/components/students/StudentActions';
 import { describeStudent } from '@/components/students/studentLayout';
-import { Button, ButtonRow } from '@/components/ui/Button';
+import { StudentModules } from '@/components/training/StudentModules';
+import { Chips } from '@/components/ui/Choices';
 import { DetailRow, SummaryCard } from '@/components/ui/Details';
 import { Screen } from '@/components/ui/Screen';
 import { Loaded } from '@/components/ui/States';
-import { Text } from '@/components/ui/Text';
-import { useNav } from '@/hooks/useNav';
 import { useProfile } from '@/hooks/useProfile';
 import { useRead } from '@/hooks/useRead';
 
-function StudentActions({ student: { id, userId, name, dob, version } }: { student: StudentRecord }) {
+function Overview({ student }: { student: StudentRecord }) {
   const { can } = useProfile();
-  const nav = useNav();
   return (
-    <ButtonRow>
-      {can(updateStudent) && (
-        <SheetButton
-          variant="secondary"
-          label="Edit"
-          renderSheet={(close) => (
-            <EndpointSheet
-              title="Edit student"
-              endpoint={updateStudent}
-              initialValues={{ id, version, name, dob: dob ?? undefined }}
-              successMessage="Student saved"
-              onClose={close}
-            >
-              <TextField name="name" label="Full name" />
-              <DateField name="dob" label="Date of birth" />
-            </EndpointSheet>
-          )}
-        />
-      )}
-      {can(moveStudent) && (
-        <SheetButton
-          variant="secondary"
-          label="Move section"
-          renderSheet={(close) => (
-            <EndpointSheet
-              title={`Move ${name}`}
-              submitLabel="Move"
-              endpoint={moveStudent}
-              initialValues={{ id, sectionId: '' }}
-              successMessage="Student moved"
-              onClose={close}
-            >
-              <SectionField label="New section" />
-              <Text muted>
-                The move counts from today. Results, attendance and dues stay with the student.
-              </Text>
-            </EndpointSheet>
-          )}
-        />
-      )}
-      {can(updateUser) && (
-        <Button variant="secondary" label="Account" onPress={() => nav.go('Person', { id: userId })} />
-      )}
-    </ButtonRow>
+    <>
+      <StudentActions student={student} />
+      <Guardians student={student} />
+      <StudentDues studentId={student.id} />
+      <SectionHistory memberships={student.memberships} />
+      {can(issueCertificate) && <Certificates student={student} />}
+    </>
   );
 }
 
-export default function StudentScreen({ id }: { id: string }) {
+const tabs: { name: string; access: Access; render(student: StudentRecord): ReactNode }[] = [
+  { name: 'overview', access: staff, render: (student) => <Overview student={student} /> },
+  { name: 'attendance', access: attendanceStaff, render: ({ id }) => <AttendanceCalendar studentId={id} /> },
+  { name: 'results', access: academicStaff, render: ({ id }) => <StudentResults studentId={id} /> },
+  { name: 'outcomes', access: academicStaff, render: ({ id }) => <StudentOutcomes studentId={id} /> },
+  { name: 'modules', access: academicStaff, render: ({ id }) => <StudentModules studentId={id} /> },
+  { name: 'library', access: librarians, render: ({ userId }) => <BorrowerAccount userId={userId} /> },
+];
+
+/** `tab` names the tab to open on. */
+export default function StudentScreen({ id, tab }: { id: string; tab?: string }) {
+  const allowedTabs = tabs.filter(useProfile().can);
+  const [tabName, setTabName] = useState(tab);
+  const activeTab = allowedTabs.find(({ name }) => name === tabName) ?? allowedTabs[0];
   const read = useRead(getStudent, { id });
   return (
     <Screen narrow>
@@ -78,8 +63,15 @@ export default function StudentScreen({ id }: { id: string }) {
               <DetailRow label="E-mail" value={student.email} />
               <DetailRow label="Phone" value={student.phone} />
             </SummaryCard>
-            <StudentActions student={student} />
-            <Guardians student={student} />
+            {allowedTabs.length > 1 && (
+              <Chips
+                label="Show"
+                options={allowedTabs.map(({ name }) => ({ value: name, label: capitalised(name) }))}
+                value={activeTab?.name}
+                onChange={setTabName}
+              />
+            )}
+            {activeTab?.render(student)}
           </>
         )}
       </Loaded>

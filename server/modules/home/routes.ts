@@ -25,12 +25,14 @@ export const homeRoutes = [
     const student = shownStudent(ctx, studentId);
     return {
       today: today({ clock: ctx.clock, institution: ctx.institution ?? { timezone: trustTimezone(ctx) } }),
+      currentYear: ctx.institution?.currentYear,
+      sectionId: student?.sectionId,
       lessons: lessonsForHome(ctx, student),
       newDiary: diaryForHome(ctx, student),
       headcount: headcount(ctx),
       openApplications: openApplications(ctx),
       firstSteps: firstSteps(ctx),
-      attendance: getAttendanceHome(ctx, student),
+      attendance: getAttendanceHome(ctx),
       exams: getExamsHome(ctx, student),
       fees: getFeesHome(ctx, student),
       library: getLibraryHome(ctx, student),

@@ -11,6 +11,7 @@ import { audit } from '../audit/trail';
 import { holdFile, isImage } from '../files/holding';
 import { addAccount } from '../users/accounts';
 import { invite } from '../users/invites';
+import { assertYearIsEditable } from './currentYear';
 import { institutionById, institutionColumns, institutionInScope } from './records';
 
 const currencies = new Set(Intl.supportedValuesOf('currency'));
@@ -64,6 +65,7 @@ export const institutionRoutes = [
   route(api.updateInstitution, (ctx, { id, logoUrl, ...changes }) => {
     const before = institutionInScope(ctx, id);
     checkLocale(changes);
+    if (changes.currentYear) assertYearIsEditable(ctx, before, changes.currentYear);
     if (changes.currency && changes.currency !== before.currency && holdsAmounts(ctx, id)) {
       throw conflict('The currency cannot change once the institution has records.');
     }

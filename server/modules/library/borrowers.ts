@@ -89,6 +89,8 @@ export function getEligibleBorrower({ db, institution }: Scoped, userId: string)
   if (user.role === 'parent')
     throw invalid('userId', 'Books are lent to students and staff, not to parents.');
   if (!user.active) throw conflict(`${user.name}'s account is deactivated.`, 'inactive');
+  if (db.has('SELECT 1 FROM students WHERE userId = ? AND sectionId IS NULL', userId))
+    throw conflict(`${user.name} has left.`, 'inactive');
   return user;
 }
 

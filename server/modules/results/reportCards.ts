@@ -4,6 +4,7 @@ import type { ReportCard } from '@chalkline/domain/results/results';
 import type { Section } from '@chalkline/domain/sections';
 import type { Scoped } from '../../context';
 import { page } from '../../http/paging';
+import { getAttendanceOfYear } from '../attendance/studentDays';
 import { listResultsOfYear, type ResultRow } from './examResults';
 import { getGradeScaleOfYear } from './gradeScales';
 
@@ -37,6 +38,7 @@ export function buildReportCard(ctx: Scoped, student: RosterStudent, year: numbe
     year,
     courses,
     total: computeTotal(results),
+    attendance: getAttendanceOfYear(ctx, student.id, year),
     gradeBands: bands,
   };
 }

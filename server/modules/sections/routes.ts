@@ -1,13 +1,11 @@
 import * as api from '@chalkline/domain/sections';
-import { newId } from '../../db/db';
 import { deleteUnused } from '../../db/records';
 import { found } from '../../http/errors';
 import { page, whole } from '../../http/paging';
 import { ok, route } from '../../http/route';
-import { courseInScope } from '../courses/records';
 import { addSection, changeSection } from './records';
 import { inOwnSections, sectionInScope, visibleSection } from './scope';
-import { checkTeacher, teachingOf } from './teachers';
+import { addAssignment, teachingOf } from './teachers';
 
 export const sectionRoutes = [
   route(api.listSections, (ctx, query) =>
@@ -46,17 +44,7 @@ export const sectionRoutes = [
     whole(teachingOf(ctx, sectionId && visibleSection(ctx, sectionId).id)),
   ),
 
-  route(api.assignTeacher, (ctx, assignment) => {
-    sectionInScope(ctx, assignment.sectionId);
-    courseInScope(ctx, assignment.courseId);
-    checkTeacher(ctx, assignment.teacherId);
-    const id = ctx.db.value(
-      `INSERT INTO teacherAssignments VALUES (@id, @teacherId, @sectionId, @courseId)
-       ON CONFLICT DO UPDATE SET id = id RETURNING id`,
-      { ...assignment, id: newId() },
-    );
-    return { ...assignment, id: found(id, 'Assignment') };
-  }),
+  route(api.assignTeacher, addAssignment),
 
   route(api.unassignTeacher, (ctx, { id }) => {
     sectionInScope(

@@ -1,5 +1,4 @@
 import * as api from '@chalkline/domain/students';
-import type { Member } from '../../context';
 import { saveChanges } from '../../db/records';
 import { matchEveryWord } from '../../db/search';
 import { page, whole } from '../../http/paging';
@@ -13,13 +12,8 @@ import { userById, userInScope } from '../users/records';
 import { asSearchedFor, usersMatching } from '../users/search';
 import { addGuardian, guardiansOf, parentWithPhone, removeGuardian } from './guardians';
 import { placeStudents } from './membership';
+import { getStudentRecord } from './records';
 import { maySeeStudent, studentColumns, visibleStudent } from './scope';
-
-function studentRecord(ctx: Member, id: string): api.StudentRecord {
-  const student = visibleStudent(ctx, id);
-  const { email, phone } = userById(ctx, student.userId);
-  return { ...student, email, phone, guardians: guardiansOf(ctx, id) };
-}
 
 export const studentRoutes = [
   route(api.listStudents, (ctx, query) => {
@@ -44,13 +38,13 @@ export const studentRoutes = [
     });
   }),
 
-  route(api.getStudent, (ctx, { id }) => studentRecord(ctx, id)),
+  route(api.getStudent, (ctx, { id }) => getStudentRecord(ctx, id)),
 
   route(api.updateStudent, (ctx, { id, name, ...changes }) => {
     const student = visibleStudent(ctx, id);
     saveChanges(ctx.db, 'students', student, changes);
     if (name && name !== student.name) changeAccount(ctx, userById(ctx, student.userId), { name });
-    return studentRecord(ctx, id);
+    return getStudentRecord(ctx, id);
   }),
 
   route(api.moveStudent, (ctx, { id, sectionId }) => {
@@ -61,7 +55,7 @@ export const studentRoutes = [
       const change = { before: { section: student.sectionLabel }, after: { section: section.label } };
       audit(ctx, { action: 'student.moved', recordId: id, subject: student.name, ...change });
     }
-    return studentRecord(ctx, id);
+    return getStudentRecord(ctx, id);
   }),
 
   route(api.findGuardian, (ctx, { phone }) => {
@@ -75,11 +69,11 @@ export const studentRoutes = [
     const parent = addGuardian(ctx, visibleStudent(ctx, id), details);
     const newlyLinked = !parent.studentIds.includes(id);
     if (newlyLinked) invite(ctx, parent);
-    return studentRecord(ctx, id);
+    return getStudentRecord(ctx, id);
   }),
 
   route(api.unlinkGuardian, (ctx, { id, userId }) => {
     removeGuardian(ctx, visibleStudent(ctx, id), userId);
-    return studentRecord(ctx, id);
+    return getStudentRecord(ctx, id);
   }),
 ];

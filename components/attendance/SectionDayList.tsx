@@ -1,0 +1,93 @@
+import { useState, type ReactNode } from 'react';
+import type { SectionDay } from '@chalkline/domain/attendance/registers';
+import { attendanceStatuses } from '@chalkline/domain/attendance/rules';
+import { addDays } from '@chalkline/domain/dates';
+import { counted, dotted } from '@chalkline/domain/words';
+import { topics } from '@/constants/topics';
+import { useWide } from '@/contexts/appearance';
+import { useNav } from '@/hooks/useNav';
+import { useClock } from '@/hooks/useProfile';
+import { Badge, type BadgeProps } from '../ui/Badge';
+import { IconButton } from '../ui/Button';
+import { DateInput } from '../ui/DateInput';
+import { Grid, Row, Stack } from '../ui/Layout';
+import { List } from '../ui/List';
+import type { Column } from '../ui/Table';
+import { countColumns } from './presentation';
+import { UnsentRegisters } from './UnsentRegisters';
+import { useSectionDays } from './useRegisters';
+
+function getBadge({ marked, meets }: SectionDay): BadgeProps {
+  if (marked) return { label: 'Marked', tone: 'success', icon: 'checkmark-circle' };
+  return meets
+    ? { label: 'Not marked', tone: 'warning', icon: 'time' }
+    : { label: 'No lessons', tone: 'neutral', icon: 'remove-circle' };
+}
+
+const describeCounts = (section: SectionDay) =>
+  section.marked
+    ? dotted(...attendanceStatuses.map((status) => section[status] > 0 && `${section[status]} ${status}`))
+    : counted(section.studentCount, 'student');
+
+const columns: Column<SectionDay>[] = [
+  { title: 'Section', flex: 2, getValue: (section) => section.label },
+  {
+    title: 'Register',
+    flex: 1.5,
+    getValue: (section) => getBadge(section).label,
+    renderCell: (section) => <Badge {...getBadge(section)} />,
+  },
+  { title: 'Students', format: 'number', getValue: (section) => section.studentCount },
+  ...countColumns,
+];
+
+export function SectionDayList({ header }: { header: ReactNode }) {
+  const nav = useNav();
+  const wide = useWide();
+  const { today } = useClock();
+  const [chosenDate, setChosenDate] = useState('');
+  const date = chosenDate || today;
+  const read = useSectionDays(date);
+  const holidayMessage = read.holidayName ? `Holiday: ${read.holidayName}` : undefined;
+  const closedMessage =
+    holidayMessage ?? (date > today ? 'Attendance cannot be marked for a future date' : undefined);
+  return (
+    <List
+      read={closedMessage ? { ...read, data: [] } : read}
+      empty={{ topic: topics.attendance, message: closedMessage ?? 'No sections with students yet' }}
+      header={
+        <>
+          {header}
+          <Grid columnCount={wide ? 2 : 1}>
+            <Row>
+              <IconButton
+                variant="secondary"
+                icon="chevron-back"
+                label="Previous day"
+                onPress={() => setChosenDate(addDays(date, -1))}
+              />
+              <Stack grow>
+                <DateInput hideLabel label="Date" value={date} onChange={setChosenDate} />
+              </Stack>
+              <IconButton
+                variant="secondary"
+                icon="chevron-forward"
+                label="Next day"
+                disabled={date >= today}
+                onPress={() => setChosenDate(addDays(date, 1))}
+              />
+            </Row>
+          </Grid>
+          <UnsentRegisters />
+        </>
+      }
+      columns={columns}
+      getRow={(section) => ({
+        title: section.label,
+        subtitle: describeCounts(section),
+        badge: getBadge(section),
+      })}
+      onItemPress={({ id }) => nav.go('Register', { sectionId: id, date })}
+    />
+  );
+}
