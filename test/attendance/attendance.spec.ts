@@ -1,6 +1,6 @@
 import { saveRegister } from '@chalkline/domain/attendance/registers';
 import { createSlot } from '@chalkline/domain/timetable';
-import { expect, type Page } from '@playwright/test';
+import { expect, type Page, type Route } from '@playwright/test';
 import { enrolStudents } from '../exams/fixtures';
 import { fillFields, getButton, getVisibleText, openTab, pressButton, test } from '../support/browserTest';
 import { createRegisterInput, getAttendance, today } from './fixtures';
@@ -68,6 +68,31 @@ test('a queued register that meets a newer one waits to be checked and saved aga
   await pressButton(page, 'Save');
   await expect(getVisibleText(page, 'Attendance saved')).toBeVisible();
   expect(await getAttendance(school, student)).toMatchObject({ late: 0, absent: 1 });
+});
+
+test('an edit made while the queued register is being sent is not lost', async ({ school, signInAs }) => {
+  await enrolStudents(school, 2);
+  const page = await signInAs(school.teacher, 'attendance');
+  await pressButton(page, /^Class 5 A/);
+  await markAbsent(page, 'Student 01');
+  await page.context().setOffline(true);
+  await pressButton(page, 'Save');
+  await pressButton(page, /Waiting to send/);
+  const heldRoutes: Route[] = [];
+  await page.route(`**/attendance/${today}`, (route) =>
+    route.request().method() === 'PUT' ? heldRoutes.push(route) : route.continue(),
+  );
+  await page.context().setOffline(false);
+  await expect.poll(() => heldRoutes.length).toBe(1);
+
+  await page.context().setOffline(true);
+  await markAbsent(page, 'Student 02');
+  await pressButton(page, 'Save');
+  await expect(getButton(page, /Waiting to send/)).toBeVisible();
+  await page.context().setOffline(false);
+  await heldRoutes[0].continue();
+
+  await expect.poll(() => heldRoutes[1]?.request().postDataJSON().entries.length).toBe(2);
 });
 
 test('a holiday that the office adds closes the day', async ({ school, signInAs }) => {

@@ -1,5 +1,4 @@
 import { formatDate } from '@chalkline/domain/dates';
-import { counted } from '@chalkline/domain/words';
 import {
   beginYear,
   copyFeeHeads,

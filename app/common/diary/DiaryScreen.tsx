@@ -30,7 +30,12 @@ export default function DiaryScreen({ date }: { date?: string }) {
   );
   const [sectionId, setSectionId] = useState('');
   const [readersEntry, setReadersEntry] = useState<DiaryEntry>();
-  const read = usePaged(listDiary, { sectionId: student?.sectionId ?? sectionId, week: weekOffset });
+  // Without a section to filter by, the server would return a sibling's entries.
+  const hasLeft = student?.sectionId === null;
+  const read = usePaged(
+    listDiary,
+    !hasLeft && { sectionId: student?.sectionId ?? sectionId, week: weekOffset },
+  );
   const createAction = !family && {
     label: 'New entry',
     onPress: () => nav.go('NewDiaryEntry', sectionId ? { sectionId } : {}),
@@ -39,7 +44,7 @@ export default function DiaryScreen({ date }: { date?: string }) {
   return (
     <Screen narrow scrollable={false} createAction={createAction}>
       <CardList
-        read={read}
+        read={hasLeft ? { ...read, data: [] } : read}
         empty={{ topic: topics.diary, message: 'No diary entries for this week', action: createAction }}
         header={
           <>

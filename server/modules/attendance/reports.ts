@@ -20,9 +20,12 @@ export const lowAttendanceSql = `${percentSql} < ${minAttendancePercent}`;
 /** A condition on `sections c`, with its parameters: `sectionId`, or else the caller's sections of this year. */
 export function buildSectionScope(ctx: Member, sectionId?: string) {
   if (sectionId) visibleSection(ctx, sectionId);
-  const ownCondition = inOwnSections(ctx, 'c.id') ?? 'c.institutionId = @scope';
+  // The plus keeps SQLite on the index in class order, so a page can stop early.
+  const ownCondition = inOwnSections(ctx, '+c.id') ?? 'true';
   return {
-    condition: sectionId ? 'c.id = @sectionId' : `${ownCondition} AND c.year = @year`,
+    condition: sectionId
+      ? 'c.id = @sectionId'
+      : `c.institutionId = @scope AND c.year = @year AND ${ownCondition}`,
     params: { sectionId, me: ctx.user.id, scope: ctx.institution.id, year: ctx.institution.currentYear },
   };
 }

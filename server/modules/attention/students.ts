@@ -19,8 +19,10 @@ const sourcesByReason: Record<AttentionReason, string> = {
     CROSS JOIN courses course ON course.id = a.courseId
     CROSS JOIN json_each(b.outcomes) below CROSS JOIN outcomes o ON o.id = below.value ->> 'outcomeId'
     WHERE a.sectionId = c.id`,
-  modules: `modules m WHERE m.sectionId = c.id AND m.dueDate < @today AND ${buildAssignedCondition('s.id')}
-    AND NOT EXISTS (SELECT 1 FROM moduleCompletions WHERE moduleId = m.id AND studentId = s.id)`,
+  // With ORDER BY, SQLite merges two index ranges, which is cheaper than a lookup for each module.
+  modules: `(SELECT id FROM modules m WHERE m.sectionId = c.id AND m.dueDate < @today AND ${buildAssignedCondition('s.id')}
+    EXCEPT SELECT moduleId FROM moduleCompletions WHERE studentId = s.id ORDER BY 1 LIMIT -1) overdue
+    CROSS JOIN modules m ON m.id = overdue.id`,
 };
 
 const columns = `s.id, u.name, s.admissionNo, c.id AS sectionId, c.label AS sectionLabel,

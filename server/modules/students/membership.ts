@@ -23,28 +23,31 @@ export interface Placement {
   from: string | null;
 }
 
-/** The one way that students join, change or leave sections. Hand it a whole batch at once. */
+/** The one way that students join, change or leave sections. Hand it a whole batch, with each student once. */
 export function placeStudents(ctx: Scoped, placements: Placement[]): void {
   const { db } = ctx;
-  const affectedSectionIds = new Set<string>();
-  for (const placement of placements) {
-    const { studentId, sectionId, from } = placement;
-    const previousSectionId = db.value<string | null>(
-      'SELECT sectionId FROM students WHERE id = ?',
-      studentId,
-    );
-    if (previousSectionId) affectedSectionIds.add(previousSectionId);
-    if (sectionId) affectedSectionIds.add(sectionId);
-    db.run(
-      `UPDATE memberships SET endsOn = max(@from, coalesce(startsOn, @from))
-       WHERE studentId = @studentId AND endsOn IS NULL`,
-      placement,
-    );
-    if (sectionId) db.insert('memberships', { studentId, sectionId, startsOn: from });
-    db.run(
-      'UPDATE students SET sectionId = @sectionId, version = version + 1 WHERE id = @studentId',
-      placement,
-    );
-  }
-  refillAfterPlacement(ctx, affectedSectionIds);
+  const rows = JSON.stringify(
+    placements.map(({ studentId, sectionId, from }) => [studentId, sectionId, from]),
+  );
+  const batchSql =
+    '(SELECT value ->> 0 AS studentId, value ->> 1 AS sectionId, value ->> 2 AS date FROM json_each(?)) batch';
+  const previousSectionIds = db.column<string | null>(
+    `SELECT DISTINCT s.sectionId FROM ${batchSql} CROSS JOIN students s ON s.id = batch.studentId`,
+    rows,
+  );
+  db.run(
+    `UPDATE memberships SET endsOn = max(batch.date, coalesce(startsOn, batch.date)) FROM ${batchSql}
+     WHERE memberships.studentId = batch.studentId AND endsOn IS NULL`,
+    rows,
+  );
+  db.run(
+    `INSERT INTO memberships (studentId, sectionId, startsOn) SELECT * FROM ${batchSql} WHERE sectionId IS NOT NULL`,
+    rows,
+  );
+  db.run(
+    `UPDATE students SET sectionId = batch.sectionId, version = version + 1 FROM ${batchSql} WHERE students.id = batch.studentId`,
+    rows,
+  );
+  const sectionIds = [...previousSectionIds, ...placements.map(({ sectionId }) => sectionId)];
+  refillAfterPlacement(ctx, new Set(sectionIds.filter((id) => id !== null)));
 }

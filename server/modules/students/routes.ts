@@ -10,7 +10,7 @@ import { changeAccount } from '../users/accounts';
 import { invite } from '../users/invites';
 import { userById, userInScope } from '../users/records';
 import { asSearchedFor, usersMatching } from '../users/search';
-import { addGuardian, guardiansOf, parentWithPhone, removeGuardian } from './guardians';
+import { addGuardian, parentWithPhone, removeGuardian } from './guardians';
 import { placeStudents } from './membership';
 import { getStudentRecord } from './records';
 import { maySeeStudent, studentColumns, visibleStudent } from './scope';
