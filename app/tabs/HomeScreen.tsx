@@ -21,6 +21,7 @@ import { ListRow } from '@/components/ui/ListRow';
 import { Screen } from '@/components/ui/Screen';
 import { Loaded } from '@/components/ui/States';
 import { StatGrid } from '@/components/ui/StatGrid';
+import { topics } from '@/constants/topics';
 import { useNav } from '@/hooks/useNav';
 import { useProfile } from '@/hooks/useProfile';
 import { useProfileRefresh } from '@/hooks/useProfileRefresh';

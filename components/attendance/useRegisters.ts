@@ -23,8 +23,11 @@ export function useRegister(sectionId: string, date: string): Read<Register> {
   const read = useRead(getRegister, { id: sectionId, date });
   const saved = useRead(listOwnRegisters, {}).data?.items.find((item) => item.sectionId === sectionId);
   if (!saved || isRefusal(read.error)) return read;
-  const isNewer = saved.date === date && saved.version > (read.data?.version ?? -1);
-  return isNewer || isUnreachable(read) ? { ...read, data: adaptToDate(saved, date) } : read;
+  // An earlier day's roster shows without waiting, because a poor signal can take until the timeout to fail.
+  const prefersSaved = read.data
+    ? saved.date === date && saved.version > read.data.version
+    : saved.date <= date || isUnreachable(read);
+  return prefersSaved ? { ...read, data: adaptToDate(saved, date) } : read;
 }
 
 const toSectionDay = ({ sectionId, sectionLabel, entries, version }: Register): SectionDay => ({

@@ -1,3 +1,4 @@
+import { createHoliday } from '@chalkline/domain/attendance/holidays';
 import { saveRegister } from '@chalkline/domain/attendance/registers';
 import { createSlot } from '@chalkline/domain/timetable';
 import { expect, type Page, type Route } from '@playwright/test';
@@ -106,4 +107,18 @@ test('a holiday that the office adds closes the day', async ({ school, signInAs 
   await pressButton(page, 'Back');
 
   await expect(getVisibleText(page, 'Holiday: Rath Yatra')).toBeVisible();
+});
+
+test('Home announces a holiday until it is deleted', async ({ school, signInAs }) => {
+  await school.admin.call(createHoliday, { name: 'Fair', date: today });
+  const page = await signInAs(school.admin);
+  await expect(getVisibleText(page, 'Holiday today: Fair')).toBeVisible();
+
+  for (const name of ['Attendance', 'Holidays', /^Fair/, 'Delete']) await pressButton(page, name);
+  await expect(getVisibleText(page, 'Delete Fair?')).toBeVisible();
+  await pressButton(page, 'Delete');
+  await openTab(page, 'Home');
+
+  await expect(getVisibleText(page, 'Shortcuts')).toBeVisible();
+  await expect(getVisibleText(page, 'Holiday today: Fair')).toBeHidden();
 });

@@ -1,18 +1,15 @@
-import { useEffect } from 'react';
 import { AttendanceCalendar } from '@/components/attendance/AttendanceCalendar';
 import { ChildSwitcher } from '@/components/students/ChildSwitcher';
+import { useLinkedChild } from '@/components/students/useLinkedChild';
 import { Screen } from '@/components/ui/Screen';
 import { EmptyState } from '@/components/ui/States';
 import { topics } from '@/constants/topics';
 import { useProfile } from '@/hooks/useProfile';
-import { chooseChild } from '@/services/session';
 
 /** `studentId` names the child whom a notice is about. */
 export default function AttendanceCalendarScreen({ studentId }: { studentId?: string }) {
   const { student } = useProfile();
-  useEffect(() => {
-    if (studentId) chooseChild(studentId);
-  }, [studentId]);
+  useLinkedChild(studentId);
   return (
     <Screen narrow>
       <ChildSwitcher />

@@ -1,4 +1,3 @@
-import { useEffect } from 'react';
 import { getFeeAccount, type FeeAccount } from '@chalkline/domain/fees/accounts';
 import { AccountTotals } from '@/components/fees/AccountTotals';
 import { AmountDueCard } from '@/components/fees/AmountDueCard';
@@ -6,6 +5,7 @@ import { InvoiceCard } from '@/components/fees/InvoiceCard';
 import { useReceiptLayout } from '@/components/fees/layouts';
 import { PendingOrders } from '@/components/fees/PendingOrders';
 import { ChildSwitcher } from '@/components/students/ChildSwitcher';
+import { useLinkedChild } from '@/components/students/useLinkedChild';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
@@ -18,7 +18,6 @@ import { topics } from '@/constants/topics';
 import { useNav } from '@/hooks/useNav';
 import { useMoney, useProfile } from '@/hooks/useProfile';
 import { useRead } from '@/hooks/useRead';
-import { chooseChild } from '@/services/session';
 
 function AccountDetails({ account }: { account: FeeAccount }) {
   const { student, credit, invoices, receipts, pendingOrders } = account;
@@ -70,9 +69,7 @@ function AccountDetails({ account }: { account: FeeAccount }) {
 export default function FeesScreen({ studentId }: { studentId?: string }) {
   const { student } = useProfile();
   const read = useRead(getFeeAccount, student !== undefined && { id: student.id });
-  useEffect(() => {
-    if (studentId) chooseChild(studentId);
-  }, [studentId]);
+  useLinkedChild(studentId);
 
   return (
     <Screen narrow>

@@ -20,7 +20,7 @@ export function getAttendanceHome(ctx: Caller): Home['attendance'] {
   if (!isMember(ctx)) return undefined;
   const date = today(ctx);
   const holidayName = findHolidayName(ctx, date);
-  if (holidayName) return { holidayName };
+  if (holidayName) return { holidayName, unmarkedCount: 0 };
   if (ctx.user.role === 'parent') return { holidayName, absentChildren: listAbsentChildren(ctx) };
   return { holidayName, ...(allows(attendanceStaff, ctx.user) && summariseDay(ctx, date)) };
 }
