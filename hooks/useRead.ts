@@ -14,6 +14,8 @@ export interface Read<Data> {
 export interface PagedRead<Item> extends Read<Item[]> {
   loadMore?(): void;
   loadingMore?: boolean;
+  /** Requests every page. Undefined when `data` is already complete. */
+  loadAll?(): Promise<Item[]>;
 }
 
 export type ItemOf<E extends Endpoint> = Reply<E> extends Page<infer Item> ? Item : never;
@@ -83,6 +85,7 @@ export function usePaged<E extends Endpoint>(endpoint: E, input: Asked<E>, optio
     ),
     first: data?.pages[0] as Reply<E> | undefined,
     hasMore: hasNextPage,
+    loadAll: hasNextPage && input ? () => requestAll(endpoint, input) : undefined,
     loadingMore: isFetchingNextPage,
     loadMore: () => void (hasNextPage && !isFetching && fetchNextPage()),
   };

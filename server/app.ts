@@ -13,6 +13,7 @@ import { registerRoutes } from './http/register';
 import { createTokens } from './http/tokens';
 import { webApp } from './http/webApp';
 import { createTimer } from './jobs/timer';
+import { waitForImports } from './modules/imports/runner';
 import { jobs, routes } from './modules/index';
 import { createDispatcher } from './modules/outbox/dispatcher';
 
@@ -64,7 +65,7 @@ export async function buildServer(parts: Parts, webRoot?: string) {
 
   app.addHook('onListen', async () => timer.start());
   app.addHook('onClose', async () => {
-    await Promise.all([timer.stop(), outbox.stop()]);
+    await Promise.all([timer.stop(), outbox.stop(), waitForImports(core)]);
   });
   return { app, core, outbox, timer };
 }

@@ -7,6 +7,7 @@ import { migrate } from './db/migrate';
 export const dataPaths = (dataDir: string) => ({
   database: path.join(dataDir, 'chalkline.db'),
   uploads: path.join(dataDir, 'uploads'),
+  imports: path.join(dataDir, 'imports'),
   signingKey: path.join(dataDir, 'signing.key'),
 });
 

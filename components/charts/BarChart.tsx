@@ -1,7 +1,10 @@
 import { StyleSheet, View } from 'react-native';
 import Svg, { Line, Rect } from 'react-native-svg';
+import type { ValueFormat } from '@chalkline/domain/exports/workbook';
 import { touchSize, type Tone } from '@/constants/theme';
 import { useColors } from '@/contexts/appearance';
+import { useExportSheet } from '../exports/exportSources';
+import { getBarColumns } from '../exports/kitColumns';
 import { Badge, type BadgeProps } from '../ui/Badge';
 import { Icon } from '../ui/Icon';
 import { Row, Stack } from '../ui/Layout';
@@ -72,8 +75,19 @@ function BarRow({ bar, maxValue }: { bar: Bar; maxValue: number }) {
   );
 }
 
-/** Horizontal bars, so long labels fit a phone. Every value is also text. `maxValue` defaults to the largest value. */
-export function BarChart({ label, bars, maxValue }: { label: string; bars: Bar[]; maxValue?: number }) {
+interface BarChartProps {
+  label: string;
+  bars: Bar[];
+  /** Defaults to the largest value. */
+  maxValue?: number;
+  /** The unit of the values in an export. Defaults to `percent` on a scale of 100. */
+  valueFormat?: ValueFormat;
+}
+
+/** Horizontal bars, so long labels fit a phone. Every value is also text. */
+export function BarChart({ label, bars, maxValue, valueFormat }: BarChartProps) {
+  const format = valueFormat ?? (maxValue === 100 ? 'percent' : undefined);
+  useExportSheet({ name: label, columns: getBarColumns(label, bars, format), items: bars });
   const scaleMax = maxValue ?? Math.max(1, ...bars.map((bar) => bar.value ?? 0));
   return (
     <Stack role="group" aria-label={label} gap={16}>

@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import Svg, { Circle, G, Line, Polygon, Polyline, Text as SvgText } from 'react-native-svg';
 import { tint, type Tone } from '@/constants/theme';
 import { useColors } from '@/contexts/appearance';
+import { useExportSheet } from '../exports/exportSources';
 import { fontStyles } from '../ui/Text';
 
 interface TrendLineProps {
@@ -30,6 +31,18 @@ export function TrendLine({
 }: TrendLineProps) {
   const colors = useColors();
   const [width, setWidth] = useState(0);
+  useExportSheet({
+    name: label,
+    items: points,
+    columns: [
+      { title: 'When', getValue: (point) => point.label },
+      {
+        title: label,
+        format: 'percent',
+        getValue: ({ value }) => (maxValue === 100 ? value : formatValue(value)),
+      },
+    ],
+  });
   const scaleMax = maxValue ?? Math.max(1, ...points.map((point) => point.value));
   const plotWidth = Math.max(1, width - 2 * padding.horizontal);
   const baselineY = chartHeight - padding.bottom;

@@ -9,7 +9,11 @@ export function ChartCard({ title, bars }: { title: string; bars: Bar[] }) {
       <Text variant="title" role="heading" aria-level={2}>
         {title}
       </Text>
-      {bars.length > 0 ? <BarChart label={title} bars={bars} /> : <Text muted>Nothing to show yet</Text>}
+      {bars.length > 0 ? (
+        <BarChart label={title} bars={bars} valueFormat="money" />
+      ) : (
+        <Text muted>Nothing to show yet</Text>
+      )}
     </Card>
   );
 }

@@ -3,6 +3,7 @@ import { listBooks, type Book } from '@chalkline/domain/library/books';
 import { topics } from '@/constants/topics';
 import { useNav } from '@/hooks/useNav';
 import { usePaged } from '@/hooks/useRead';
+import { catalogueColumns } from '../exports/reportColumns';
 import { Badge } from '../ui/Badge';
 import { Chips } from '../ui/Choices';
 import { List } from '../ui/List';
@@ -54,6 +55,7 @@ export function Catalogue({ createAction }: { createAction: Action | false }) {
         </>
       }
       columns={columns}
+      exportColumns={catalogueColumns}
       getRow={(book) => ({ title: book.title, subtitle: book.author, badge: getAvailabilityBadge(book) })}
       onItemPress={({ id }) => nav.go('Book', { id })}
     />

@@ -1,5 +1,6 @@
 import { Children, type PropsWithChildren, type ReactNode } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
+import { SheetNameContext } from '../exports/exportSources';
 import { Text } from './Text';
 
 interface StackProps extends ViewProps {
@@ -44,7 +45,7 @@ export function Section({
         </Text>
         {action}
       </Row>
-      {children}
+      <SheetNameContext value={title}>{children}</SheetNameContext>
     </Stack>
   );
 }

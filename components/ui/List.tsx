@@ -4,6 +4,8 @@ import { View } from 'react-native';
 import { gutter, radius } from '@/constants/theme';
 import { themedStyles, useWide } from '@/contexts/appearance';
 import type { PagedRead } from '@/hooks/useRead';
+import { useExportSheet, type ExportColumn } from '../exports/exportSources';
+import { getListColumns } from '../exports/kitColumns';
 import { Stack } from './Layout';
 import { usePullToRefresh } from './Screen';
 import { EmptyState, Loaded, LoadingState, type EmptyStateProps } from './States';
@@ -71,6 +73,7 @@ export function List<Item extends object>({
 }: BaseListProps<Item> & ItemLayout<Item>) {
   const styles = useStyles();
   const wide = useWide();
+  useExportSheet({ columns: getListColumns(layout), items: read.data, loadAll: read.loadAll });
   const itemCount = read.data?.length ?? 0;
   const hasTableHeader = wide && layout.columns !== undefined && itemCount > 0;
   return (
@@ -104,9 +107,14 @@ export function List<Item extends object>({
 /** A List whose items are cards. Cells are recycled, so a card must not keep per-item state. */
 export function CardList<Item extends object>({
   renderCard,
+  exportColumns,
   ...props
-}: BaseListProps<Item> & { renderCard(item: Item): ReactNode }) {
+}: BaseListProps<Item> & {
+  renderCard(item: Item): ReactNode;
+  exportColumns?: ExportColumn<NoInfer<Item>>[];
+}) {
   const styles = useStyles();
+  useExportSheet({ columns: exportColumns, items: props.read.data, loadAll: props.read.loadAll });
   return (
     <VirtualList {...props} renderItem={(item) => <View style={styles.card}>{renderCard(item)}</View>} />
   );

@@ -1,11 +1,15 @@
 import { use, useState, type PropsWithChildren, type ReactNode } from 'react';
 import { KeyboardAvoidingView, RefreshControl, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { isFamily } from '@chalkline/domain/access';
 import { gutter, touchSize } from '@/constants/theme';
 import { themedStyles } from '@/contexts/appearance';
 import { ScreenContext } from '@/contexts/screen';
+import { ProfileContext } from '@/hooks/useProfile';
 import type { Read } from '@/hooks/useRead';
 import { reloadReads } from '@/services/api/queries';
+import { ExportButton } from '../exports/ExportButton';
+import { ExportSourcesContext, type ExportSource } from '../exports/exportSources';
 import { ButtonRow, IconButton } from './Button';
 import { ConnectionBanner } from './ConnectionBanner';
 import { Row } from './Layout';
@@ -35,7 +39,13 @@ export function usePullToRefresh() {
   return { refreshing, onRefresh };
 }
 
-function Header({ title, headerActions, createAction }: ScreenProps) {
+function Header({
+  title,
+  headerActions,
+  createAction,
+  exportSources,
+}: ScreenProps & { exportSources: ExportSource[] }) {
+  const actionCount = [headerActions, createAction, exportSources.length > 0].filter(Boolean).length;
   const styles = useStyles();
   const screen = use(ScreenContext);
   const { top } = useSafeAreaInsets();
@@ -49,8 +59,13 @@ function Header({ title, headerActions, createAction }: ScreenProps) {
       </Text>
       <Row
         gap={4}
-        style={[styles.headerSide, styles.headerEnd, !!headerActions && !!createAction && styles.twoActions]}
+        style={[
+          styles.headerSide,
+          styles.headerEnd,
+          actionCount > 1 && { minWidth: actionCount * (touchSize + 4) },
+        ]}
       >
+        {exportSources.length > 0 && <ExportButton title={title ?? screen.title} sources={exportSources} />}
         {headerActions}
         {createAction && <IconButton variant="primary" {...createAction} icon={createAction.icon ?? 'add'} />}
       </Row>
@@ -67,10 +82,17 @@ export function Screen({
 }: PropsWithChildren<ScreenProps>) {
   const styles = useStyles();
   const pullToRefresh = usePullToRefresh();
+  const [exportSources, setExportSources] = useState<ExportSource[]>([]);
+  const user = use(ProfileContext)?.user;
+  const content = (
+    <ExportSourcesContext value={user && !isFamily(user) ? setExportSources : null}>
+      {children}
+    </ExportSourcesContext>
+  );
   const widthStyle = [contentStyles.centered, narrow && contentStyles.narrow];
   return (
     <KeyboardAvoidingView behavior="padding" role="main" style={styles.screen}>
-      <Header {...header} />
+      <Header {...header} exportSources={exportSources} />
       <ConnectionBanner />
       {scrollable ? (
         <ScrollView
@@ -79,10 +101,10 @@ export function Screen({
           refreshControl={<RefreshControl {...pullToRefresh} />}
           contentContainerStyle={[widthStyle, contentStyles.padded]}
         >
-          {children}
+          {content}
         </ScrollView>
       ) : (
-        <View style={[widthStyle, styles.fill]}>{children}</View>
+        <View style={[widthStyle, styles.fill]}>{content}</View>
       )}
       {footer ? (
         <View style={styles.footer}>
@@ -129,7 +151,6 @@ const useStyles = themedStyles((colors) => ({
   },
   headerSide: { flexGrow: 1, flexBasis: 0, minWidth: touchSize, minHeight: touchSize },
   headerEnd: { justifyContent: 'flex-end' },
-  twoActions: { minWidth: 2 * touchSize + 4 },
   title: { flexShrink: 1 },
   footer: { backgroundColor: colors.card, borderTopWidth: 1, borderColor: colors.border },
   footerContent: { paddingHorizontal: gutter, paddingVertical: 10 },

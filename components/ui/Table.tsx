@@ -5,17 +5,15 @@ import { formatMoney, type MoneyLocale } from '@chalkline/domain/money';
 import { gutter } from '@/constants/theme';
 import { themedStyles, useWide } from '@/contexts/appearance';
 import { useProfile } from '@/hooks/useProfile';
+import { useExportSheet, type ExportColumn } from '../exports/exportSources';
+import { getListColumns } from '../exports/kitColumns';
 import { RowGroup } from './Card';
 import { Row } from './Layout';
 import { ListRow, type ListRowProps } from './ListRow';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
-export interface Column<Item> {
-  title: string;
-  /** The raw value: minor units for `money`, YYYY-MM-DD for `date`, 0 to 100 for `percent`. */
-  getValue(item: Item): string | number | null | undefined;
-  format?: 'money' | 'date' | 'number' | 'percent';
+export interface Column<Item> extends ExportColumn<Item> {
   /** Replaces the formatted value on screen, for example with a Badge. Must not be interactive. */
   renderCell?(item: Item): ReactNode;
   /** Relative width. Defaults to 1. */
@@ -26,6 +24,8 @@ export interface Column<Item> {
 export interface ItemLayout<Item> {
   getRow(item: Item): Omit<ListRowProps, 'onPress' | 'trailing'>;
   columns?: Column<Item>[];
+  /** Replaces `columns` in the screen's export. An empty array leaves the list out of it. */
+  exportColumns?: ExportColumn<Item>[];
   onItemPress?(item: Item): void;
   renderActions?(item: Item): ReactNode;
   /** Width of the table column that holds `renderActions`. */
@@ -127,6 +127,7 @@ export const getItemKey = (item: object, index: number) => String('id' in item ?
 /** A bounded set of rows inside a scrolling screen. Use List where the row count can grow. */
 export function Table<Item extends object>({ items, ...layout }: ItemLayout<Item> & { items: Item[] }) {
   const wide = useWide();
+  useExportSheet({ columns: getListColumns(layout), items });
   return (
     <RowGroup>
       {wide && layout.columns && <TableHeader {...layout} />}

@@ -43,10 +43,13 @@ export class Db {
   readonly connection: Database.Database;
   private readonly statements = new Map<string, { statement: Database.Statement; read?: Decode }>();
   private readonly atomically: Database.Transaction<(work: () => unknown) => unknown>;
+  /** Set while another connection holds the write lock. A write would block the thread, so await this first. */
+  externalWrite?: Promise<unknown>;
 
-  constructor(file: string) {
-    this.connection = new Database(file);
-    for (const pragma of ['journal_mode = WAL', 'synchronous = FULL', 'foreign_keys = ON']) {
+  constructor(file: string, { readonly = false } = {}) {
+    this.connection = new Database(file, { readonly, timeout: 60_000 });
+    if (!readonly) this.connection.pragma('journal_mode = WAL');
+    for (const pragma of ['synchronous = FULL', 'foreign_keys = ON']) {
       this.connection.pragma(pragma);
     }
     this.atomically = this.connection.transaction((work) => work());

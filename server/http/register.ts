@@ -70,6 +70,10 @@ function registerRoute(api: FastifyInstance, core: Core, { endpoint, handle }: R
       if (access !== 'public') request.signedIn = authenticate(core, access, request.headers.authorization);
       next();
     },
+    preHandler(_request, _reply, next) {
+      if (method !== 'GET' && core.db.externalWrite) void core.db.externalWrite.then(() => next());
+      else next();
+    },
     handler: (request, reply) =>
       handle(request.signedIn ?? core, Object.assign({}, input && request[source], request.params), {
         request,

@@ -15,7 +15,7 @@ export function createTimer(core: Core, jobs: Job[]) {
   function launch(job: Job) {
     if (running.has(job)) return;
     lastStarted.set(job, core.clock.now());
-    const run = Promise.resolve()
+    const run = Promise.resolve(core.db.externalWrite)
       .then(() => job.run(core))
       .catch((err: unknown) => core.log.error({ err, job: job.name }, 'Job failed'))
       .finally(() => running.delete(job));

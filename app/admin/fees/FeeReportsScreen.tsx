@@ -1,6 +1,8 @@
 import { formatMonth } from '@chalkline/domain/dates';
 import { getDues, getFeeSummary } from '@chalkline/domain/fees/reports';
 import { counted, dotted } from '@chalkline/domain/words';
+import { useExportSheet } from '@/components/exports/exportSources';
+import { feeTotalColumns } from '@/components/exports/reportColumns';
 import { ChartCard } from '@/components/fees/ChartCard';
 import { TotalsStatement } from '@/components/fees/TotalsStatement';
 import { SummaryCard } from '@/components/ui/Details';
@@ -17,6 +19,11 @@ function Collections() {
   const institution = useInstitution();
   const formatAmount = useMoney();
   const read = useRead(getFeeSummary, {});
+  useExportSheet({
+    name: 'All fees',
+    columns: feeTotalColumns,
+    items: read.data && [{ ...institution, ...read.data }],
+  });
   return (
     <Loaded read={read}>
       {({ months, ...totals }) => {

@@ -89,6 +89,13 @@ function ExamDetails({ exam }: { exam: ExamDetail }) {
   const staffFooter = exam.canMark && (
     <>
       {published && !exam.revisionId && can(updateExam) && <CorrectMarksButton examId={exam.id} />}
+      {acceptsMarks(exam) && (
+        <Button
+          variant="secondary"
+          label="Import marks"
+          onPress={() => nav.go('ImportMarks', { examId: exam.id })}
+        />
+      )}
       <Button label="Mark sheet" onPress={() => nav.go('MarkSheet', { id: exam.id })} />
     </>
   );

@@ -10,6 +10,7 @@ import { MarkGrid } from '@/components/exams/markSheet/MarkGrid';
 import { SheetStatus } from '@/components/exams/markSheet/SheetStatus';
 import { useMarkSheetForm } from '@/components/exams/markSheet/useMarkSheetForm';
 import { PublishActions } from '@/components/exams/ReviewActions';
+import { MarkSheetExport } from '@/components/exports/MarkSheetExport';
 import { Banner } from '@/components/ui/Banner';
 import { IconButton } from '@/components/ui/Button';
 import { Segments, type Option } from '@/components/ui/Choices';
@@ -93,6 +94,7 @@ function MarkSheetForm({ sheet }: { sheet: MarkSheet }) {
         footer={editable ? entryControls : publishable && <PublishActions exam={sheet} />}
       >
         <MarkGrid sheet={sheet} cellFocus={cellFocus} summary={summary} />
+        <MarkSheetExport sheet={sheet} />
       </Screen>
     </Formik>
   );

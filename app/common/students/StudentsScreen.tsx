@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { createApplication } from '@chalkline/domain/admissions';
 import { listStudents } from '@chalkline/domain/students';
+import { ImportButton } from '@/components/imports/ImportButton';
 import { SectionFilter } from '@/components/sections/SectionFilter';
 import { getStudentRow, studentColumns } from '@/components/students/studentLayout';
 import { Grid } from '@/components/ui/Layout';
@@ -25,7 +26,7 @@ export default function StudentsScreen() {
     onPress: () => nav.go('NewApplication'),
   };
   return (
-    <Screen scrollable={false} createAction={createAction}>
+    <Screen scrollable={false} createAction={createAction} headerActions={<ImportButton kind="students" />}>
       <List
         read={read}
         empty={{

@@ -1,4 +1,5 @@
 import { listInstitutionFees } from '@chalkline/domain/fees/reports';
+import { feeTotalColumns } from '@/components/exports/reportColumns';
 import { TotalsStatement } from '@/components/fees/TotalsStatement';
 import { SummaryCard } from '@/components/ui/Details';
 import { CardList } from '@/components/ui/List';
@@ -13,6 +14,7 @@ export default function TrustFeesScreen() {
       <CardList
         read={read}
         empty={{ topic: topics.institutions, message: 'No institutions yet' }}
+        exportColumns={feeTotalColumns}
         renderCard={(institution) => (
           <SummaryCard
             title={institution.name}

@@ -15,11 +15,11 @@ interface Change {
 export type Auditable = Core & { user?: { id: string } | null; institution?: { id: string } | null };
 
 /** Call inside the change's own transaction. */
-export function audit(ctx: Auditable, change: Change): void {
-  ctx.db.insert('auditTrail', {
-    institutionId: ctx.institution?.id,
-    actorId: ctx.user?.id,
-    at: instant(ctx),
-    ...change,
-  });
+export function audit(ctx: Auditable, { action, recordId, subject, before, after, reason }: Change): void {
+  ctx.db.run(
+    `INSERT INTO auditTrail (institutionId, actorId, at, action, recordId, subject, before, after, reason)
+     VALUES (?, ?, ?, ?, ?, ?, ?, ?, ?)`,
+    [ctx.institution?.id, ctx.user?.id, instant(ctx), action, recordId, subject],
+    [before && JSON.stringify(before), after && JSON.stringify(after), reason],
+  );
 }

@@ -62,6 +62,7 @@ export function createDispatcher(core: Core) {
 
   async function drain(channel: Channel, purpose: Purpose) {
     for (await nextTurn(); !stopped; await nextTurn()) {
+      await db.externalWrite;
       const batch = db.all<Queued>(
         `SELECT * FROM outbox WHERE status = 'waiting' AND channel = ? AND purpose = ? AND dueAt <= ?
          ORDER BY dueAt LIMIT 8`,
@@ -71,6 +72,7 @@ export function createDispatcher(core: Core) {
       );
       if (!batch.length) return;
       const outcomes = await Promise.all(batch.map((message) => attempt(core, message)));
+      await db.externalWrite;
       db.transaction(() => {
         for (const outcome of outcomes) {
           db.run(

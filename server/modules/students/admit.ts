@@ -2,7 +2,7 @@ import type { Scoped } from '../../context';
 import { newId } from '../../db/db';
 import { countPast, nextNumber } from '../institutions/counters';
 import { addAccount } from '../users/accounts';
-import { indexUser } from '../users/search';
+import { indexUsers } from '../users/search';
 
 interface NewStudent {
   name: string;
@@ -13,13 +13,29 @@ interface NewStudent {
   admissionNo?: string;
 }
 
+/** Stores the student record of a new User, and returns its admission number. The caller indexes the User. */
+export function insertStudent(
+  ctx: Scoped,
+  student: Pick<NewStudent, 'dob' | 'admissionNo'> & { id: string; userId: string },
+): string {
+  const { id, userId, dob, admissionNo: givenNo } = student;
+  if (givenNo && /^\d{1,15}$/.test(givenNo)) countPast(ctx, 'admission', Number(givenNo));
+  const admissionNo = givenNo ?? String(nextNumber(ctx, 'admission'));
+  ctx.db.run('INSERT INTO students (id, institutionId, userId, admissionNo, dob) VALUES (?, ?, ?, ?, ?)', [
+    id,
+    ctx.institution.id,
+    userId,
+    admissionNo,
+    dob,
+  ]);
+  return admissionNo;
+}
+
 /** Creates a student and their User, in no section yet, and sends nothing. */
-export function admitStudent(ctx: Scoped, { dob, admissionNo: kept, ...person }: NewStudent) {
-  if (kept && /^\d{1,15}$/.test(kept)) countPast(ctx, 'admission', Number(kept));
-  const admissionNo = kept ?? String(nextNumber(ctx, 'admission'));
+export function admitStudent(ctx: Scoped, { dob, admissionNo: givenNo, ...person }: NewStudent) {
   const user = addAccount(ctx, { ...person, role: 'student' });
   const id = newId();
-  ctx.db.insert('students', { id, institutionId: ctx.institution.id, userId: user.id, admissionNo, dob });
-  indexUser(ctx.db, user.id);
+  const admissionNo = insertStudent(ctx, { id, userId: user.id, dob, admissionNo: givenNo });
+  indexUsers(ctx.db, [user.id]);
   return { id, userId: user.id, name: user.name, admissionNo, user };
 }

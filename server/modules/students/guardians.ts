@@ -6,7 +6,7 @@ import { audit } from '../audit/trail';
 import { addAccount } from '../users/accounts';
 import { readPhone, type ContactFields } from '../users/contacts';
 import { userById } from '../users/records';
-import { indexUser } from '../users/search';
+import { indexUsers } from '../users/search';
 
 type Child = Pick<Student, 'id' | 'userId' | 'name'>;
 
@@ -26,6 +26,19 @@ export function parentWithPhone(ctx: Scoped, typed: string): User | undefined {
   return id ? userById(ctx, id) : undefined;
 }
 
+/** Returns whether the link is new. The caller indexes the student's User. */
+export function insertGuardianLink(
+  ctx: Scoped,
+  student: Child,
+  parent: Pick<User, 'id' | 'name' | 'phone'>,
+): boolean {
+  if (!ctx.db.run('INSERT OR IGNORE INTO guardians (studentId, userId) VALUES (?, ?)', student.id, parent.id))
+    return false;
+  const after = { guardian: parent.name, phone: parent.phone };
+  audit(ctx, { action: 'account.guardianLinked', recordId: student.id, subject: student.name, after });
+  return true;
+}
+
 /**
  * Links the parent who has this phone, or creates one, and sends nothing. An existing parent's
  * details stay as they are: a new address would open their account to whoever typed it.
@@ -38,13 +51,7 @@ export function addGuardian(
 ): User {
   const parent =
     parentWithPhone(ctx, details.phone) ?? addAccount(ctx, { ...details, role: 'parent' }, fields);
-  if (
-    ctx.db.run('INSERT OR IGNORE INTO guardians (studentId, userId) VALUES (?, ?)', student.id, parent.id)
-  ) {
-    indexUser(ctx.db, student.userId);
-    const after = { guardian: parent.name, phone: parent.phone };
-    audit(ctx, { action: 'account.guardianLinked', recordId: student.id, subject: student.name, after });
-  }
+  if (insertGuardianLink(ctx, student, parent)) indexUsers(ctx.db, [student.userId]);
   return parent;
 }
 
@@ -52,7 +59,7 @@ export function removeGuardian(ctx: Scoped, student: Child, userId: string): voi
   if (!ctx.db.run('DELETE FROM guardians WHERE studentId = ? AND userId = ?', student.id, userId)) {
     throw notFound('Guardian');
   }
-  indexUser(ctx.db, student.userId);
+  indexUsers(ctx.db, [student.userId]);
   const { name, phone } = userById(ctx, userId);
   const before = { guardian: name, phone };
   audit(ctx, { action: 'account.guardianUnlinked', recordId: student.id, subject: student.name, before });

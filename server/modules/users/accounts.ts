@@ -8,7 +8,7 @@ import { revokeSecrets } from '../auth/expiry';
 import { cancelWaiting } from '../outbox/queue';
 import { checkContacts, readPhone, type ContactFields } from './contacts';
 import { userById } from './records';
-import { indexUser } from './search';
+import { indexUsers } from './search';
 
 /** The institution is the account's own, and null for the trust administrator's. */
 type Office = Auditable & { institution: Scope | null };
@@ -38,28 +38,40 @@ function checkSomeoneManages({ db }: Office, { role, institutionId }: User) {
   if (!someone) throw conflict('The institution needs one administrator with full access who can sign in.');
 }
 
-/** Creates a User and sends nothing. */
-export function addAccount(
-  ctx: Office,
-  details: Details & Pick<User, 'role' | 'name'>,
-  fields?: ContactFields,
-): User {
-  const { role, name, email, active, staffNo, designation } = details;
-  const id = newId();
-  const phone = readPhone(details.phone, ctx.institution?.country, fields?.phone);
-  const duties = role === 'admin' ? details.duties : null;
-  const institutionId = ctx.institution?.id ?? null;
-  const row = { id, institutionId, role, name, email, phone, active, duties, staffNo, designation };
-  checkContacts(ctx, row, fields);
-  checkStaffNo(ctx, id, staffNo);
-  ctx.db.insert('users', row);
-  indexUser(ctx.db, id);
+/** `phone` is in E.164. */
+export type NewAccount = Details & Pick<User, 'id' | 'role' | 'name'>;
+
+/** Stores and audits an account whose contacts and staff number were checked. The caller indexes it. */
+export function insertAccount(ctx: Office, account: NewAccount): void {
+  const { id, role, name, email, phone, active = true, staffNo, designation } = account;
+  const duties = role === 'admin' ? account.duties : null;
+  ctx.db.run(
+    `INSERT INTO users (id, institutionId, role, name, email, phone, active, duties, staffNo, designation)
+     VALUES (?, ?, ?, ?, ?, ?, ?, ?, ?, ?)`,
+    [id, ctx.institution?.id, role, name, email, phone],
+    [Number(active), duties && JSON.stringify(duties), staffNo, designation],
+  );
   audit(ctx, {
     action: 'account.created',
     recordId: id,
     subject: name,
     after: { role, email, phone, duties },
   });
+}
+
+/** Creates a User and sends nothing. */
+export function addAccount(
+  ctx: Office,
+  details: Details & Pick<User, 'role' | 'name'>,
+  fields?: ContactFields,
+): User {
+  const id = newId();
+  const phone = readPhone(details.phone, ctx.institution?.country, fields?.phone);
+  const account = { ...details, id, phone, institutionId: ctx.institution?.id ?? null };
+  checkContacts(ctx, account, fields);
+  checkStaffNo(ctx, id, account.staffNo);
+  insertAccount(ctx, account);
+  indexUsers(ctx.db, [id]);
   return userById(ctx, id);
 }
 
@@ -85,7 +97,7 @@ export function changeAccount(ctx: Office, before: User, changes: Details & { ve
     'SELECT s.userId FROM guardians g JOIN students s ON s.id = g.studentId WHERE g.userId = ?',
     after.id,
   );
-  for (const userId of [after.id, ...children]) indexUser(db, userId);
+  indexUsers(db, [after.id, ...children]);
   audit(ctx, { action: 'account.changed', recordId: after.id, subject: after.name, before, after });
   return after;
 }

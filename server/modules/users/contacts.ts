@@ -28,31 +28,44 @@ export function readPhone<Blank extends null | undefined = never>(
 export type ContactFields = Record<'email' | 'phone', string>;
 
 type Carrier = Pick<User, 'id' | 'role' | 'institutionId'>;
+export type ContactKind = keyof ContactFields;
+export type ContactHolder = Carrier & Pick<User, 'name'>;
+
+/** The active Users of any institution who carry `contact`. */
+export const listContactHolders = ({ db }: Core, kind: ContactKind, contact: string) =>
+  db.all<ContactHolder>(
+    `SELECT id, role, institutionId, name FROM users WHERE ${kind} = ? AND active`,
+    contact,
+  );
 
 /** A contact opens every User that carries it, so a student's is shared with no schoolmate or adult. */
+export function assertMayShareContact(
+  user: Carrier,
+  holders: ContactHolder[],
+  kind: ContactKind,
+  field: string = kind,
+): void {
+  const what = kind === 'email' ? 'address' : 'number';
+  for (const other of holders.filter(({ id }) => id !== user.id)) {
+    const peer = other.role === user.role && other.institutionId === user.institutionId;
+    if (user.role === 'student' && (peer || other.role !== 'student')) {
+      throw invalid(field, `Someone else has this ${what}. A student's must be their own.`);
+    }
+    if (user.role !== 'student' && other.role === 'student') {
+      throw invalid(field, `A student signs in with this ${what}.`);
+    }
+    const familyAddress = user.role === 'parent' && kind === 'email';
+    if (peer && !familyAddress) throw taken(field, `${other.name} already has this ${what}.`);
+  }
+}
+
 export function checkContacts(
-  { db }: Core,
+  core: Core,
   user: Carrier & Partial<Pick<User, 'email' | 'phone'>>,
   fields: ContactFields = { email: 'email', phone: 'phone' },
 ): void {
   for (const kind of ['email', 'phone'] as const) {
-    if (!user[kind]) continue;
-    const what = kind === 'email' ? 'address' : 'number';
-    const others = db.all<Carrier & { name: string }>(
-      `SELECT id, role, institutionId, name FROM users WHERE ${kind} = ? AND id <> ? AND active`,
-      user[kind],
-      user.id,
-    );
-    for (const other of others) {
-      const peer = other.role === user.role && other.institutionId === user.institutionId;
-      if (user.role === 'student' && (peer || other.role !== 'student')) {
-        throw invalid(fields[kind], `Someone else has this ${what}. A student's must be their own.`);
-      }
-      if (user.role !== 'student' && other.role === 'student') {
-        throw invalid(fields[kind], `A student signs in with this ${what}.`);
-      }
-      const familyAddress = user.role === 'parent' && kind === 'email';
-      if (peer && !familyAddress) throw taken(fields[kind], `${other.name} already has this ${what}.`);
-    }
+    const contact = user[kind];
+    if (contact) assertMayShareContact(user, listContactHolders(core, kind, contact), kind, fields[kind]);
   }
 }

@@ -19,21 +19,27 @@ export const hasRole: Record<Role | 'staff', string> = {
 // A country code has one to three digits, and people type a number with or without it.
 const spellings = (phone: string) => [1, 2, 3, 4].map((start) => phone.slice(start));
 
-/** Makes a person findable by name, number and phone, and a student by their guardians' phones too. */
-export function indexUser(db: Db, userId: string): void {
-  const person = db.get<{ searchId: number; institutionId: string; words: string; phones: string }>(
+/**
+ * Makes people findable by name, number and phone, and students by their guardians' phones too.
+ * One call for many users is much cheaper than a call for each.
+ */
+export function indexUsers(db: Db, userIds: string[]): void {
+  const people = db.all<{ searchId: number; institutionId: string; words: string; phones: string }>(
     `SELECT u.searchId, u.institutionId, concat_ws(' ', u.name, u.staffNo, s.admissionNo) AS words,
        concat_ws(' ', u.phone, (SELECT group_concat(p.phone, ' ') FROM guardians g JOIN users p ON p.id = g.userId
                                 WHERE g.studentId = s.id)) AS phones
-     FROM users u LEFT JOIN students s ON s.userId = u.id WHERE u.id = ? AND u.institutionId IS NOT NULL`,
-    userId,
+     FROM json_each(?) entry CROSS JOIN users u ON u.id = entry.value LEFT JOIN students s ON s.userId = u.id
+     WHERE u.institutionId IS NOT NULL`,
+    JSON.stringify(userIds),
   );
-  if (!person) return;
-  const text = [person.words, ...person.phones.split(' ').flatMap(spellings)].join(' ');
+  const wordsBySearchId: Record<number, string> = {};
+  for (const { searchId, institutionId, words, phones } of people) {
+    const text = [words, ...phones.split(' ').flatMap(spellings)].join(' ');
+    wordsBySearchId[searchId] = indexedWords(institutionId, text);
+  }
   db.run(
-    'INSERT OR REPLACE INTO userSearch (rowid, words) VALUES (CAST(? AS INTEGER), ?)',
-    person.searchId,
-    indexedWords(person.institutionId, text),
+    'INSERT OR REPLACE INTO userSearch (rowid, words) SELECT CAST(key AS INTEGER), value FROM json_each(?)',
+    JSON.stringify(wordsBySearchId),
   );
 }
 

@@ -1,0 +1,114 @@
+import { allows } from '@chalkline/domain/access';
+import { createUser, updateUser, type User } from '@chalkline/domain/users';
+import { nameKey } from '../../../db/search';
+import {
+  assertMayShareContact,
+  listContactHolders,
+  type ContactHolder,
+  type ContactKind,
+} from '../../users/contacts';
+import type { Fields } from '../fields/field';
+import { createTextParser } from '../fields/text';
+import { describeChange, type ImportContext, type ImportRow } from './importer';
+import { appendToGroup } from './matching';
+
+export const createNameParser = createTextParser(createUser.input.shape.name);
+
+export type NameParts = { firstName?: string; middleName?: string; lastName?: string };
+
+export const namePartFields: Fields<NameParts> = {
+  firstName: {
+    title: 'First name',
+    aliases: ['Given name', 'Student first name'],
+    createParser: createNameParser,
+  },
+  middleName: { title: 'Middle name', aliases: ['Student middle name'], createParser: createNameParser },
+  lastName: {
+    title: 'Last name',
+    aliases: ['Surname', 'Family name', 'Student last name'],
+    createParser: createNameParser,
+  },
+};
+
+export function getFullName({
+  name,
+  firstName,
+  middleName,
+  lastName,
+}: NameParts & { name?: string }): string | undefined {
+  if (name && (!lastName || ` ${nameKey(name)} `.includes(` ${nameKey(lastName)} `))) return name;
+  const givenName = name ?? firstName;
+  return givenName && [givenName, middleName, lastName].filter(Boolean).join(' ');
+}
+
+export const contactKinds = ['email', 'phone'] as const;
+const contactTitles: Record<ContactKind, string> = { email: 'E-mail', phone: 'Phone' };
+
+export type Contacts = Partial<Record<ContactKind, string>>;
+type Person = Pick<User, 'id' | 'role' | 'name'>;
+
+export type ContactPlanner = ReturnType<typeof createContactPlanner>;
+
+/** Applies the contact rules to stored accounts and to those that earlier rows will create. */
+export function createContactPlanner(ctx: ImportContext) {
+  const canManageAccounts = allows(updateUser.access, ctx.user);
+  const plannedHoldersByContact = new Map<string, ContactHolder[]>();
+
+  /** Reserves all of `contacts` for the person, or throws and reserves none. */
+  function reserveContacts({ id, role, name }: Person, contacts: Contacts): void {
+    const holder = { id, role, name, institutionId: ctx.institution.id };
+    for (const kind of contactKinds) {
+      const contact = contacts[kind];
+      if (!contact) continue;
+      const holders = listContactHolders(ctx, kind, contact).concat(
+        plannedHoldersByContact.get(contact) ?? [],
+      );
+      assertMayShareContact(holder, holders, kind);
+    }
+    for (const kind of contactKinds) {
+      const contact = contacts[kind];
+      // One holder of a role stands for all of them, which keeps a widely shared address cheap.
+      if (contact && !plannedHoldersByContact.get(contact)?.some((other) => other.role === role))
+        appendToGroup(plannedHoldersByContact, contact, holder);
+    }
+  }
+
+  /** One sign-in opens every account with its contact, so any of those accounts counts. */
+  const hasSignedIn = (person: Pick<User, 'id' | ContactKind>) =>
+    ctx.db.has('SELECT 1 FROM users WHERE (id = ? OR email = ? OR phone = ?) AND lastOpenedAt IS NOT NULL', [
+      person.id,
+      person.email,
+      person.phone,
+    ]);
+
+  /** Returns those of `contacts` that may replace the person's, and records changes and warnings in `row`. */
+  function planContactChanges(
+    person: Person & Pick<User, ContactKind>,
+    contacts: Contacts,
+    row: ImportRow<unknown>,
+  ): Contacts {
+    const changes: Contacts = {};
+    const descriptions: string[] = [];
+    for (const kind of contactKinds) {
+      const contact = contacts[kind];
+      if (!contact || contact === person[kind]) continue;
+      if (!canManageAccounts) {
+        row.warnings.push(
+          `${contact} is not stored: only an administrator with full access changes contacts.`,
+        );
+      } else if (hasSignedIn(person)) {
+        row.warnings.push(
+          `${contact} is not stored: ${person.name} has signed in. Change their contact under People.`,
+        );
+      } else {
+        changes[kind] = contact;
+        descriptions.push(describeChange(`${contactTitles[kind]} of ${person.name}`, person[kind], contact));
+      }
+    }
+    reserveContacts(person, changes);
+    row.changes.push(...descriptions);
+    return changes;
+  }
+
+  return { canManageAccounts, reserveContacts, planContactChanges };
+}

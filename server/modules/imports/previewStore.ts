@@ -1,0 +1,46 @@
+// A preview's rows have a SQLite file of their own, so that checking never takes the main database's write lock.
+import { existsSync, renameSync, writeFileSync } from 'node:fs';
+import type { Checked, Page } from '@chalkline/domain/endpoint';
+import type { listPreviewRows, PreviewRow } from '@chalkline/domain/imports/imports';
+import { Db } from '../../db/db';
+import { page, whole } from '../../http/paging';
+
+export function writePreviewRows(file: string, rows: PreviewRow[]): void {
+  const db = new Db(':memory:');
+  try {
+    db.run(
+      'CREATE TABLE previewRows (row INTEGER PRIMARY KEY, outcome TEXT, problem TEXT, label TEXT, detail TEXT) STRICT',
+    );
+    db.transaction(() => {
+      for (const row of rows)
+        db.run('INSERT INTO previewRows VALUES (@row, @outcome, @problem, @label, @detail)', row);
+    });
+    db.run('CREATE INDEX rowsByOutcome ON previewRows (outcome)');
+    db.run('CREATE INDEX rowsWithProblems ON previewRows (row) WHERE problem IS NOT NULL');
+    writeFileSync(`${file}.new`, db.connection.serialize(), { flush: true });
+    renameSync(`${file}.new`, file);
+  } finally {
+    db.close();
+  }
+}
+
+export function readPreviewRows(
+  file: string,
+  query: Omit<Checked<typeof listPreviewRows>, 'id'>,
+): Page<PreviewRow> {
+  if (!existsSync(file)) return whole([]);
+  const db = new Db(file, { readonly: true });
+  try {
+    return page<PreviewRow>(db, query, {
+      select: '*',
+      from: 'previewRows',
+      where: [
+        query.outcome && 'outcome = @outcome',
+        query.warned && `problem IS NOT NULL AND outcome <> 'refused'`,
+      ],
+      orderBy: ['row'],
+    });
+  } finally {
+    db.close();
+  }
+}
