@@ -1,12 +1,11 @@
 import { waitFor } from '@testing-library/react-native';
 import { offerFile } from '@/services/files/device';
-import { sampleLogins } from '../../dev/sample/logins';
 import { launchAndSignIn, pressButton } from '../support/phone/phoneTest';
 
 jest.mock('@/services/files/device', () => ({ offerFile: jest.fn() }));
 
 test('an export hands the bytes of an xlsx file to the share sheet', async () => {
-  await launchAndSignIn(sampleLogins.admin);
+  await launchAndSignIn('admin');
   await pressButton('Sections');
 
   await pressButton('Export to Excel');
