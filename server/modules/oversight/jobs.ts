@@ -1,3 +1,4 @@
 import type { Job } from '../../jobs/timer';
+import { indexAuditTrail } from './auditSearch';
 
-export const oversightJobs: Job[] = [];
+export const oversightJobs: Job[] = [{ name: 'index the audit trail', everyMs: 2000, run: indexAuditTrail }];

@@ -1,0 +1,47 @@
+import { setImmediate as yieldToEventLoop } from 'node:timers/promises';
+import type { AuditTopic } from '@chalkline/domain/oversight/audit';
+import type { Core } from '../../context';
+import { indexedWords, matchEveryWord } from '../../db/search';
+import { describeAction } from './auditActions';
+
+const batchSize = 250;
+
+/** Returns how many rows it indexed. The trail is append-only, so the highest indexed id is the cursor. */
+function indexNextBatch({ db }: Core): number {
+  const rows = db.all<{ id: number; institutionId: string; action: string; text: string }>(
+    `SELECT a.id, a.institutionId, a.action, concat_ws(' ', a.subject, a.reason, u.name) AS text
+     FROM auditTrail a LEFT JOIN users u ON u.id = a.actorId
+     WHERE a.id > ? AND +a.institutionId IS NOT NULL ORDER BY a.id LIMIT ${batchSize}`,
+    db.number('SELECT rowid FROM auditSearch ORDER BY rowid DESC LIMIT 1'),
+  );
+  if (rows.length === 0) return 0;
+  db.transaction(() => {
+    for (const { id, institutionId, action, text } of rows) {
+      const { topic, title } = describeAction(action);
+      db.run(
+        'INSERT INTO auditSearch (rowid, words, topic) VALUES (CAST(? AS INTEGER), ?, ?)',
+        id,
+        indexedWords(institutionId, `${title} ${text}`),
+        indexedWords(institutionId, topic),
+      );
+    }
+  });
+  return rows.length;
+}
+
+/** Stops after `maxBatchCount` batches, so that a long backlog cannot delay a shutdown. */
+export async function indexAuditTrail(core: Core, maxBatchCount = 40): Promise<void> {
+  for (let batchCount = 0; batchCount < maxBatchCount; batchCount++) {
+    if (indexNextBatch(core) < batchSize) return;
+    await yieldToEventLoop();
+  }
+}
+
+/** A MATCH expression for `auditSearch`. Empty when there is no filter. */
+export const buildAuditMatch = (institutionId: string, searchText?: string, topic?: AuditTopic) =>
+  [
+    searchText && `words : (${matchEveryWord(institutionId, searchText)})`,
+    topic && `topic : "${indexedWords(institutionId, topic)}"`,
+  ]
+    .filter(Boolean)
+    .join(' AND ');
