@@ -18,7 +18,12 @@ function SearchResults({ query }: { query: string }) {
       {({ items, next }) => (
         <>
           {items.length > 0 ? (
-            <Table items={items} getRow={getStudentRow} onItemPress={({ id }) => nav.go('Student', { id })} />
+            <Table
+              items={items}
+              exportColumns={[]}
+              getRow={getStudentRow}
+              onItemPress={({ id }) => nav.go('Student', { id })}
+            />
           ) : (
             <Text muted>No student matches your search</Text>
           )}

@@ -1,18 +1,12 @@
-import { readFileSync } from 'node:fs';
-import type { Page } from '@playwright/test';
-import { expect } from '@playwright/test';
+import { expect, type Page } from '@playwright/test';
 import { readSheet } from 'read-excel-file/node';
+import { downloadFile } from '../exports/downloadFile';
 import { fillFields, getButton, getVisibleText, pressButton, test } from '../support/browserTest';
 import { checkFile, createStudentCsv, importFile, studentHeadings } from './support';
 
 async function chooseFile(page: Page, content: string) {
   const [chooser] = await Promise.all([page.waitForEvent('filechooser'), pressButton(page, 'Choose a file')]);
   await chooser.setFiles({ name: 'roll.csv', mimeType: 'text/csv', buffer: Buffer.from(content) });
-}
-
-async function downloadFile(page: Page, buttonName: string) {
-  const [download] = await Promise.all([page.waitForEvent('download'), pressButton(page, buttonName)]);
-  return readFileSync(await download.path());
 }
 
 test('2,000 students import through the screen', async ({ server, school, signInAs }) => {

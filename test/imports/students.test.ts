@@ -1,4 +1,5 @@
 import { getPendingInvites, sendPendingInvites } from '@chalkline/domain/imports/invites';
+import { recordLeaving } from '@chalkline/domain/leaving';
 import { listSections } from '@chalkline/domain/sections';
 import { getStudent, listStudents } from '@chalkline/domain/students';
 import { expect } from 'vitest';
@@ -73,6 +74,16 @@ test('another section moves the student', async ({ school }) => {
   await importFile(school.admin, 'students', ['Adm No,Class', '2041,Std. V-b']);
 
   expect(await getStudents(school)).toMatchObject([{ sectionLabel: 'Class 5 B' }]);
+});
+
+test('a student who has left is not readmitted', async ({ school }) => {
+  await importFile(school.admin, 'students', [studentHeadings, ashaRow]);
+  const [{ id }] = await getStudents(school);
+  await school.admin.call(recordLeaving, { id, reason: 'Moved away' });
+
+  const preview = await checkFile(school.admin, 'students', [studentHeadings, ashaRow]);
+
+  expect(preview).toMatchObject({ unchanged: 1, warningCount: 1 });
 });
 
 test("another child's admission number is refused", async ({ school }) => {

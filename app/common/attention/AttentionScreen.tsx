@@ -56,7 +56,11 @@ export default function AttentionScreen() {
           )}
         />
       ) : (
-        <CardList {...listProps} renderCard={(student) => <AttentionCard student={student} />} />
+        <CardList
+          {...listProps}
+          exportColumns={attentionColumns}
+          renderCard={(student) => <AttentionCard student={student} />}
+        />
       )}
     </Screen>
   );

@@ -53,7 +53,11 @@ export default function EventsScreen() {
           onItemPress={({ id }) => nav.go('Event', { id })}
         />
       ) : (
-        <CardList {...listProps} renderCard={(event) => <EventCard event={event} />} />
+        <CardList
+          {...listProps}
+          exportColumns={columns}
+          renderCard={(event) => <EventCard event={event} />}
+        />
       )}
     </Screen>
   );

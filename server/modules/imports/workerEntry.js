@@ -1,6 +1,5 @@
 // On Node 20 a worker thread does not inherit the main thread's TypeScript loader.
-import { register } from 'tsx/esm/api';
+// The CommonJS loader is used because the ESM one starts a further thread.
+import { require as requireTypeScript } from 'tsx/cjs/api';
 
-register();
-
-export const { processImport, exportRefusedRows } = await import('./worker.ts');
+export const { processImport, exportRefusedRows } = requireTypeScript('./worker.ts', import.meta.url);

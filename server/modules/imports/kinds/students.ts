@@ -129,7 +129,11 @@ function createStudentPlan(ctx: ImportContext, rows: ImportRow<StudentValues>[])
     const { values, changes } = row;
     assertUniqueStudent(student.id, row.number);
     const current = sectionsById.get(student.sectionId);
-    const section = isMarkedLeft(values) ? current : resolveSection(values, current);
+    const section = !current || isMarkedLeft(values) ? current : resolveSection(values, current);
+    if (!current && !isMarkedLeft(values) && (values.className || values.section))
+      row.warnings.push(
+        `${student.name} has left, and an import does not readmit. Do that on the student’s page.`,
+      );
     if (isMarkedLeft(values) && current)
       row.warnings.push('An import does not record leaving. Do that on the student’s page.');
     const account = { ...student, id: student.userId, role: 'student' as const };
