@@ -1,4 +1,9 @@
-import { getPendingInvites, sendPendingInvites, type InviteGroup } from '@chalkline/domain/imports/invites';
+import {
+  accessByInviteGroup,
+  getPendingInvites,
+  sendPendingInvites,
+  type InviteGroup,
+} from '@chalkline/domain/imports/invites';
 import type { ImportKind } from '@chalkline/domain/imports/kinds';
 import { counted } from '@chalkline/domain/words';
 import { useProfile } from '@/hooks/useProfile';
@@ -14,7 +19,11 @@ const groupsByKind: Partial<Record<ImportKind, InviteGroup>> = { students: 'fami
 /** Offers to invite the people whom imports of `kind` add. Renders nothing when all are invited. */
 export function PendingInvites({ kind }: { kind: ImportKind }) {
   const group = groupsByKind[kind];
-  const read = useRead(getPendingInvites, useProfile().can(getPendingInvites) && group !== undefined && {});
+  const { can } = useProfile();
+  const read = useRead(
+    getPendingInvites,
+    group !== undefined && can({ access: accessByInviteGroup[group] }) && {},
+  );
   const sendInvites = useWrite(sendPendingInvites);
   const pendingCount = group && read.data?.[group];
   if (!group || !pendingCount) return null;

@@ -4,6 +4,8 @@ import { endpoint } from '../endpoint';
 export const inviteGroups = ['families', 'staff'] as const;
 export type InviteGroup = (typeof inviteGroups)[number];
 
+export const accessByInviteGroup = { families: ['admin:admissions'], staff: ['admin:unlimited'] } as const;
+
 const pendingCounts = z.object({ families: z.number(), staff: z.number() });
 
 export const getPendingInvites = endpoint({

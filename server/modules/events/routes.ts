@@ -1,7 +1,8 @@
 import * as api from '@chalkline/domain/events/events';
 import { page } from '../../http/paging';
 import { ok, route } from '../../http/route';
-import { personDetailSql } from '../users/records';
+import { maySeeStudent } from '../students/scope';
+import { buildPersonDetailSql } from '../users/records';
 import { renderCalendarFile } from './calendarFile';
 import { addEvent, editEvent, removeEvent } from './editing';
 import { getVisibleEvent, listVisibleEvents } from './records';
@@ -35,7 +36,7 @@ export const eventRoutes = [
   route(api.listAttendees, (ctx, query) => {
     getVisibleEvent(ctx, query.id);
     return page<api.Attendee>(ctx.db, query, {
-      select: `u.id, u.name, u.role, ${personDetailSql} AS detail`,
+      select: `u.id, u.name, u.role, ${buildPersonDetailSql(maySeeStudent(ctx))} AS detail`,
       from: 'eventAttendees a CROSS JOIN users u ON u.id = a.userId',
       where: ['a.eventId = @id'],
       orderBy: ['u.name', 'u.id'],

@@ -1,6 +1,6 @@
-import { isFamily } from '@chalkline/domain/access';
 import { getHome } from '@chalkline/domain/home';
-import { isMember, type Caller } from '../../context';
+import type { Caller } from '../../context';
+import { found } from '../../http/errors';
 import { route } from '../../http/route';
 import { today } from '../../time';
 import { getAttendanceHome } from '../attendance/home';
@@ -11,13 +11,15 @@ import { trustTimezone } from '../institutions/trust';
 import { getLibraryHome } from '../library/home';
 import { getMessagesHome } from '../messages/home';
 import { getPayrollHome } from '../payroll/home';
-import { ownStudents, visibleStudent } from '../students/scope';
+import { ownStudents } from '../students/scope';
 import { lessonsForHome } from '../timetable/home';
 import { firstSteps, headcount, openApplications } from './office';
 
 function shownStudent(ctx: Caller, studentId?: string) {
-  if (!isMember(ctx) || !isFamily(ctx.user)) return undefined;
-  return studentId ? visibleStudent(ctx, studentId) : ownStudents(ctx)[0];
+  const students = ownStudents(ctx);
+  if (!studentId) return students[0];
+  const student = students.find(({ id }) => id === studentId);
+  return found(student, 'Student');
 }
 
 export const homeRoutes = [

@@ -1,7 +1,8 @@
+import { allows } from '@chalkline/domain/access';
 import * as api from '@chalkline/domain/imports/invites';
 import type { User } from '@chalkline/domain/users';
 import type { Member } from '../../context';
-import { notSetUp } from '../../http/errors';
+import { forbidden, notSetUp } from '../../http/errors';
 import { route } from '../../http/route';
 import { invite } from '../users/invites';
 import { userColumns } from '../users/records';
@@ -37,6 +38,7 @@ export const inviteRoutes = [
   route(api.getPendingInvites, countPendingInvites),
 
   route(api.sendPendingInvites, (ctx, { group }) => {
+    if (!allows(api.accessByInviteGroup[group], ctx.user)) throw forbidden();
     if (!ctx.sms && !ctx.email) throw notSetUp('This server has neither SMS nor e-mail set up.');
     const users = ctx.db.all<User>(
       `SELECT ${userColumns} ${buildPendingClauses(group)} LIMIT 500`,

@@ -7,9 +7,10 @@ import { ok, route } from '../../http/route';
 import { setPushToken } from '../auth/sessions';
 import { institutionInScope } from '../institutions/records';
 import { taughtSections } from '../sections/scope';
+import { maySeeStudent } from '../students/scope';
 import { addAccount, changeAccount, removeAccount } from './accounts';
 import { invite, invitesOf } from './invites';
-import { managedUser, personDetailSql, userById, userColumns } from './records';
+import { buildPersonDetailSql, managedUser, userById, userColumns } from './records';
 import { asSearchedFor, hasRole, usersMatching } from './search';
 
 /** The caller, acting in the institution that an account belongs to. */
@@ -50,7 +51,7 @@ export const userRoutes = [
 
   route(api.listPeople, ({ db, institution, user }, query) =>
     page<api.Person>(db, query, {
-      select: `u.id, u.name, u.role, ${personDetailSql} AS detail`,
+      select: `u.id, u.name, u.role, ${buildPersonDetailSql(maySeeStudent({ user }))} AS detail`,
       from: usersMatching(query.q),
       where: [
         'u.institutionId = @scope AND u.active',
