@@ -66,7 +66,7 @@ export const updateStudent = endpoint({
   path: '/students/:id',
   summary: "Correct a student's name or date of birth",
   access: office,
-  input: changes(z.object({ name: text(), dob: date })),
+  input: changes(z.object({ name: text(), dob: date.nullable() })),
   reply: studentRecord,
 });
 

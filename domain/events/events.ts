@@ -34,6 +34,8 @@ export type CalendarEvent = z.infer<typeof calendarEvent>;
 /** ISO 8601. Without an offset it is read on the institution's wall clock. */
 const dateTime = z.iso
   .datetime({ offset: true, local: true, error: 'Enter a date and a time' })
+  // Room for nanoseconds and an offset. A longer fraction can round up to an invalid millisecond.
+  .max(35)
   .refine((value) => value >= '1990' && value < '2200', 'Enter a date between 1990 and 2199');
 
 const fields = z.object({

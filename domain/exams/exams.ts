@@ -62,13 +62,20 @@ const examDetail = exam.extend({
 });
 export type ExamDetail = z.infer<typeof examDetail>;
 
+// The keys are counted first, so that an oversized map is refused without validating its entries.
+const outcomeWeights = z.preprocess(
+  (weights: Record<string, number>, check) => {
+    if (typeof weights === 'object' && Object.keys(weights ?? {}).length > 100)
+      check.addIssue('Map at most 100 outcomes');
+    return weights;
+  },
+  z.record(id, createDecimalSchema(weightDigitCount).positive().max(1000)),
+);
+
 const componentInput = z.object({
   name: text(60),
   maxMarks: createDecimalSchema(2).positive().max(10_000),
-  outcomeWeights: z
-    .record(id, createDecimalSchema(weightDigitCount).positive().max(1000))
-    .refine((weights) => Object.keys(weights).length <= 100, 'Map at most 100 outcomes')
-    .optional(),
+  outcomeWeights: outcomeWeights.optional(),
 });
 export type ComponentInput = z.infer<typeof componentInput>;
 

@@ -82,7 +82,16 @@ function registerRoute(api: FastifyInstance, core: Core, { endpoint, handle }: R
   });
 }
 
+/** Many HTTP clients send a JSON content type with every request, which Fastify refuses when there is no body. */
+function acceptEmptyJsonBody(api: FastifyInstance): void {
+  const parseJson = api.getDefaultJsonParser('error', 'error');
+  api.addContentTypeParser<string>('application/json', { parseAs: 'string' }, (request, body, done) =>
+    parseJson(request, body || '{}', done),
+  );
+}
+
 export function registerRoutes(api: FastifyInstance, core: Core, routes: Route[]): void {
+  acceptEmptyJsonBody(api);
   api.decorateRequest('signedIn', null);
   api.setValidatorCompiler<z.ZodType>(
     ({ schema }) =>

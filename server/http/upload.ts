@@ -34,7 +34,7 @@ export async function readUpload(
   if (file?.cutShort) throw overLimit();
   if (!file?.bytes.length) throw invalid('file', 'The file is empty.');
   return {
-    name: [...(file.name || 'file').replace(/[/\\\p{Cc}]/gu, ' ')].slice(-120).join(''),
+    name: [...(file.name || 'file').toWellFormed().replace(/[/\\\p{Cc}]/gu, ' ')].slice(-120).join(''),
     bytes: file.bytes,
   };
 }
