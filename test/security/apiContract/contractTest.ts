@@ -45,19 +45,19 @@ export const applicationFields = { applicantName: 'Ravi', className: '5', guardi
 
 async function createSchool(server: TestServer) {
   const anonymous = createHttpClient(server);
-  async function useMailedLink(email: string) {
+  async function signInByMailedLink(email: string) {
     const token = await getMailedToken(server, email);
     await anonymous.post('/auth/password/set', { token, password: testPassword });
     return createHttpClient(server, await anonymous.post('/auth/login', { email, password: testPassword }));
   }
   const { email } = getTrustAdmin(server).user;
   await anonymous.post('/auth/password/forgot', { email });
-  const trustAdmin = await useMailedLink(email);
+  const trustAdmin = await signInByMailedLink(email);
   await trustAdmin.post('/institutions', {
     ...institutionFields,
     admin: { name: 'Asha', email: 'admin@example.test' },
   });
-  const admin = await useMailedLink('admin@example.test');
+  const admin = await signInByMailedLink('admin@example.test');
 
   const { id: teacherId } = await admin.post('/users', {
     role: 'faculty',
@@ -79,8 +79,8 @@ async function createSchool(server: TestServer) {
     anonymous,
     trustAdmin,
     admin,
-    teacher: await useMailedLink('teacher@example.test'),
-    student: await useMailedLink('student@example.test'),
+    teacher: await signInByMailedLink('teacher@example.test'),
+    student: await signInByMailedLink('student@example.test'),
     enrolment,
     ids: {
       teacherId,

@@ -4,7 +4,7 @@ import { defineExample, withId } from './example';
 const borrowerAndDesk = [library, family];
 const book = { title: 'Emma', author: 'Jane Austen', isbn: '9780141439587', value: 15_000 };
 const reason = 'Was ill';
-const buildBorrowing = (ids) => ({ bookId: ids.book, userId: ids.studentUser, studentId: ids.student });
+const buildBorrower = (ids) => ({ userId: ids.studentUser, studentId: ids.student });
 
 export const libraryExamples = [
   defineExample('GET /books', members),
@@ -25,9 +25,9 @@ export const libraryExamples = [
 
   defineExample('GET /holds', members),
   defineExample('GET /holds', members, (ids) => ({ bookId: ids.book })),
-  defineExample('GET /holds', borrowerAndDesk, buildBorrowing),
+  defineExample('GET /holds', borrowerAndDesk, buildBorrower),
   defineExample('POST /holds', borrowerAndDesk, (ids) => ({
-    ...buildBorrowing(ids),
+    ...buildBorrower(ids),
     bookId: ids.unusedBook,
   })),
   defineExample('GET /holds/:id', borrowerAndDesk, withId('hold')),
@@ -36,7 +36,7 @@ export const libraryExamples = [
   defineExample('GET /loans', members),
   defineExample('GET /loans', members, (ids) => ({ bookId: ids.book })),
   defineExample('GET /loans', members, () => ({ q: 'Student' })),
-  defineExample('GET /loans', borrowerAndDesk, buildBorrowing),
+  defineExample('GET /loans', borrowerAndDesk, buildBorrower),
   defineExample('POST /loans', library, (ids) => ({ barcode: ids.freeBarcode, userId: ids.studentUser })),
   defineExample('POST /loans/return', library, (ids) => ({ barcode: ids.loanBarcode })),
   defineExample('GET /loans/:id', borrowerAndDesk, withId('loan')),
