@@ -13,6 +13,7 @@ import { registerRoutes } from './http/register';
 import { createTokens } from './http/tokens';
 import { webApp } from './http/webApp';
 import { createTimer } from './jobs/timer';
+import { getLoggerOptions } from './logging';
 import { waitForImports } from './modules/imports/runner';
 import { jobs, routes } from './modules/index';
 import { createDispatcher } from './modules/outbox/dispatcher';
@@ -23,12 +24,14 @@ export type Server = Awaited<ReturnType<typeof buildServer>>;
 export async function buildServer(parts: Parts, webRoot?: string) {
   const { settings, clock } = parts;
   const app = Fastify({
-    logger: { level: settings.LOG_LEVEL },
+    logger: getLoggerOptions(settings),
     // Addresses hold search terms and the tokens of links.
     logController: new LogController({ disableRequestLogging: true }),
     trustProxy: settings.TRUST_PROXY,
     routerOptions: { maxParamLength: 2000 },
     frameworkErrors: replyWithError,
+    // A request that reaches an open connection during shutdown is served like any other.
+    return503OnClosing: false,
   });
   app.setErrorHandler(replyWithError);
   app.setNotFoundHandler(() => {

@@ -6,6 +6,7 @@ import { migrate } from './db/migrate';
 
 export const dataPaths = (dataDir: string) => ({
   database: path.join(dataDir, 'chalkline.db'),
+  restoringDatabase: path.join(dataDir, 'chalkline.db.restoring'),
   uploads: path.join(dataDir, 'uploads'),
   imports: path.join(dataDir, 'imports'),
   signingKey: path.join(dataDir, 'signing.key'),
@@ -14,6 +15,8 @@ export const dataPaths = (dataDir: string) => ({
 /** Opens the database of a data folder, creating and migrating as needed. */
 export function openData(dataDir: string): Db {
   const paths = dataPaths(dataDir);
+  if (existsSync(paths.restoringDatabase))
+    throw new Error(`A restore into ${dataDir} has not finished. Empty the directory and restore again.`);
   mkdirSync(paths.uploads, { recursive: true, mode: 0o700 });
   const db = new Db(paths.database);
   migrate(db);

@@ -1,16 +1,29 @@
+import { once } from 'node:events';
 import { fileURLToPath } from 'node:url';
 import { adaptersFor } from './adapters/index';
 import { buildServer } from './app';
+import { createNightlyBackupJob } from './backups/nightly';
+import { openDataWithBackup } from './backups/upgrade';
 import { runCommand } from './cli/command';
-import { openData } from './dataDir';
+import { createTimer } from './jobs/timer';
+import { createShutdownSignal, drainAndClose } from './shutdown';
+
+// A log file on a full disk must not stop the server.
+process.stdout.on('error', () => undefined);
 
 await runCommand(async (settings) => {
-  const db = openData(settings.DATA_DIR);
+  const db = await openDataWithBackup(settings);
   const webRoot = fileURLToPath(new URL('../dist', import.meta.url));
-  const { app } = await buildServer({ db, clock: Date, settings, ...adaptersFor(settings) }, webRoot);
+  const { app, core } = await buildServer({ db, clock: Date, settings, ...adaptersFor(settings) }, webRoot);
+  const shutdownSignal = createShutdownSignal();
+  const shutdownRequested = once(shutdownSignal, 'abort');
+  const backupTimer = createTimer(core, [createNightlyBackupJob(shutdownSignal)]);
 
-  for (const signal of ['SIGINT', 'SIGTERM']) {
-    process.once(signal, () => void app.close().then(() => db.close()));
-  }
   await app.listen({ host: settings.HOST, port: settings.PORT });
+  backupTimer.start();
+
+  await shutdownRequested;
+  app.log.info('Shutting down');
+  await Promise.all([drainAndClose(app), backupTimer.stop()]);
+  db.close();
 });

@@ -25,6 +25,8 @@ const schema = z.object({
   PORT: z.coerce.number().int().min(0).max(65535).default(3000),
   PUBLIC_URL: baseAddress.optional(),
   DATA_DIR: z.string().default('data'),
+  BACKUP_DIR: z.string().optional(),
+  BACKUP_KEEP: z.coerce.number().int().min(0).default(7),
   TRUST_PROXY: z.string().default('loopback'),
   LOG_LEVEL: z.enum(['silent', 'error', 'warn', 'info']).default('info'),
   SMTP_URL: z.url({ protocol: /^smtps?$/ }).optional(),
@@ -64,5 +66,11 @@ export function readSettings(environment: Record<string, string | undefined>) {
   ];
   if (!result.success || problems.length) throw new Error(`Check these settings:\n${problems.join('\n')}`);
   const { PORT, PUBLIC_URL = `http://127.0.0.1:${PORT}`, DATA_DIR } = result.data;
-  return { ...result.data, PUBLIC_URL, DATA_DIR: path.resolve(DATA_DIR) };
+  const { BACKUP_DIR = path.join(DATA_DIR, 'backups') } = result.data;
+  return {
+    ...result.data,
+    PUBLIC_URL,
+    DATA_DIR: path.resolve(DATA_DIR),
+    BACKUP_DIR: path.resolve(BACKUP_DIR),
+  };
 }

@@ -9,6 +9,8 @@ import { DetailRow } from '@/components/ui/Details';
 import { Section } from '@/components/ui/Layout';
 import { ListRow } from '@/components/ui/ListRow';
 import { Screen } from '@/components/ui/Screen';
+import { topics } from '@/constants/topics';
+import { useNav } from '@/hooks/useNav';
 import { useProfile } from '@/hooks/useProfile';
 import { signOut, switchProfile } from '@/services/api/auth';
 import { draftsOf } from '@/services/drafts';
@@ -78,6 +80,7 @@ function OtherProfiles() {
 }
 
 export default function ProfileScreen() {
+  const nav = useNav();
   const { user, institution, student, profiles } = useProfile();
   return (
     <Screen narrow>
@@ -92,6 +95,16 @@ export default function ProfileScreen() {
       {user.role === 'parent' && <LinkedChildren />}
       <OtherProfiles />
       {institution && <NotificationSettings />}
+      <Section title="Security">
+        <RowGroup>
+          <ListRow
+            title="Your sign-ins"
+            subtitle="See and sign out your devices"
+            topic={topics.oversight}
+            onPress={() => nav.go('Sessions')}
+          />
+        </RowGroup>
+      </Section>
       <ButtonRow>
         {user.email ? <ChangePasswordButton /> : null}
         <Button

@@ -10,7 +10,7 @@ import { UserClient } from '../apiClient';
 import { ManualClock } from '../clock';
 import { seedAdmissions } from './admissions';
 import { seedAttendance } from './attendance';
-import { institutionDefinitions } from './definitions';
+import { institutionDefinitions, type InstitutionDefinition } from './definitions';
 import { seedDiary } from './diary';
 import { seedExams } from './exams';
 import { seedFees } from './fees';
@@ -31,14 +31,14 @@ const featureSeeders = [
   seedMessages,
 ];
 
-async function seedTrust(context: SampleContext) {
+async function seedTrust(context: SampleContext, definitions: InstitutionDefinition[]) {
   const { server, today, setDate } = context;
   const trustAdmin = createTrust(server.core, {
     trust: 'Sahyadri Education Trust',
     name: 'Anand Gokhale',
     email: sampleLogins.trust.email,
   });
-  for (const definition of institutionDefinitions) {
+  for (const definition of definitions) {
     setDate(addDays(today, -200));
     const institution = await seedInstitution(context, new UserClient(server, trustAdmin.id), definition);
     for (const seedFeature of featureSeeders) {
@@ -51,7 +51,10 @@ async function seedTrust(context: SampleContext) {
 }
 
 /** Creates the sample trust in `dataDirectory`, unless a database is already there. */
-export async function ensureSampleData(dataDirectory: string): Promise<void> {
+export async function ensureSampleData(
+  dataDirectory: string,
+  definitions = institutionDefinitions,
+): Promise<void> {
   if (existsSync(dataPaths(dataDirectory).database)) return;
   // Built aside and renamed, so that an interrupted run leaves no partial sample.
   const stagingDirectory = `${dataDirectory}.partial`;
@@ -69,7 +72,8 @@ export async function ensureSampleData(dataDirectory: string): Promise<void> {
     const epochMs = Math.min(Date.now(), Date.parse(`${date}T${time}:00${sampleTimezone.utcOffset}`));
     clock.setTime(new Date(epochMs).toISOString());
   }
-  await seedTrust({ server, today: localTime(Date.now(), sampleTimezone.name).slice(0, 10), setDate });
+  const today = localTime(Date.now(), sampleTimezone.name).slice(0, 10);
+  await seedTrust({ server, today, setDate }, definitions);
 
   await server.app.close();
   db.close();

@@ -1,9 +1,7 @@
+import path from 'node:path';
 import { parseArgs } from 'node:util';
 import { fieldErrors } from '@chalkline/domain/fields';
 import type { z } from 'zod';
-import { buildServer } from '../app';
-import type { Core } from '../context';
-import { openData } from '../dataDir';
 import { readSettings, type Settings } from '../settings';
 
 /** Runs a command, and reports a failure as a message instead of a stack. */
@@ -28,16 +26,9 @@ export function readOptions<Shape extends z.ZodRawShape>(schema: z.ZodObject<Sha
   throw new Error(problems.join('\n'));
 }
 
-/** Makes one change to the data. A server may be running on it meanwhile. */
-export async function changeData<Result>(
-  settings: Settings,
-  change: (core: Core) => Result,
-): Promise<Result> {
-  const db = openData(settings.DATA_DIR);
-  try {
-    const { core } = await buildServer({ db, clock: Date, settings });
-    return db.transaction(() => change(core));
-  } finally {
-    db.close();
-  }
+export function readDirectoryArgument(script: string): string {
+  const [directory, ...extraArguments] = parseArgs({ allowPositionals: true }).positionals;
+  if (!directory || extraArguments.length > 0) throw new Error(`Usage: npm run ${script} -- DIR`);
+  // npm runs a script in the package's root, and keeps the caller's directory in INIT_CWD.
+  return path.resolve(process.env.INIT_CWD ?? '', directory);
 }

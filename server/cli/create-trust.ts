@@ -2,7 +2,8 @@ import { email, text } from '@chalkline/domain/fields';
 import { z } from 'zod';
 import { makePasswordLink } from '../modules/auth/links';
 import { createTrust } from '../modules/institutions/trust';
-import { changeData, readOptions, runCommand } from './command';
+import { changeData } from './changeData';
+import { readOptions, runCommand } from './command';
 
 await runCommand(async (settings) => {
   const options = readOptions(z.object({ trust: text(), name: text(), email }));

@@ -2,7 +2,8 @@ import { email } from '@chalkline/domain/fields';
 import { z } from 'zod';
 import { makePasswordLink } from '../modules/auth/links';
 import { profilesOf } from '../modules/auth/sessions';
-import { changeData, readOptions, runCommand } from './command';
+import { changeData } from './changeData';
+import { readOptions, runCommand } from './command';
 
 await runCommand(async (settings) => {
   const options = readOptions(z.object({ email }));

@@ -1,11 +1,12 @@
 import { readdirSync, readFileSync } from 'node:fs';
 import type { Db } from './db';
 
-const folder = new URL('./migrations/', import.meta.url);
+const migrationsDirectory = new URL('./migrations/', import.meta.url);
 
-export function migrate(db: Db): void {
+/** Throws when the database has a migration that this release does not know. */
+export function getMigrationState(db: Db): { applied: string[]; pending: string[] } {
   db.run('CREATE TABLE IF NOT EXISTS migrations (name TEXT PRIMARY KEY) STRICT');
-  const known = readdirSync(folder)
+  const known = readdirSync(migrationsDirectory)
     .filter((name) => name.endsWith('.sql'))
     .sort();
   const applied = db.column('SELECT name FROM migrations');
@@ -15,9 +16,13 @@ export function migrate(db: Db): void {
       `This database was written by a newer Chalkline (it has ${unknown}). Upgrade the server.`,
     );
   }
-  for (const name of known.filter((each) => !applied.includes(each))) {
+  return { applied, pending: known.filter((name) => !applied.includes(name)) };
+}
+
+export function migrate(db: Db): void {
+  for (const name of getMigrationState(db).pending) {
     db.transaction(() => {
-      db.connection.exec(readFileSync(new URL(name, folder), 'utf8'));
+      db.connection.exec(readFileSync(new URL(name, migrationsDirectory), 'utf8'));
       db.insert('migrations', { name });
     });
   }

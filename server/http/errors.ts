@@ -34,11 +34,25 @@ export function found<Row>(row: Row | null | undefined, what: string): Row {
   return row;
 }
 
+// SQLite reports only ENOSPC as FULL. A quota or a file size limit is IOERR_WRITE.
+const diskFullCodes = new Set([
+  'ENOSPC',
+  'EDQUOT',
+  'EFBIG',
+  'SQLITE_FULL',
+  'SQLITE_IOERR_WRITE',
+  'SQLITE_IOERR_SHMSIZE',
+]);
+
 function asRefusal(error: FastifyError): Refusal | undefined {
   if (error instanceof Refusal) return error;
   if (error.code === 'SQLITE_CONSTRAINT_TRIGGER') return conflict(error.message);
-  if (error.code === 'SQLITE_FULL' || error.code === 'ENOSPC') {
-    return new Refusal(507, 'disk_full', "The server's disk is full, so nothing was saved. Tell the office.");
+  if (diskFullCodes.has(error.code)) {
+    return new Refusal(
+      507,
+      'disk_full',
+      "The server's disk is full or failing, so nothing was saved. Tell the office.",
+    );
   }
   if (error.statusCode === 413) return tooLarge('That is too large to send.');
   if (error.statusCode && error.statusCode < 500) return unreadable('The request could not be read.');

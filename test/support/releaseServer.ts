@@ -41,7 +41,8 @@ export async function startReleaseServer(environment: Environment) {
 
   async function stop(signal: NodeJS.Signals = 'SIGTERM') {
     child.kill(signal);
-    await exited;
+    const [exitCode] = await exited;
+    return exitCode;
   }
   return { url, pid: child.pid, logLines, stop };
 }

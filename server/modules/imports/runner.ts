@@ -1,9 +1,9 @@
 import { MessageChannel } from 'node:worker_threads';
 import { isRunning } from '@chalkline/domain/imports/imports';
 import pLimit from 'p-limit';
-import { Piscina } from 'piscina';
 import type { Core } from '../../context';
 import type { Db } from '../../db/db';
+import { createWorkerPool } from '../../jobs/workerPool';
 import { minutes } from '../../time';
 import { createFailure, findImport, type ImportResult, type StoredImport } from './records';
 import type * as worker from './worker';
@@ -13,11 +13,7 @@ type TaskName = 'processImport' | 'exportRefusedRows';
 const taskTimeoutMs = minutes(5);
 
 // One thread, started on demand, bounds the memory that reading files can take.
-const pool = new Piscina({
-  filename: new URL('./workerEntry.js', import.meta.url).href,
-  execArgv: [],
-  minThreads: 0,
-  maxThreads: 1,
+const pool = createWorkerPool(new URL('./worker.ts', import.meta.url), {
   idleTimeout: minutes(2),
   resourceLimits: { maxOldGenerationSizeMb: 256 },
 });
@@ -48,7 +44,10 @@ async function runInWorker(core: Core, name: TaskName, stored: StoredImport): Pr
       now: core.clock.now(),
       port,
     };
-    return await pool.run(task, { name, transferList: [port], signal: AbortSignal.timeout(taskTimeoutMs) });
+    return await pool.run(
+      { name, task },
+      { transferList: [port], signal: AbortSignal.timeout(taskTimeoutMs) },
+    );
   } finally {
     mainPort.removeAllListeners('message').close();
     resumeWrites?.();

@@ -60,9 +60,27 @@ export function createDispatcher(core: Core) {
   const lanes = new Map<string, Promise<void>>();
   let stopped = false;
 
+  // Kept until they are stored, or a full disk would have the same messages sent again every second.
+  const unsavedOutcomes: Awaited<ReturnType<typeof attempt>>[] = [];
+
+  function saveOutcomes() {
+    if (unsavedOutcomes.length === 0) return;
+    db.transaction(() => {
+      for (const outcome of unsavedOutcomes) {
+        db.run(
+          `UPDATE outbox SET status = @status, lastError = @lastError, dueAt = @dueAt, tries = tries + 1
+           WHERE id = @id AND status = 'waiting'`,
+          outcome,
+        );
+      }
+    });
+    unsavedOutcomes.length = 0;
+  }
+
   async function drain(channel: Channel, purpose: Purpose) {
     for (await nextTurn(); !stopped; await nextTurn()) {
       await db.externalWrite;
+      saveOutcomes();
       const batch = db.all<Queued>(
         `SELECT * FROM outbox WHERE status = 'waiting' AND channel = ? AND purpose = ? AND dueAt <= ?
          ORDER BY dueAt LIMIT 8`,
@@ -71,17 +89,9 @@ export function createDispatcher(core: Core) {
         instant(core),
       );
       if (!batch.length) return;
-      const outcomes = await Promise.all(batch.map((message) => attempt(core, message)));
+      unsavedOutcomes.push(...(await Promise.all(batch.map((message) => attempt(core, message)))));
       await db.externalWrite;
-      db.transaction(() => {
-        for (const outcome of outcomes) {
-          db.run(
-            `UPDATE outbox SET status = @status, lastError = @lastError, dueAt = @dueAt, tries = tries + 1
-             WHERE id = @id AND status = 'waiting'`,
-            outcome,
-          );
-        }
-      });
+      saveOutcomes();
     }
   }
 

@@ -10,7 +10,7 @@ export interface RecordedChange {
 }
 
 /** Their snapshots are keyed by a student's name, and not by field. */
-const rosterActions = new Set(['attendance.corrected', 'attendance.deleted', 'marks.saved']);
+export const rosterActions = new Set(['attendance.corrected', 'attendance.deleted', 'marks.saved']);
 const summaryChangeCount = 3;
 
 const formatRosterValue = (value: unknown) => (value == null ? null : capitalised(String(value)));

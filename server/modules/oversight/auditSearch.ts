@@ -3,25 +3,28 @@ import type { AuditTopic } from '@chalkline/domain/oversight/audit';
 import type { Core } from '../../context';
 import { indexedWords, matchEveryWord } from '../../db/search';
 import { describeAction } from './auditActions';
+import { rosterActions, type RecordedChange } from './auditChanges';
 
-const batchSize = 250;
+const batchSize = 100;
 
 /** Returns how many rows it indexed. The trail is append-only, so the highest indexed id is the cursor. */
 function indexNextBatch({ db }: Core): number {
-  const rows = db.all<{ id: number; institutionId: string; action: string; text: string }>(
-    `SELECT a.id, a.institutionId, a.action, concat_ws(' ', a.subject, a.reason, u.name) AS text
+  const rows = db.all<RecordedChange & { id: number; institutionId: string; text: string }>(
+    `SELECT a.id, a.institutionId, a.action, a.before AS "before:json", a.after AS "after:json",
+       concat_ws(' ', a.subject, a.reason, u.name) AS text
      FROM auditTrail a LEFT JOIN users u ON u.id = a.actorId
      WHERE a.id > ? AND +a.institutionId IS NOT NULL ORDER BY a.id LIMIT ${batchSize}`,
     db.number('SELECT rowid FROM auditSearch ORDER BY rowid DESC LIMIT 1'),
   );
   if (rows.length === 0) return 0;
   db.transaction(() => {
-    for (const { id, institutionId, action, text } of rows) {
+    for (const { id, institutionId, action, before, after, text } of rows) {
+      const studentLabels = rosterActions.has(action) ? Object.keys({ ...before, ...after }) : [];
       const { topic, title } = describeAction(action);
       db.run(
         'INSERT INTO auditSearch (rowid, words, topic) VALUES (CAST(? AS INTEGER), ?, ?)',
         id,
-        indexedWords(institutionId, `${title} ${text}`),
+        indexedWords(institutionId, [title, text, ...studentLabels].join(' ')),
         indexedWords(institutionId, topic),
       );
     }
@@ -34,6 +37,7 @@ export async function indexAuditTrail(core: Core, maxBatchCount = 40): Promise<v
   for (let batchCount = 0; batchCount < maxBatchCount; batchCount++) {
     if (indexNextBatch(core) < batchSize) return;
     await yieldToEventLoop();
+    await core.db.externalWrite;
   }
 }
 

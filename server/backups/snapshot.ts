@@ -1,0 +1,42 @@
+import { closeSync, fdatasyncSync, openSync } from 'node:fs';
+import Database from 'better-sqlite3';
+
+const flushIntervalBytes = 4 * 2 ** 20;
+
+/** Copies the database as it is at one instant, while another connection writes to it. */
+export async function copyDatabase(sourceFile: string, destinationFile: string): Promise<void> {
+  const source = new Database(sourceFile, { fileMustExist: true });
+  try {
+    // Outside a read transaction, every commit by the server would restart the copy.
+    source.exec('BEGIN; SELECT count(*) FROM sqlite_schema');
+    const pagesPerStep = flushIntervalBytes / Number(source.pragma('page_size', { simple: true }));
+    const descriptor = openSync(destinationFile, 'wx', 0o600);
+    // One large flush at the end would stall the server's own commits on the same disk.
+    const flushStep = () => {
+      fdatasyncSync(descriptor);
+      return pagesPerStep;
+    };
+    await source.backup(destinationFile, { progress: flushStep }).finally(() => closeSync(descriptor));
+  } finally {
+    source.close();
+  }
+}
+
+export interface StoredUpload {
+  id: string;
+  size: number;
+  holderId: string | null;
+}
+
+/** Makes a copy self-contained, checks its structure, and returns the uploads that it refers to. */
+export function finalizeCopy(file: string): StoredUpload[] {
+  const copy = new Database(file, { fileMustExist: true });
+  try {
+    copy.pragma('journal_mode = DELETE');
+    const checkResult = copy.pragma('quick_check(1)', { simple: true });
+    if (checkResult !== 'ok') throw new Error(`The database is damaged: ${String(checkResult)}`);
+    return copy.prepare<[], StoredUpload>('SELECT id, size, holderId FROM files').all();
+  } finally {
+    copy.close();
+  }
+}

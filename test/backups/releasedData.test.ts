@@ -1,0 +1,127 @@
+import { execFileSync } from 'node:child_process';
+import { mkdirSync, readdirSync, readFileSync } from 'node:fs';
+import path from 'node:path';
+import { allows } from '@chalkline/domain/access';
+import { login } from '@chalkline/domain/auth';
+import { restoreBackup } from '@chalkline/server/backups/restore';
+import { dataPaths } from '@chalkline/server/dataDir';
+import { routes } from '@chalkline/server/modules/index';
+import { institutionById } from '@chalkline/server/modules/institutions/records';
+import { getAuditEntryInScope } from '@chalkline/server/modules/oversight/auditEntries';
+import { describe, expect } from 'vitest';
+import { sampleLogins, samplePassword } from '../../dev/sample/logins';
+import { withToken } from '../support/signIn';
+import { createTestServer, type TestServer } from '../support/testServer';
+import { test as backupTest, readDatabase } from './backupTest';
+
+const fixturesDirectory = 'test/backups/fixtures';
+
+const logInAs = (server: TestServer, email: string) =>
+  server.anonymous.call(login, { email, password: samplePassword });
+
+describe.each(readdirSync(fixturesDirectory).filter((name) => name.endsWith('.tar.gz')))(
+  '%s',
+  (archiveName) => {
+    const test = backupTest.extend({
+      async server({ directories }, provide) {
+        mkdirSync(directories.backup);
+        execFileSync('tar', ['-xzf', path.join(fixturesDirectory, archiveName), '-C', directories.backup]);
+        const { createdAt } = await restoreBackup(directories.backup, directories.restored);
+        const server = await createTestServer({ settings: { DATA_DIR: directories.restored } });
+        server.clock.setTime(createdAt);
+        await provide(server);
+        await server.close();
+      },
+    });
+
+    test('every row of every table survives the migrations', ({ server, directories }) => {
+      readDatabase(directories.backup, (original) => {
+        const tables = original.column(
+          `SELECT name FROM pragma_table_list WHERE type = 'table' AND name NOT GLOB 'sqlite_*' AND name <> 'migrations'`,
+        );
+        expect(tables).toEqual(expect.arrayContaining(['marks', 'receipts', 'payslips']));
+        for (const table of tables) {
+          const columns = original
+            .column('SELECT name FROM pragma_table_info(?)', table)
+            .map((name) => `"${name}"`);
+          const sql = `SELECT ${columns} FROM ${table} ORDER BY ${columns}`;
+          expect(server.db.all(sql), table).toEqual(original.all(sql));
+        }
+      });
+      expect(server.db.all('PRAGMA foreign_key_check')).toEqual([]);
+      expect(server.db.value('PRAGMA integrity_check')).toBe('ok');
+    });
+
+    test('every upload downloads unchanged', async ({ server, directories }) => {
+      const downloadedIds = [];
+      for (const { email } of [sampleLogins.admin, sampleLogins.college]) {
+        const signIn = await logInAs(server, email);
+        for (const { id, url } of server.db.all(
+          'SELECT id, url FROM files WHERE institutionId = ?',
+          signIn.institution.id,
+        )) {
+          const { rawPayload } = await server.app.inject({ url, ...withToken(signIn) });
+          expect(rawPayload).toEqual(readFileSync(path.join(dataPaths(directories.backup).uploads, id)));
+          downloadedIds.push(id);
+        }
+      }
+
+      expect(downloadedIds).not.toEqual([]);
+      expect(downloadedIds.sort()).toEqual(readdirSync(dataPaths(directories.backup).uploads));
+    });
+
+    test('each login signs in and reads every route that takes no argument', async ({ server }) => {
+      const endpoints = routes
+        .map(({ endpoint }) => endpoint)
+        .filter(({ method, path, access }) => method === 'GET' && access !== 'public' && !path.includes(':'))
+        .filter(({ input }) => input?.safeParse({}).success ?? true);
+      const failures = [];
+      for (const { email } of Object.values(sampleLogins)) {
+        const signIn = await logInAs(server, email);
+        for (const { path: url } of endpoints.filter(({ access }) => allows(access, signIn.user))) {
+          const { statusCode } = await server.app.inject({ url, ...withToken(signIn) });
+          if (statusCode !== 200) failures.push({ email, url, statusCode });
+        }
+      }
+
+      expect(failures).toEqual([]);
+    });
+
+    test('every audit entry reads without ids, JSON or raw dates', ({ server }) => {
+      const rawValuePattern =
+        /[0-9A-Z]{26}|[{}[\]]|\d{4}-\d\d|[a-z][A-Z]|\b(undefined|null|true|false|NaN)\b/;
+      const texts = server.db
+        .all('SELECT CAST(id AS TEXT) AS id, institutionId FROM auditTrail WHERE institutionId IS NOT NULL')
+        .map(({ id, institutionId }) =>
+          getAuditEntryInScope(
+            { ...server.core, institution: institutionById(server.core, institutionId) },
+            id,
+          ),
+        )
+        .flatMap(({ title, subject, changes }) => [title, subject, ...changes.flatMap(Object.values)]);
+
+      expect(texts).toContain('Payment received');
+      expect(texts.filter((text) => text && rawValuePattern.test(text))).toEqual([]);
+    });
+
+    test('the lists and searches return the stored records', async ({ server }) => {
+      const authorization = withToken(await logInAs(server, sampleLogins.admin.email));
+      const listItems = async (url: string) =>
+        (await server.app.inject({ url, ...authorization })).json().items;
+
+      const [student] = await listItems('/students?q=aanya sharma');
+
+      const studentUrls = [`/students/${student.id}/results`, `/invoices?studentId=${student.id}`];
+      const officeUrls = [
+        '/payments',
+        '/payroll-runs',
+        '/books?q=the',
+        '/loans',
+        '/modules',
+        '/audit-entries',
+      ];
+      for (const url of [...studentUrls, ...officeUrls])
+        expect((await listItems(url)).length, url).toBeGreaterThan(0);
+    });
+  },
+);

@@ -1,0 +1,110 @@
+import { saveMarks } from '@chalkline/domain/exams/marks';
+import { waiveInvoice } from '@chalkline/domain/fees/invoices';
+import { getAuditEntry, listAuditEntries } from '@chalkline/domain/oversight/audit';
+import { audit } from '@chalkline/server/modules/audit/trail';
+import { expect } from 'vitest';
+import { addExam, createMark } from '../exams/fixtures';
+import { createDebtor, toPaise } from '../fees/support';
+import { test } from '../support/apiTest';
+import { createSchool, type School } from '../support/school';
+
+const listTitles = async ({ admin }: School, query: object) =>
+  (await admin.call(listAuditEntries, query)).items.map(({ title }) => title);
+
+async function addWaiver(school: School) {
+  const { invoice } = await createDebtor(school, 'Zoya Khan');
+  const clerk = await school.addStaff({ role: 'admin', name: 'Carl Clerk', duties: ['fees'] });
+  await clerk.call(waiveInvoice, { id: invoice.id, amount: toPaise(1250.5), reason: 'बाढ़ relief' });
+}
+
+test('an entry says who changed what, when and why', async ({ school }) => {
+  await addWaiver(school);
+
+  expect((await school.admin.call(listAuditEntries, {})).items[0]).toMatchObject({
+    title: 'Amount waived',
+    subject: 'Zoya Khan: Tuition',
+    actorName: 'Carl Clerk',
+    localAt: '2026-07-01T10:00:00',
+    reason: 'बाढ़ relief',
+    summary: 'Waived: ₹1,250.50 (was ₹0)',
+  });
+});
+
+test('search matches the record, the action, the person and the reason', async ({ server, school }) => {
+  await addWaiver(school);
+  await server.timer.runAll();
+
+  for (const q of ['zoy waived', 'carl tuition', 'बाढ़', '"RELIEF*'])
+    expect(await listTitles(school, { q }), q).toEqual(['Amount waived']);
+});
+
+test("search finds the mark sheets in which a student's marks changed", async ({ server, school }) => {
+  const student = await school.enrolStudent({ name: 'Zoya Khan' });
+  await school.teacher.call(saveMarks, { id: (await addExam(school)).id, marks: [createMark(student, 40)] });
+  await server.timer.runAll();
+
+  expect(await listTitles(school, { q: 'zoya', topic: 'marks' })).toEqual(['Marks saved']);
+});
+
+test('a search with no words matches nothing', async ({ server, school }) => {
+  await server.timer.runAll();
+
+  expect(await listTitles(school, { q: '*:(', topic: 'accounts' })).toEqual([]);
+});
+
+test('a topic narrows the trail', async ({ server, school }) => {
+  await addWaiver(school);
+  await server.timer.runAll();
+
+  expect(await listTitles(school, { topic: 'fees' })).toEqual(['Amount waived', 'Invoice issued']);
+});
+
+test("`until` ends at the institution's midnight, with or without a search", async ({ server, school }) => {
+  const debtor = await createDebtor(school);
+  for (const time of ['2026-07-01T23:59:59', '2026-07-02T00:00:00']) {
+    server.clock.setTime(`${time}+05:30`);
+    await debtor.payAtCounter(1);
+  }
+  await server.timer.runAll();
+
+  for (const q of ['', 'payment']) {
+    const { items } = await school.admin.call(listAuditEntries, { q, until: '2026-07-01' });
+    expect(items[0].localAt).toBe('2026-07-01T23:59:59');
+  }
+});
+
+test('a search pages through a backlog of several index batches', async ({ server, school }) => {
+  const subjects = Array.from({ length: 600 }, (_, index) => `Pupil ${index}`);
+  const ctx = { ...server.core, institution: school.institution };
+  server.db.transaction(() =>
+    subjects.forEach((subject) => audit(ctx, { action: 'student.moved', recordId: '', subject })),
+  );
+  await server.timer.runAll();
+
+  const foundSubjects = [];
+  let after;
+  do {
+    const { items, next } = await school.admin.call(listAuditEntries, { q: 'pupil', limit: 200, after });
+    foundSubjects.push(...items.map(({ subject }) => subject));
+    after = next;
+  } while (after);
+
+  expect(foundSubjects).toEqual(subjects.toReversed());
+});
+
+test("another institution's entries are neither found nor opened", async ({ server, school }) => {
+  const otherSchool = await createSchool(server);
+  await addWaiver(school);
+  await server.timer.runAll();
+  const [{ id }] = (await school.admin.call(listAuditEntries, { q: 'zoya' })).items;
+
+  expect(await listTitles(otherSchool, { q: 'zoya' })).toEqual([]);
+  expect(await listTitles(otherSchool, {})).not.toContain('Amount waived');
+  expect((await otherSchool.admin.send(getAuditEntry, { id })).status).toBe(404);
+});
+
+test('a limited administrator cannot read the trail', async ({ school }) => {
+  const clerk = await school.addStaff({ role: 'admin', duties: ['fees'] });
+
+  expect((await clerk.send(listAuditEntries, {})).status).toBe(403);
+});
