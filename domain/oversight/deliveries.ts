@@ -3,7 +3,7 @@ import { endpoint } from '../endpoint';
 import { done, listQuery, pageOf } from '../fields';
 
 export const failedDeliveryDays = 30;
-export const maxRetryCount = 5000;
+export const maxRetryCount = 2000;
 
 const failedDelivery = z.object({
   id: z.string(),

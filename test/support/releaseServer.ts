@@ -1,5 +1,6 @@
 import { execFile, spawn } from 'node:child_process';
 import { once } from 'node:events';
+import { readFileSync } from 'node:fs';
 import { createServer } from 'node:net';
 import { createInterface } from 'node:readline';
 import { promisify } from 'node:util';
@@ -24,7 +25,9 @@ export async function runScript(script: string, args: string[], environment: Env
 
 /** Starts the release entry in its own process, and resolves once it listens. */
 export async function startReleaseServer(environment: Environment) {
-  const child = spawn(process.execPath, ['--import', 'tsx', 'server/main.ts'], {
+  // Through a shell, as npm runs it: a signal reaches the server only if the script replaces that shell.
+  const child = spawn(JSON.parse(readFileSync('package.json', 'utf8')).scripts.start, {
+    shell: true,
     env: { ...process.env, PORT: '0', ...environment },
     stdio: ['ignore', 'pipe', 'inherit'],
   });
