@@ -13,7 +13,7 @@ process.stdout.on('error', () => undefined);
 
 await runCommand(async (settings) => {
   const db = await openDataWithBackup(settings);
-  const webRoot = fileURLToPath(new URL('../dist', import.meta.url));
+  const webRoot = settings.WEB_DIR ?? fileURLToPath(new URL('../dist', import.meta.url));
   const { app, core } = await buildServer({ db, clock: Date, settings, ...adaptersFor(settings) }, webRoot);
   const shutdownSignal = createShutdownSignal();
   const shutdownRequested = once(shutdownSignal, 'abort');

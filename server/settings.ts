@@ -25,6 +25,10 @@ const schema = z.object({
   PORT: z.coerce.number().int().min(0).max(65535).default(3000),
   PUBLIC_URL: baseAddress.optional(),
   DATA_DIR: z.string().default('data'),
+  WEB_DIR: z
+    .string()
+    .transform((directory) => path.resolve(directory))
+    .optional(),
   BACKUP_DIR: z.string().optional(),
   BACKUP_KEEP: z.coerce.number().int().min(0).default(7),
   TRUST_PROXY: z.string().default('loopback'),

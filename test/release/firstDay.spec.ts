@@ -10,6 +10,7 @@ import {
   getVisibleText,
   openTab,
   pressButton,
+  webRoot,
 } from '../support/browserTest';
 import { findFreePort, runScript, startReleaseServer } from '../support/releaseServer';
 import { testPassword } from '../support/school';
@@ -24,6 +25,8 @@ const test = browserTest.extend({
     const dataDirectory = mkdtempSync(path.join(tmpdir(), 'chalkline-release-'));
     const environment = {
       DATA_DIR: dataDirectory,
+      // CI runs this test a second time, with WEB_DIR set to the release export.
+      WEB_DIR: process.env.WEB_DIR ?? webRoot,
       PORT: String(await findFreePort()),
       ...smtpServer.settings,
       ...smsServer.settings,
