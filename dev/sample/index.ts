@@ -14,6 +14,7 @@ import { institutionDefinitions, type InstitutionDefinition } from './definition
 import { seedDiary } from './diary';
 import { seedExams } from './exams';
 import { seedFees } from './fees';
+import { seedImport } from './imports';
 import { sampleTimezone, seedInstitution, type SampleContext } from './institution';
 import { seedLibrary } from './library';
 import { sampleLogins, samplePassword } from './logins';
@@ -29,6 +30,7 @@ const featureSeeders = [
   seedPayroll,
   seedLibrary,
   seedMessages,
+  seedImport,
 ];
 
 async function seedTrust(context: SampleContext, definitions: InstitutionDefinition[]) {
