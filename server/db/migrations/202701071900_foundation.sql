@@ -230,6 +230,8 @@ CREATE TABLE applications (
   guardianPhone TEXT NOT NULL,
   guardianName TEXT,
   guardianEmail TEXT,
+  -- Both names and the phone, without case, accents or punctuation.
+  searchKey TEXT NOT NULL DEFAULT '',
   status TEXT NOT NULL DEFAULT 'submitted'
     CHECK (status IN ('submitted', 'review', 'accepted', 'rejected', 'enrolled')),
   note TEXT,

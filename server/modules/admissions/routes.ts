@@ -2,6 +2,7 @@ import * as api from '@chalkline/domain/admissions';
 import type { Member } from '../../context';
 import { newId } from '../../db/db';
 import { saveChanges } from '../../db/records';
+import { getTextKey, splitWords } from '../../db/search';
 import { invalid } from '../../http/errors';
 import { page } from '../../http/paging';
 import { ok, route } from '../../http/route';
@@ -9,6 +10,7 @@ import { today } from '../../time';
 import { holdFiles } from '../files/holding';
 import { visibleStudent } from '../students/scope';
 import { readPhone } from '../users/contacts';
+import { parsePhoneQuery } from '../users/search';
 import {
   applicationColumns,
   applicationInScope,
@@ -27,6 +29,15 @@ function countsByStage({ db, institution }: Member) {
   return Object.fromEntries(stages.map(({ status, count }) => [status, count]));
 }
 
+/** Updates the search key of an application that was just saved, and returns the application. */
+function indexApplication(ctx: Member, id: string): api.Application {
+  const application = applicationInScope(ctx, id);
+  const { applicantName, guardianName, guardianPhone } = application;
+  const searchKey = getTextKey([applicantName, guardianName, guardianPhone].join(' '));
+  ctx.db.update('applications', id, { searchKey });
+  return application;
+}
+
 export const admissionRoutes = [
   route(api.listApplications, (ctx, query) => ({
     ...page<api.Application>(ctx.db, query, {
@@ -35,11 +46,14 @@ export const admissionRoutes = [
       where: [
         'institutionId = @scope',
         query.status && 'status = @status',
-        query.q && `instr(lower(concat_ws(' ', applicantName, guardianName, guardianPhone)), lower(@q))`,
+        query.q && 'NOT EXISTS (SELECT 1 FROM json_each(@words) WHERE NOT instr(searchKey, value))',
       ],
       orderBy: ['a.id'],
       descending: true,
-      params: { scope: ctx.institution.id },
+      params: {
+        scope: ctx.institution.id,
+        words: query.q && JSON.stringify(splitWords(parsePhoneQuery(query.q) ?? query.q)),
+      },
     }),
     counts: countsByStage(ctx),
   })),
@@ -54,7 +68,7 @@ export const admissionRoutes = [
       appliedOn: today(ctx),
     });
     holdFiles(ctx, { kind: 'application', id }, documents);
-    return applicationInScope(ctx, id);
+    return indexApplication(ctx, id);
   }),
 
   route(api.getApplication, (ctx, { id }) => applicationInScope(ctx, id)),
@@ -67,7 +81,7 @@ export const admissionRoutes = [
     const guardianPhone = readPhone(changes.guardianPhone, ctx.institution.country, 'guardianPhone');
     saveChanges(ctx.db, 'applications', application, { ...changes, guardianPhone });
     if (documents) holdFiles(ctx, { kind: 'application', id }, documents);
-    return applicationInScope(ctx, id);
+    return indexApplication(ctx, id);
   }),
 
   route(api.deleteApplication, (ctx, { id }) => {

@@ -1,6 +1,7 @@
 import * as api from '@chalkline/domain/fees/heads';
 import { page } from '../../http/paging';
 import { ok, route } from '../../http/route';
+import { buildUserMatch } from '../users/search';
 import {
   addFeeHead,
   changeFeeHead,
@@ -44,9 +45,15 @@ export const headRoutes = [
         coalesce((SELECT applies FROM feeHeadStudents WHERE feeHeadId = @id AND studentId = s.id), NOT @optional) AS "applies:bool",
         s.id IN (SELECT billedStudentId FROM invoiceItems WHERE feeHeadId = @id AND billedStudentId IS NOT NULL) AS "billed:bool"`,
       from: `(${classMembersSql}) s CROSS JOIN users u ON u.id = s.userId`,
-      where: [query.q && 'instr(lower(u.name), lower(@q)) OR s.admissionNo = @q'],
+      where: [query.q && '+u.searchId IN (SELECT rowid FROM userSearch(@match))'],
       orderBy: ['u.name', 's.id'],
-      params: { scope: ctx.institution.id, year, className, optional: Number(optional) },
+      params: {
+        scope: ctx.institution.id,
+        year,
+        className,
+        optional: Number(optional),
+        match: buildUserMatch(ctx.institution.id, query.q),
+      },
     });
   }),
 

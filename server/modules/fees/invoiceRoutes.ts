@@ -1,12 +1,11 @@
 import { isFamily } from '@chalkline/domain/access';
 import * as api from '@chalkline/domain/fees/invoices';
-import { matchEveryWord } from '../../db/search';
 import { page, whole } from '../../http/paging';
 import { commitOnce } from '../../http/repeats';
 import { asyncRoute, route } from '../../http/route';
 import { today } from '../../time';
 import { visibleStudent } from '../students/scope';
-import { asSearchedFor, usersMatching } from '../users/search';
+import { buildUserMatch, usersMatching } from '../users/search';
 import {
   completeInvoiceRun,
   getRunInScope,
@@ -57,7 +56,7 @@ export const invoiceRoutes = [
       params: {
         ...getScopeParams(ctx),
         today: today(ctx),
-        match: q && matchEveryWord(ctx.institution.id, asSearchedFor(q)),
+        match: q && buildUserMatch(ctx.institution.id, q),
       },
     });
     return { items: items.map(addStatus), next };

@@ -4,10 +4,11 @@ import { getIsbnKey } from '@chalkline/domain/library/isbn';
 import type { Scoped } from '../../context';
 import { newId } from '../../db/db';
 import { deleteUnused, saveChanges } from '../../db/records';
+import { getTextKey } from '../../db/search';
 import { conflict, found } from '../../http/errors';
 import { page } from '../../http/paging';
 import { audit } from '../audit/trail';
-import { buildBookMatch, getTextKey, indexBooks, unindexBook } from './search';
+import { buildBookMatch, indexBooks, unindexBook } from './search';
 
 export type BookRow = Omit<Book, 'copies'>;
 

@@ -2,10 +2,9 @@ import { allows } from '@chalkline/domain/access';
 import { librarians } from '@chalkline/domain/library/access';
 import type { Borrower } from '@chalkline/domain/library/desk';
 import type { Caller, Member, Scoped } from '../../context';
-import { matchEveryWord } from '../../db/search';
 import { conflict, found, invalid, notFound } from '../../http/errors';
 import { actingStudent, visibleStudent } from '../students/scope';
-import { usersMatching } from '../users/search';
+import { buildUserMatch, usersMatching } from '../users/search';
 import { getBookRow } from './books';
 
 /** For `users u`: a student's section and admission number, or a staff member's designation and number. */
@@ -107,5 +106,5 @@ export const findBorrowersByName = ({ db, institution }: Scoped, name: string) =
   db.all<Borrower>(
     `SELECT ${borrowerColumns} FROM ${usersMatching(name)}
      WHERE u.institutionId = @scope AND u.role <> 'parent' AND u.active ORDER BY u.name, u.id LIMIT 20`,
-    { scope: institution.id, match: matchEveryWord(institution.id, name) },
+    { scope: institution.id, match: buildUserMatch(institution.id, name) },
   );

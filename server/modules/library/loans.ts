@@ -2,10 +2,10 @@ import type { Checked } from '@chalkline/domain/endpoint';
 import type { listLoans, Loan, LoanFilter } from '@chalkline/domain/library/loans';
 import { calculateFine, countDaysLate } from '@chalkline/domain/library/rules';
 import type { Member, Scoped } from '../../context';
-import { matchEveryWord } from '../../db/search';
 import { found } from '../../http/errors';
 import { page } from '../../http/paging';
 import { today } from '../../time';
+import { buildUserMatch } from '../users/search';
 import { assertBorrowerVisible, borrowerDetail, buildListScope } from './borrowers';
 
 type LoanRow = Omit<Loan, 'daysLate'> & { listedValue: number | null };
@@ -60,7 +60,7 @@ export function listVisibleLoans(ctx: Member, query: Checked<typeof listLoans>) 
     where: [...where, status && loanConditions[status]],
     orderBy: byDueDate ? ['l.dueAt', 'l.id'] : ['l.id'],
     descending: !byDueDate,
-    params: { ...params, today: today(ctx), match: q && matchEveryWord(ctx.institution.id, q) },
+    params: { ...params, today: today(ctx), match: q && buildUserMatch(ctx.institution.id, q) },
   });
   return { items: items.map((row) => toLoan(ctx, row)), next };
 }

@@ -1,28 +1,7 @@
 import type { BookFields } from '@chalkline/domain/library/books';
 import { compactIsbn, toIsbn10, toIsbn13 } from '@chalkline/domain/library/isbn';
-import deburr from 'lodash.deburr';
 import type { Scoped } from '../../context';
-import { indexedWords, matchEveryWord, wordsOf } from '../../db/search';
-
-/** Arabic-script vowel marks and tatweel, and the Devanagari nukta, which typists usually omit. */
-const optionalMarks = /[\u064b-\u065f]|\u0670|\u0640|\u093c/g;
-/** Arabic yeh, alef maksura, kaf and heh to their Urdu forms, and chandrabindu to anusvara. */
-const letterVariants: Record<string, string> = {
-  '\u064a': '\u06cc',
-  '\u0649': '\u06cc',
-  '\u0643': '\u06a9',
-  '\u0647': '\u06c1',
-  '\u0901': '\u0902',
-};
-const letterVariantPattern = new RegExp(Object.keys(letterVariants).join('|'), 'g');
-
-/** `deburr` covers the Latin letters that Unicode does not decompose, such as ø and ł. */
-const splitWords = (text: string) =>
-  wordsOf(
-    deburr(text.normalize('NFKD'))
-      .replace(optionalMarks, '')
-      .replace(letterVariantPattern, (letter) => letterVariants[letter] ?? letter),
-  );
+import { indexedWords, matchEveryWord, splitWords } from '../../db/search';
 
 /** The words of each space-separated term: "J.K. Rowling" gives [[j, k], [rowling]]. */
 const splitTerms = (text: string) =>
@@ -30,9 +9,6 @@ const splitTerms = (text: string) =>
     .split(/\s+/)
     .map(splitWords)
     .filter((words) => words.length > 0);
-
-/** Equal for texts that differ only in case, accents or punctuation. */
-export const getTextKey = (text: string) => splitWords(text).join(' ');
 
 /** Each term both split and joined at its punctuation, so that "jk" finds "J. K." and "brien" finds "O'Brien". */
 function listSpellings(text: string): string[] {

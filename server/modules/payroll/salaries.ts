@@ -9,11 +9,10 @@ import {
 } from '@chalkline/domain/payroll/salaries';
 import type { Scoped } from '../../context';
 import { saveChanges } from '../../db/records';
-import { matchEveryWord } from '../../db/search';
 import { conflict, found, invalid } from '../../http/errors';
 import { page } from '../../http/paging';
 import { audit } from '../audit/trail';
-import { hasRole, usersMatching } from '../users/search';
+import { buildUserMatch, hasRole, usersMatching } from '../users/search';
 import { refreshDrafts } from './drafts';
 import { getStaffSalary, salaryColumns } from './records';
 
@@ -36,7 +35,7 @@ export function listStaffSalaries({ db, institution }: Scoped, query: Checked<ty
       query.missing !== undefined && (query.missing ? 's.id IS NULL' : 's.id IS NOT NULL'),
     ],
     orderBy: ['u.name', 'u.id'],
-    params: { institutionId: institution.id, match: matchEveryWord(institution.id, query.q ?? '') },
+    params: { institutionId: institution.id, match: buildUserMatch(institution.id, query.q) },
   });
 }
 

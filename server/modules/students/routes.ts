@@ -1,6 +1,5 @@
 import * as api from '@chalkline/domain/students';
 import { saveChanges } from '../../db/records';
-import { matchEveryWord } from '../../db/search';
 import { page, whole } from '../../http/paging';
 import { route } from '../../http/route';
 import { today } from '../../time';
@@ -9,7 +8,7 @@ import { sectionInScope, visibleSection } from '../sections/scope';
 import { changeAccount } from '../users/accounts';
 import { invite } from '../users/invites';
 import { userById, userInScope } from '../users/records';
-import { asSearchedFor, usersMatching } from '../users/search';
+import { buildUserMatch, usersMatching } from '../users/search';
 import { addGuardian, parentWithPhone, removeGuardian } from './guardians';
 import { placeStudents } from './membership';
 import { getStudentRecord } from './records';
@@ -34,7 +33,7 @@ export const studentRoutes = [
       ],
       // The student whose admission number was typed comes first.
       orderBy: [...(q ? ['s.admissionNo <> @q'] : []), 'u.name', 'u.id'],
-      params: { scope, me: ctx.user.id, match: matchEveryWord(scope, asSearchedFor(q)) },
+      params: { scope, me: ctx.user.id, match: buildUserMatch(scope, q) },
     });
   }),
 

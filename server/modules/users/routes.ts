@@ -1,6 +1,5 @@
 import * as api from '@chalkline/domain/users';
 import type { Caller } from '../../context';
-import { matchEveryWord } from '../../db/search';
 import { conflict, found, invalid, notSetUp } from '../../http/errors';
 import { page, whole } from '../../http/paging';
 import { ok, route } from '../../http/route';
@@ -11,7 +10,7 @@ import { maySeeStudent } from '../students/scope';
 import { addAccount, changeAccount, removeAccount } from './accounts';
 import { invite, invitesOf } from './invites';
 import { buildPersonDetailSql, managedUser, userById, userColumns } from './records';
-import { asSearchedFor, hasRole, usersMatching } from './search';
+import { buildUserMatch, hasRole, usersMatching } from './search';
 
 /** The caller, acting in the institution that an account belongs to. */
 function officeOf(ctx: Caller, institutionId?: string | null) {
@@ -45,7 +44,7 @@ export const userRoutes = [
         query.active !== undefined && (query.active ? 'u.active' : 'NOT u.active'),
       ],
       orderBy: ['u.name', 'u.id'],
-      params: scope ? { scope: scope.id, match: matchEveryWord(scope.id, asSearchedFor(query.q)) } : {},
+      params: scope ? { scope: scope.id, match: buildUserMatch(scope.id, query.q) } : {},
     });
   }),
 
@@ -64,7 +63,7 @@ export const userRoutes = [
       params: {
         scope: institution.id,
         me: user.id,
-        match: matchEveryWord(institution.id, asSearchedFor(query.q)),
+        match: buildUserMatch(institution.id, query.q),
       },
     }),
   ),

@@ -1,6 +1,6 @@
 import type { Role } from '@chalkline/domain/access';
 import type { Db } from '../../db/db';
-import { indexedWords } from '../../db/search';
+import { indexedWords, matchEveryWord } from '../../db/search';
 
 /** The `users u` of a FROM clause; when searching, only those that match `@match`. */
 export const usersMatching = (typed?: string) =>
@@ -17,7 +17,7 @@ export const hasRole: Record<Role | 'staff', string> = {
 };
 
 // A country code has one to three digits, and people type a number with or without it.
-const spellings = (phone: string) => [1, 2, 3, 4].map((start) => phone.slice(start));
+const listPhoneSpellings = (phone: string) => [1, 2, 3, 4].map((start) => phone.slice(start));
 
 /**
  * Makes people findable by name, number and phone, and students by their guardians' phones too.
@@ -34,7 +34,7 @@ export function indexUsers(db: Db, userIds: string[]): void {
   );
   const wordsBySearchId: Record<number, string> = {};
   for (const { searchId, institutionId, words, phones } of people) {
-    const text = [words, ...phones.split(' ').flatMap(spellings)].join(' ');
+    const text = [words, ...phones.split(' ').flatMap(listPhoneSpellings)].join(' ');
     wordsBySearchId[searchId] = indexedWords(institutionId, text);
   }
   db.run(
@@ -43,8 +43,14 @@ export function indexUsers(db: Db, userIds: string[]): void {
   );
 }
 
-/** Closes up a phone number that was typed in groups or with a leading zero. */
-export const asSearchedFor = (typed = '') =>
-  /^\+?[\d ()-]{10,}$/.test(typed) && /^\+|^0| /.test(typed)
-    ? typed.replace(/\D/g, '').replace(/^0+/, '')
-    : typed;
+/** The digits of a `query` that may be a phone number typed in groups or with a leading zero. */
+export function parsePhoneQuery(query: string): string | undefined {
+  const digits = query.replace(/[ ()+-]/g, '').replace(/^0+/, '');
+  return /^\d{5,}$/.test(digits) ? digits : undefined;
+}
+
+/** The `@match` of `usersMatching`. Digits in groups may also be an admission number, such as 2024-0117. */
+export function buildUserMatch(institutionId: string, query = ''): string {
+  const spellings = new Set([query, parsePhoneQuery(query) ?? query]);
+  return [...spellings].map((spelling) => `(${matchEveryWord(institutionId, spelling)})`).join(' OR ');
+}

@@ -1,6 +1,6 @@
 import type { Book } from '@chalkline/domain/library/books';
 import { getIsbnKey } from '@chalkline/domain/library/isbn';
-import { getTextKey } from '../../library/search';
+import { getTextKey } from '../../../db/search';
 import { createRowError } from '../fields/field';
 import type { ImportContext } from './importer';
 import { appendToGroup, createIdentifierLookup, hasCommonWord } from './matching';

@@ -1,4 +1,4 @@
-import { nameKey, wordsOf } from '../../../db/search';
+import { nameKey, splitWords } from '../../../db/search';
 import { createRowError } from '../fields/field';
 
 export function appendToGroup<Key, Item>(groups: Map<Key, Item[]>, key: Key, item: Item): void {
@@ -39,15 +39,15 @@ const articles = new Set(['the', 'a', 'an', 'of', 'and']);
 
 /** Equal for names that differ only in case, punctuation or an honorific. */
 export const getPersonKey = (name: string) =>
-  wordsOf(name)
+  splitWords(name)
     .filter((word, index) => index > 0 || !honorifics.has(word))
     .join('');
 
 /** False for two names or titles that are plainly not the same. */
 export function hasCommonWord(first: string, second: string): boolean {
   if (first === second || getPersonKey(first) === getPersonKey(second)) return true;
-  const secondWords = wordsOf(second);
-  return wordsOf(first).some(
+  const secondWords = splitWords(second);
+  return splitWords(first).some(
     (word) => !honorifics.has(word) && !articles.has(word) && secondWords.includes(word),
   );
 }

@@ -1,6 +1,6 @@
 import { createSection, type Section } from '@chalkline/domain/sections';
 import { counted } from '@chalkline/domain/words';
-import { nameKey, wordsOf } from '../../../db/search';
+import { nameKey, splitWords } from '../../../db/search';
 import { addSection } from '../../sections/records';
 import { createRowError, validateValue } from '../fields/field';
 import { toAsciiDigits } from '../reading/cells';
@@ -17,7 +17,7 @@ const romanNumerals = ['i', 'ii', 'iii', 'iv', 'v', 'vi', 'vii', 'viii', 'ix', '
 
 /** Equal for "Class 5 A", "5A", "Std. V-A" and "5th A". */
 export const getLabelKey = (label: string) =>
-  wordsOf(toAsciiDigits(label).replace(/(?<=\d)(st|nd|rd|th|\.0)\b|(?<=\b[a-z])\./gi, ''))
+  splitWords(toAsciiDigits(label).replace(/(?<=\d)(st|nd|rd|th|\.0)\b|(?<=\b[a-z])\./gi, ''))
     .flatMap((word) => word.match(/\d+|\D+/g) ?? [])
     .filter((word) => !fillerWords.has(word))
     .map((word) => romanNumerals.indexOf(word) + 1 || word.replace(/^0+(?=\d)/, ''))

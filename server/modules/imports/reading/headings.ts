@@ -1,4 +1,4 @@
-import { wordsOf } from '../../../db/search';
+import { splitWords } from '../../../db/search';
 import type { FieldMap } from '../fields/field';
 import { formatCell, listFilledCells, type Cell, type SheetRow } from './cells';
 import { headingSearchRowCount } from './limits';
@@ -22,7 +22,7 @@ const canonicalWords = new Map(
 
 /** Equal for headings that mean the same, such as "Father's Mobile No." and "father_phone". */
 const getHeadingKey = (heading: string) =>
-  wordsOf(
+  splitWords(
     heading
       .replace(/([a-z])([A-Z][a-z])/g, '$1 $2')
       .replace('#', ' no')
