@@ -3,28 +3,37 @@ export interface MoneyLocale {
   country: string;
 }
 
-const formats = new Map<string, { format: Intl.NumberFormat; digits: number }>();
+// From ISO 4217, as gateways use. Intl's digits differ from it, and between a phone and the server.
+const zeroDecimalCurrencies = new Set(
+  'BIF CLP DJF GNF ISK JPY KMF KRW PYG RWF UGX VND VUV XAF XOF XPF'.split(' '),
+);
+const threeDecimalCurrencies = new Set('BHD IQD JOD KWD LYD OMR TND'.split(' '));
 
-function formatOf({ currency, country }: MoneyLocale, whole = false) {
-  const key = `${currency} ${country} ${whole}`;
-  let known = formats.get(key);
-  if (!known) {
-    const fraction = whole ? { minimumFractionDigits: 0, maximumFractionDigits: 0 } : {};
-    const format = new Intl.NumberFormat(`en-${country}`, { style: 'currency', currency, ...fraction });
-    known = { format, digits: format.resolvedOptions().maximumFractionDigits ?? 2 };
-    formats.set(key, known);
-  }
-  return known;
+export function minorDigits(currency: string): number {
+  if (zeroDecimalCurrencies.has(currency)) return 0;
+  return threeDecimalCurrencies.has(currency) ? 3 : 2;
 }
 
-export const minorDigits = (currency: string) => formatOf({ currency, country: 'US' }).digits;
+const formatters = new Map<string, Intl.NumberFormat>();
+
+function getFormatter({ currency, country }: MoneyLocale, digitCount: number): Intl.NumberFormat {
+  const key = `${currency} ${country} ${digitCount}`;
+  let formatter = formatters.get(key);
+  if (!formatter) {
+    const digits = { minimumFractionDigits: digitCount, maximumFractionDigits: digitCount };
+    formatter = new Intl.NumberFormat(`en-${country}`, { style: 'currency', currency, ...digits });
+    formatters.set(key, formatter);
+  }
+  return formatter;
+}
+
 export const minorPerUnit = (currency: string) => 10 ** minorDigits(currency);
 export const toUnits = (minor: number, currency: string) => minor / minorPerUnit(currency);
 
 /** ₹1,25,000 or ₹1,25,000.50: the fraction shows when there is one. */
 export function formatMoney(minor: number, locale: MoneyLocale): string {
   const units = toUnits(minor, locale.currency);
-  return formatOf(locale, Number.isInteger(units)).format.format(units);
+  return getFormatter(locale, Number.isInteger(units) ? 0 : minorDigits(locale.currency)).format(units);
 }
 
 /** Reads 1,25,000.50 as minor units. Null when unclear, as 12,50 is, or finer than the currency. */

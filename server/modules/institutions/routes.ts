@@ -23,11 +23,14 @@ function checkLocale({ currency, timezone, country }: Partial<api.Institution>) 
     throw invalid('timezone', 'Enter a time zone, such as Asia/Kolkata');
 }
 
-/** Every change to money is audited, so a trail of nothing but accounts means that no amount is stored. */
-const holdsAmounts = ({ db }: Caller, id: string) =>
+const hasStoredAmounts = ({ db }: Caller, id: string) =>
   db.has(
-    `SELECT 1 FROM auditTrail WHERE institutionId = ? AND action NOT LIKE 'account.%' AND action NOT LIKE 'institution.%'`,
-    id,
+    `SELECT 1 FROM feeHeads WHERE institutionId = @id
+     UNION ALL SELECT 1 FROM invoices WHERE institutionId = @id
+     UNION ALL SELECT 1 FROM users JOIN salaryStructures USING (id) WHERE institutionId = @id
+     UNION ALL SELECT 1 FROM books WHERE institutionId = @id AND value > 0
+     UNION ALL SELECT 1 FROM loans WHERE institutionId = @id AND fine > 0`,
+    { id },
   );
 
 function holdLogo(ctx: Caller, logoUrl: string | null) {
@@ -66,8 +69,8 @@ export const institutionRoutes = [
     const before = institutionInScope(ctx, id);
     checkLocale(changes);
     if (changes.currentYear) assertYearIsEditable(ctx, before, changes.currentYear);
-    if (changes.currency && changes.currency !== before.currency && holdsAmounts(ctx, id)) {
-      throw conflict('The currency cannot change once the institution has records.');
+    if (changes.currency && changes.currency !== before.currency && hasStoredAmounts(ctx, id)) {
+      throw conflict('The currency cannot change once fees, salaries, book values or fines are stored.');
     }
     const logoChanged = logoUrl !== undefined && logoUrl !== before.logoUrl;
     saveChanges(ctx.db, 'institutions', before, {

@@ -33,6 +33,7 @@ export const createAmountParser: ParserFactory<number> = ({ cells, heading, inst
       .trim();
 
   const texts = cells.filter((cell) => typeof cell === 'string').map(removeMarks);
+  const hasPoint = texts.some((text) => text.includes('.'));
   const hasDecimalComma = texts.some(provesDecimalComma) && !texts.some(provesDecimalPoint);
   if (hasDecimalComma)
     log.notes.add(`The comma in “${heading}” is read as the decimal mark: 12,50 is 12.50.`);
@@ -53,6 +54,10 @@ export const createAmountParser: ParserFactory<number> = ({ cells, heading, inst
     if (/^[1-9]\d{0,2}\.\d{3}$/.test(text) && minorDigits(currency) < 3)
       throw createRowError(
         'The point could mark thousands or decimals. Write the amount without it, or with two decimals.',
+      );
+    if (/^\d{1,3},\d{3}$/.test(text) && minorDigits(currency) === 3 && !hasPoint)
+      throw createRowError(
+        'The comma could mark thousands or decimals. Write the amount without it, or with a decimal point.',
       );
     return parseMoney(text.replace(/^\.(?=\d)/, '0.'), currency);
   }
