@@ -187,3 +187,12 @@ test('each parent gets one invite, however often the office asks', async ({ serv
 
   expect((await server.getSentMessages()).sms).toMatchObject([{ to: '+919876543210' }]);
 });
+
+test.for(['5E+00', '5.00E+00', '"5,00E+00"'])(
+  'a class written %s is Class 5',
+  async (className, { school }) => {
+    await importFile(school.admin, 'students', ['Name,Class,Section', `Asha Rao,${className},A`]);
+
+    expect(await getStudents(school)).toMatchObject([{ sectionId: school.section.id }]);
+  },
+);

@@ -12,10 +12,12 @@ export function readText(cell: FilledCell): string {
   return String(cell);
 }
 
+const scientificNotation = /^\d(?:[.,](\d+))?e\+(\d+)$/i;
+
 /** A number that a spreadsheet shortened, such as 9.78044E+12. */
 export function hasLostDigits(cell: FilledCell): boolean {
   if (typeof cell === 'number') return cell >= 1e15;
-  const [, fraction = '', exponent] = /^\d(?:[.,](\d+))?e\+(\d+)$/i.exec(String(cell)) ?? [];
+  const [, fraction = '', exponent] = scientificNotation.exec(String(cell)) ?? [];
   return fraction.length < Number(exponent);
 }
 
@@ -26,7 +28,7 @@ export function readIdentifier(cell: FilledCell): string {
       'The spreadsheet rounded this to scientific notation, so digits are lost. Format the column as text and type it again.',
     );
   const text = toAsciiDigits(readText(cell)).replace(/^'|^="(.*)"$/, '$1');
-  if (/^\d\.\d+e\+\d+$/i.test(text)) return String(Number(text));
+  if (scientificNotation.test(text)) return String(Number(text.replace(',', '.')));
   if (/^\d{1,3}([, ]\d{2,3})*[, ]\d{3}(\.0+)?$|^\d+\.00?$/.test(text)) return text.replace(/[, ]|\.0+$/g, '');
   return text;
 }
@@ -36,7 +38,7 @@ export const createTextParser =
   (schema: z.ZodType<string | null | undefined>): ParserFactory<string> =>
   () =>
   (cell) => {
-    const text = readText(cell);
+    const text = scientificNotation.test(String(cell)) ? readIdentifier(cell) : readText(cell);
     return /^([-–—]+|[nN]\/[aA]|NA|NULL)$/.test(text)
       ? undefined
       : (validateValue(schema, text) ?? undefined);
