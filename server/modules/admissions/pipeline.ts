@@ -3,13 +3,13 @@ import type { Checked } from '@chalkline/domain/endpoint';
 import type { Member } from '../../context';
 import { saveChanges } from '../../db/records';
 import { conflict, found, invalid } from '../../http/errors';
-import { today } from '../../time';
 import { audit } from '../audit/trail';
 import { heldFiles } from '../files/holding';
 import { sectionInScope } from '../sections/scope';
 import { admitStudent } from '../students/admit';
 import { addGuardian } from '../students/guardians';
 import { placeStudents } from '../students/membership';
+import { assertValidBirthDate } from '../students/records';
 import { invite } from '../users/invites';
 
 export const applicationColumns = `a.*, ${heldFiles('a.id')} AS "documents:json",
@@ -69,7 +69,7 @@ export function enrol(
   const { applicantName: name, guardianName, guardianPhone, guardianEmail } = application;
   checkStage(application, ['accepted'], 'enrolled');
   sectionInScope(ctx, sectionId);
-  if (dob > today(ctx)) throw invalid('dob', 'A date of birth cannot be in the future');
+  assertValidBirthDate(ctx, dob);
 
   const student = admitStudent(ctx, { name, dob, email, phone });
   for (const [field, guardians] of [

@@ -4,7 +4,7 @@ import { page } from '../../http/paging';
 import { commitOnce } from '../../http/repeats';
 import { asyncRoute, route } from '../../http/route';
 import { today } from '../../time';
-import { studentColumns, visibleStudent } from '../students/scope';
+import { getStudentColumns, visibleStudent } from '../students/scope';
 import { defaulterSource, getDuesParams, getDuesReport, isInClassSql } from './dues';
 import { getInstitutionTotals } from './ledger';
 import { countMismatchedOrders } from './orderRecords';
@@ -30,7 +30,7 @@ export const reportRoutes = [
       params,
     );
     const defaulters = page<api.Defaulter>(ctx.db, query, {
-      select: `${studentColumns}, d.overdue, d.oldestDueDate,
+      select: `${getStudentColumns()}, d.overdue, d.oldestDueDate,
         (SELECT remindedOn FROM feeReminders WHERE studentId = s.id) AS remindedOn`,
       from: `${defaulterSource} CROSS JOIN students s ON s.id = d.studentId CROSS JOIN users u ON u.id = s.userId`,
       where: [isInClassSql],
@@ -42,7 +42,7 @@ export const reportRoutes = [
 
   route(api.listCreditHolders, ({ db, institution }, query) =>
     page<api.CreditHolder>(db, query, {
-      select: `${studentColumns}, c.credit`,
+      select: `${getStudentColumns()}, c.credit`,
       from: `(SELECT studentId, sum(credit) AS credit FROM feeLedger WHERE institutionId = @scope AND credit <> 0 GROUP BY studentId) c
         CROSS JOIN students s ON s.id = c.studentId CROSS JOIN users u ON u.id = s.userId`,
       where: ['c.credit > 0'],

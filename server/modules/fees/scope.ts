@@ -2,7 +2,7 @@ import { isFamily } from '@chalkline/domain/access';
 import type { Student } from '@chalkline/domain/students';
 import type { Member, Scoped } from '../../context';
 import { found } from '../../http/errors';
-import { maySeeStudent, studentColumns } from '../students/scope';
+import { getStudentColumns, maySeeStudent } from '../students/scope';
 
 /** A SQL condition, needing `getScopeParams`, on a table with `institutionId` and `studentId`. */
 export const getScopeCondition = (ctx: Member, alias: string): string =>
@@ -16,7 +16,7 @@ export const getScopeParams = ({ institution, user }: Member) => ({ scope: insti
 export const getStudentInScope = ({ db, institution }: Scoped, id: string): Student =>
   found(
     db.get<Student>(
-      `SELECT ${studentColumns} FROM students s JOIN users u ON u.id = s.userId WHERE s.id = ? AND s.institutionId = ?`,
+      `SELECT ${getStudentColumns()} FROM students s JOIN users u ON u.id = s.userId WHERE s.id = ? AND s.institutionId = ?`,
       id,
       institution.id,
     ),

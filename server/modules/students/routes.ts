@@ -11,8 +11,8 @@ import { userById, userInScope } from '../users/records';
 import { buildUserMatch, usersMatching } from '../users/search';
 import { addGuardian, parentWithPhone, removeGuardian } from './guardians';
 import { placeStudents } from './membership';
-import { getStudentRecord } from './records';
-import { maySeeStudent, studentColumns, visibleStudent } from './scope';
+import { assertValidBirthDate, getStudentRecord } from './records';
+import { getStudentColumns, maySeeStudent, visibleStudent } from './scope';
 
 export const studentRoutes = [
   route(api.listStudents, (ctx, query) => {
@@ -22,7 +22,7 @@ export const studentRoutes = [
     const scope = ctx.institution.id;
     const wholeInstitution = ctx.user.role === 'admin' && !sectionId && !guardianId;
     return page<api.Student>(ctx.db, query, {
-      select: studentColumns,
+      select: getStudentColumns(ctx.user),
       from: `${usersMatching(q)} ${q ? 'CROSS JOIN' : 'JOIN'} students s ON s.userId = u.id`,
       where: [
         // The plus keeps SQLite from walking the institution to find a handful of students.
@@ -41,6 +41,7 @@ export const studentRoutes = [
 
   route(api.updateStudent, (ctx, { id, name, ...changes }) => {
     const student = visibleStudent(ctx, id);
+    assertValidBirthDate(ctx, changes.dob);
     saveChanges(ctx.db, 'students', student, changes);
     if (name && name !== student.name) changeAccount(ctx, userById(ctx, student.userId), { name });
     return getStudentRecord(ctx, id);
