@@ -1,12 +1,13 @@
 import type { Checked } from '@chalkline/domain/endpoint';
 import type { CalendarEvent, createEvent, updateEvent } from '@chalkline/domain/events/events';
 import { formatEventPeriod } from '@chalkline/domain/events/format';
-import type { Member } from '../../context';
+import type { Member, Scoped } from '../../context';
 import { newId } from '../../db/db';
 import { saveChanges } from '../../db/records';
+import { nameKey } from '../../db/search';
 import { invalid } from '../../http/errors';
 import { instant } from '../../time';
-import { resolveAudience } from '../messages/audience';
+import { resolveAudience, type AudienceEntries } from '../messages/audience';
 import { sendNotice, type Notice } from '../messages/notices';
 import { getVisibleEvent, toInstant } from './records';
 
@@ -60,4 +61,18 @@ export function removeEvent(ctx: Member, id: string): void {
     body: `${event.title} (${formatEventPeriod(event)}) is cancelled.`,
   });
   ctx.db.run('DELETE FROM events WHERE id = ?', id);
+}
+
+export function renameEventClass({ db, institution }: Scoped, oldName: string, newName: string): void {
+  const oldEntryKey = nameKey(`class:${oldName}`);
+  const events = db.all<{ id: string; version: number; entries: AudienceEntries }>(
+    'SELECT id, version, audienceEntries AS "entries:json" FROM events WHERE institutionId = ?',
+    institution.id,
+  );
+  for (const event of events) {
+    const index = event.entries.findIndex(({ entry }) => nameKey(entry) === oldEntryKey);
+    if (index < 0) continue;
+    const audienceEntries = event.entries.with(index, { entry: `class:${newName}`, label: newName });
+    saveChanges(db, 'events', event, { audienceEntries });
+  }
 }

@@ -4,6 +4,7 @@ import { newId } from '../../db/db';
 import { saveChanges } from '../../db/records';
 import { nameKey } from '../../db/search';
 import { conflict, taken } from '../../http/errors';
+import { propagateClassRename } from './classRename';
 import { sectionInScope } from './scope';
 
 type Naming = Pick<Section, 'className' | 'name' | 'year'>;
@@ -43,5 +44,6 @@ export function changeSection(
     throw conflict('A section with students or a timetable stays in its year.');
   }
   saveChanges(ctx.db, 'sections', before, { ...naming, version: changes.version });
+  propagateClassRename(ctx, before, naming.className);
   return sectionInScope(ctx, id);
 }
