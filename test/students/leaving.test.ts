@@ -1,5 +1,7 @@
 import { getRegister } from '@chalkline/domain/attendance/registers';
 import { getClearance, issueCertificate, listCertificates, recordLeaving } from '@chalkline/domain/leaving';
+import { createBook, createCopy } from '@chalkline/domain/library/books';
+import { createHold, getHold } from '@chalkline/domain/library/holds';
 import { createLoan, returnLoan } from '@chalkline/domain/library/loans';
 import { moveStudent, updateStudent } from '@chalkline/domain/students';
 import { expect } from 'vitest';
@@ -86,4 +88,16 @@ test('an issued certificate is unchanged by later edits', async ({ school }) => 
   await school.admin.call(updateStudent, { id, name: 'Samuel Student' });
 
   expect((await school.admin.call(listCertificates, { id })).items).toEqual([expected]);
+});
+
+test("a leaver's waiting hold gives way to the next in the queue", async ({ school }) => {
+  const leaver = await school.enrolStudent();
+  const { id: bookId } = await school.admin.call(createBook, { title: 'Atlas', author: '' });
+  await leaver.client.call(createHold, { bookId });
+  const nextHold = await school.teacher.call(createHold, { bookId });
+  await school.admin.call(recordLeaving, { id: leaver.id, reason: 'Moved away' });
+
+  await school.admin.call(createCopy, { id: bookId, barcode: 'B1' });
+
+  expect((await school.teacher.call(getHold, { id: nextHold.id })).status).toBe('ready');
 });

@@ -32,21 +32,23 @@ export function releaseHold(
 }
 
 /**
- * Lapses the book's expired holds, cancels those of deactivated users, and then sets the available
- * copies aside for the waiting holds, oldest first.
+ * Lapses the book's expired holds, cancels those of leavers and deactivated users, and then sets the
+ * available copies aside for the waiting holds, oldest first.
  */
 export function advanceQueue(ctx: Scoped, bookId: string): void {
   const { db } = ctx;
-  const openHolds = db.all<{ id: string; userId: string; expiresAt: string | null; active: boolean }>(
-    `SELECT h.id, h.userId, h.expiresAt, u.active AS "active:bool" FROM holds h JOIN users u ON u.id = h.userId
+  const openHolds = db.all<{ id: string; userId: string; expiresAt: string | null; eligible: boolean }>(
+    `SELECT h.id, h.userId, h.expiresAt,
+       u.active AND NOT EXISTS (SELECT 1 FROM students WHERE userId = u.id AND sectionId IS NULL) AS "eligible:bool"
+     FROM holds h JOIN users u ON u.id = h.userId
      WHERE h.bookId = ? AND h.status IN ('waiting', 'ready') ORDER BY h.id`,
     bookId,
   );
-  for (const { id, expiresAt, active } of openHolds) {
+  for (const { id, expiresAt, eligible } of openHolds) {
     if (expiresAt && expiresAt <= instant(ctx)) releaseHold(ctx, id, 'lapsed');
-    else if (!active) releaseHold(ctx, id, 'cancelled');
+    else if (!eligible) releaseHold(ctx, id, 'cancelled');
   }
-  for (const { id, userId } of openHolds.filter((hold) => hold.active && !hold.expiresAt)) {
+  for (const { id, userId } of openHolds.filter((hold) => hold.eligible && !hold.expiresAt)) {
     const copyId = db.value(
       `SELECT id FROM bookCopies WHERE bookId = ? AND status = 'available' ORDER BY id`,
       bookId,
