@@ -181,10 +181,10 @@ export const listGatewayOrders = endpoint({
   reply: pageOf(gatewayOrder),
 });
 
-export const resolveMismatch = endpoint({
+export const resolvePayment = endpoint({
   method: 'POST',
   path: '/payments/:id/resolve',
-  summary: 'Record how a mismatched online payment was resolved, and mark it failed',
+  summary: 'Mark as failed an online payment that is mismatched, or still pending after 30 minutes',
   access: feeOffice,
   input: z.object({ reason }),
   reply: payment,

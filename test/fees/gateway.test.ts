@@ -7,13 +7,13 @@ import {
   getReceipt,
   listGatewayOrders,
   listPayments,
-  resolveMismatch,
+  resolvePayment,
   reversePayment,
   updateGatewaySettings,
 } from '@chalkline/domain/fees/payments';
 import { getHome } from '@chalkline/domain/home';
 import { buildServer } from '@chalkline/server/app';
-import { minutes } from '@chalkline/server/time';
+import { days, minutes } from '@chalkline/server/time';
 import { expect } from 'vitest';
 import { test as testWithoutGateway } from '../support/apiTest';
 import { test } from './feeApiTest';
@@ -109,7 +109,7 @@ test('a resolved mismatch is not flagged again', async ({ school: { admin }, gat
   const { id, gatewayOrderId } = await debtor.payOnline(2000);
   gateway.setStatus(gatewayOrderId, 'succeeded', { amount_received: 100 });
   await admin.call(checkPayment, { id });
-  await admin.call(resolveMismatch, { id, reason: 'Refunded at the gateway' });
+  await admin.call(resolvePayment, { id, reason: 'Refunded at the gateway' });
   await admin.call(checkPayment, { id });
   expect((await admin.call(listGatewayOrders, { view: 'mismatched' })).items).toEqual([]);
 });
@@ -215,4 +215,44 @@ testWithoutGateway('with no gateway, an online payment is 409 and nothing is sto
   const debtor = await createDebtor(school);
   await expect(debtor.payOnline(2000)).rejects.toThrow(/409.*pay at the office/);
   expect((await debtor.parent.call(listPayments, {})).items).toEqual([]);
+});
+
+test('resolving an unanswered payment lets its invoice be voided', async ({
+  server,
+  school: { admin },
+  gateway,
+  debtor,
+}) => {
+  const { id } = await debtor.payOnline(2000);
+  gateway.setAvailable(false);
+  await runJobsAfter(server, minutes(30));
+
+  await admin.call(resolvePayment, { id, reason: 'No answer' });
+
+  expect((await admin.call(voidInvoice, { id: debtor.invoice.id, reason: 'Mistake' })).voided).toBe(true);
+});
+
+test('a payment cannot be resolved while its page is open', async ({ server, school, debtor }) => {
+  const { id } = await debtor.payOnline(2000);
+  server.clock.advanceBy(minutes(29));
+
+  expect((await school.admin.send(resolvePayment, { id, reason: 'No answer' })).status).toBe(409);
+});
+
+test('a resolved payment that succeeds a week later is credited without a webhook', async ({
+  server,
+  school,
+  gateway,
+  debtor,
+}) => {
+  const { id, gatewayOrderId } = await debtor.payOnline(2000);
+  gateway.setStatus(gatewayOrderId, 'requires_customer_action');
+  await runJobsAfter(server, minutes(30));
+  await school.admin.call(resolvePayment, { id, reason: 'No answer' });
+  await runJobsAfter(server, days(6));
+
+  gateway.setStatus(gatewayOrderId, 'succeeded');
+  await runJobsAfter(server, days(1));
+
+  expect((await debtor.parent.call(getInvoice, { id: debtor.invoice.id })).paid).toBe(toPaise(2000));
 });

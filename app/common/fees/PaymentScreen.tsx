@@ -1,5 +1,5 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
-import { getPayment, resolveMismatch, reversePayment, type Payment } from '@chalkline/domain/fees/payments';
+import { getPayment, resolvePayment, reversePayment, type Payment } from '@chalkline/domain/fees/payments';
 import { ReasonButton } from '@/components/fees/ReasonButton';
 import { ReceiptButton } from '@/components/fees/ReceiptButton';
 import { ReceiptDetails } from '@/components/fees/ReceiptDetails';
@@ -53,12 +53,16 @@ function OfficeActions({ payment }: { payment: Payment }) {
           successMessage="Payment reversed"
         />
       )}
-      {mismatched && (
+      {(mismatched || status === 'pending') && (
         <ReasonButton
           label="Mark as resolved"
           title="Resolve this payment"
-          warning="First refund it at the gateway, or record what was received at the counter. This marks the online payment as failed."
-          endpoint={resolveMismatch}
+          warning={
+            mismatched
+              ? 'First refund it at the gateway, or record what was received at the counter. This marks the online payment as failed.'
+              : 'This marks the payment as failed, so that its invoice can be voided. If the bank confirms it later, the money is still credited.'
+          }
+          endpoint={resolvePayment}
           id={id}
           successMessage="Payment resolved"
         />

@@ -7,7 +7,7 @@ import { asyncRoute, ok, route } from '../../http/route';
 import { audit } from '../audit/trail';
 import { getGatewayProfileId, orderColumns, requireGateway } from './orderRecords';
 import { getVisiblePayment } from './paymentRecords';
-import { resolveMismatch, syncOrder } from './settlement';
+import { resolvePayment, syncOrder } from './settlement';
 
 const getSettings = (ctx: Member) => ({ profileId: getGatewayProfileId(ctx) });
 
@@ -45,8 +45,8 @@ export const gatewayRoutes = [
     }),
   ),
 
-  route(api.resolveMismatch, (ctx, { id, reason }) => {
-    resolveMismatch(ctx, getVisiblePayment(ctx, id), reason);
+  route(api.resolvePayment, (ctx, { id, reason }) => {
+    resolvePayment(ctx, getVisiblePayment(ctx, id), reason);
     return getVisiblePayment(ctx, id);
   }),
 

@@ -1,4 +1,5 @@
 import pLimit from 'p-limit';
+import type { OrderState } from '../../adapters/gateway';
 import type { Core } from '../../context';
 import { found } from '../../http/errors';
 import { days, hours, instant, minutes } from '../../time';
@@ -9,9 +10,11 @@ const batchSize = 50;
 const concurrency = 10;
 
 /** A failure can turn into a success without a webhook, so failed orders are checked too, for three days. */
-function getNextCheckDelay({ status }: OrderRecord, ageMs: number): number | undefined {
-  if (status === 'pending') return ageMs < days(1) ? minutes(5) : hours(1);
-  return status === 'failed' && ageMs < days(3) ? Math.min(ageMs, hours(12)) : undefined;
+function getNextCheckDelay({ status }: OrderRecord, ageMs: number, state?: OrderState): number | undefined {
+  if (status === 'success') return undefined;
+  const isUnanswered = status === 'pending' || !state || state.status === 'processing';
+  if (isUnanswered) return ageMs < days(1) ? minutes(5) : hours(1);
+  return ageMs < days(3) ? Math.min(ageMs, hours(12)) : undefined;
 }
 
 async function recheckOrder(core: Core, { id, checkoutUrl }: OrderRecord) {
@@ -25,7 +28,7 @@ async function recheckOrder(core: Core, { id, checkoutUrl }: OrderRecord) {
     await syncOrder(core, id);
   }
   const order = found(findOrder(core, id), 'Payment');
-  const delayMs = getNextCheckDelay(order, core.clock.now() - Date.parse(order.createdAt));
+  const delayMs = getNextCheckDelay(order, core.clock.now() - Date.parse(order.createdAt), state);
   core.db.update('gatewayOrders', id, { nextCheckAt: delayMs === undefined ? null : instant(core, delayMs) });
 }
 

@@ -1,9 +1,10 @@
 import type { OrderState } from '../../adapters/gateway';
 import type { Core, Scoped } from '../../context';
 import { conflict, found } from '../../http/errors';
+import { instant } from '../../time';
 import { audit } from '../audit/trail';
 import { scopedTo } from '../institutions/records';
-import { findOrder, requireGateway, type OrderRecord } from './orderRecords';
+import { checkoutDurationMs, findOrder, requireGateway, type OrderRecord } from './orderRecords';
 import type { PaymentRecord, PaymentShare } from './paymentRecords';
 import { issueReceipt } from './receipts';
 import { getStudentInScope } from './scope';
@@ -66,14 +67,21 @@ export async function syncOrder(core: Core, orderId: string): Promise<OrderState
   return state;
 }
 
-export function resolveMismatch(
+/** The re-check continues for an unanswered order, so money that arrives later is still credited. */
+export function resolvePayment(
   ctx: Scoped,
-  { gatewayOrderId, mismatched }: PaymentRecord,
+  { gatewayOrderId, status, mismatched }: PaymentRecord,
   reason: string,
 ): void {
-  const order = mismatched && gatewayOrderId && findOrder(ctx, gatewayOrderId);
-  if (!order) throw conflict('This payment has no mismatch to resolve.');
-  ctx.db.update('gatewayOrders', order.id, { status: 'failed', mismatched: false, nextCheckAt: null });
+  const order = (mismatched || status === 'pending') && gatewayOrderId && findOrder(ctx, gatewayOrderId);
+  if (!order) throw conflict('This payment has nothing to resolve.');
+  if (!mismatched && order.createdAt > instant(ctx, -checkoutDurationMs))
+    throw conflict('The family may still be paying. Try again 30 minutes after the payment started.');
+  ctx.db.update('gatewayOrders', order.id, {
+    status: 'failed',
+    mismatched: false,
+    nextCheckAt: mismatched ? null : instant(ctx),
+  });
   audit(ctx, {
     action: 'payment.resolved',
     ...getAuditTarget(ctx, order),

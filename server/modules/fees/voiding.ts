@@ -36,7 +36,7 @@ export function voidInvoice(ctx: Scoped, invoice: Invoice, reason: string): void
   assertNotVoided(invoice);
   if (ctx.db.has(`SELECT 1 FROM invoices i WHERE id = ? AND ${hasPaymentSql}`, invoice.id)) {
     throw conflict(
-      'This invoice has a payment, or an online payment is pending. Reverse it, or wait for it, first.',
+      'This invoice has a payment, or an online payment is pending. Open it to reverse or resolve it first.',
     );
   }
   markVoided(ctx, invoice, reason);
