@@ -42,7 +42,6 @@ export async function buildServer(parts: Parts, webRoot?: string) {
   // Expiry is checked against the clock that was handed in.
   await app.register(jwt, { secret, verify: { ignoreExpiration: true } });
   await app.register(cookie, { hook: false });
-  await app.register(multipart);
   await app.register(rateLimit, { global: false });
   await app.register(compress, { encodings: ['gzip'], threshold: 32 * 1024, globalDecompression: false });
   await app.register(swagger, {
@@ -63,7 +62,10 @@ export async function buildServer(parts: Parts, webRoot?: string) {
   const outbox = createDispatcher(core);
   const timer = createTimer(core, jobs);
 
-  await app.register(async (api) => registerRoutes(api, core, routes));
+  await app.register(async (api) => {
+    await api.register(multipart);
+    registerRoutes(api, core, routes);
+  });
   if (webRoot) await app.register(webApp, { root: webRoot });
 
   app.addHook('onListen', async () => timer.start());
