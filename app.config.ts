@@ -38,7 +38,6 @@ export function chalklineConfig(root: string): ExpoConfig {
     plugins: [
       ...(firebaseDirectory ? firebasePlugins : []),
       'expo-font',
-      'expo-image',
       'expo-sharing',
       '@react-native-community/datetimepicker',
       ['expo-secure-store', { faceIDPermission: false }],

@@ -1,9 +1,11 @@
 import { useIsFocused, useNavigation, useRoute } from '@react-navigation/native';
+import { reloadAppAsync } from 'expo';
 import { createElement, useEffect, useState, type ComponentType } from 'react';
 import { CrashBoundary } from '@/components/crash/CrashBoundary';
 import { Screen } from '@/components/ui/Screen';
 import { ErrorState, LoadingState } from '@/components/ui/States';
 import { ScreenContext } from '@/contexts/screen';
+import { send } from '@/services/api/http';
 import type { RegisteredScreen } from './screens';
 
 const loadedComponents = new Map<string, ComponentType<object>>();
@@ -22,28 +24,37 @@ export async function prefetchScreens(screens: RegisteredScreen[]): Promise<void
   }
 }
 
+/** When the server responds but a chunk does not load, a deploy has removed it. Offline, a reload would lose the app. */
+async function reloadIfServerResponds() {
+  await send({ method: 'GET', url: '/health' });
+  await reloadAppAsync();
+}
+
 // React.lazy caches a failed import, so it could not offer Retry.
 function LazyScreen({ screen, params }: { screen: RegisteredScreen; params?: object }) {
   const [component, setComponent] = useState(() => loadedComponents.get(screen.name));
   const [failed, setFailed] = useState(false);
 
   useEffect(() => {
-    if (component || failed) return;
+    if (component) return;
     loadComponent(screen).then(
       (loadedComponent) => setComponent(() => loadedComponent),
       () => setFailed(true),
     );
-  }, [screen, component, failed]);
+  }, [screen, component]);
+
+  const retryLoad = () =>
+    loadComponent(screen).then(
+      (loadedComponent) => setComponent(() => loadedComponent),
+      reloadIfServerResponds,
+    );
 
   // Keyed by the parameters, so that state for one record never carries over to another.
   if (component) return createElement(component, { ...params, key: JSON.stringify(params) });
   return (
     <Screen>
       {failed ? (
-        <ErrorState
-          error={new Error('Check your connection, or reload the page.')}
-          onRetry={() => setFailed(false)}
-        />
+        <ErrorState error={new Error('Check your connection and try again.')} onRetry={retryLoad} />
       ) : (
         <LoadingState />
       )}

@@ -27,3 +27,12 @@ export interface ScreenDefinition<Params = never> {
 }
 
 export const defineScreen = <Params = object>(definition: ScreenDefinition<Params>) => definition;
+
+/**
+ * For screens that share one browser chunk, listed in `chunks/`. Returns a function that creates each one's `load`.
+ * Expo moves any module that two chunks import into the first load, so a topic's screens are best kept together.
+ */
+export const defineChunk =
+  <Chunk>(importChunk: () => Promise<Chunk>) =>
+  <Name extends keyof Chunk>(exportName: Name) =>
+  async () => ({ default: (await importChunk())[exportName] });

@@ -1,4 +1,4 @@
-import { Image } from 'expo-image';
+import { Image } from 'react-native';
 import logo from '@/assets/images/logo.png';
 
 export function Logo({ size }: { size: number }) {

@@ -1,6 +1,9 @@
 import { families } from '@chalkline/domain/access';
 import { academicAdmins, academicReaders, academicStaff } from '@chalkline/domain/exams/exams';
-import { defineScreen } from '../screen';
+import { defineChunk, defineScreen } from '../screen';
+
+const createExamsLoader = defineChunk(() => import('../chunks/exams'));
+const createTrainingLoader = defineChunk(() => import('../chunks/training'));
 
 export const examsScreens = {
   Curriculum: defineScreen({
@@ -8,94 +11,94 @@ export const examsScreens = {
     title: 'Curriculum',
     shortcut: 'curriculum',
     access: academicAdmins,
-    load: () => import('@/app/admin/curriculum/CurriculumScreen'),
+    load: createExamsLoader('CurriculumScreen'),
   }),
   Course: defineScreen({
     path: 'curriculum/:id',
     title: 'Course',
     access: academicAdmins,
-    load: () => import('@/app/admin/curriculum/CourseScreen'),
+    load: createExamsLoader('CourseScreen'),
   }),
   Exams: defineScreen({
     path: 'exams',
     title: 'Exams',
     shortcut: 'exams',
     access: academicReaders,
-    load: () => import('@/app/common/exams/ExamsScreen'),
+    load: createExamsLoader('ExamsScreen'),
   }),
   NewExam: defineScreen({
     path: 'exams/new',
     title: 'New exam',
     access: academicAdmins,
-    load: () => import('@/app/admin/exams/NewExamScreen'),
+    load: createExamsLoader('NewExamScreen'),
   }),
   Exam: defineScreen({
     path: 'exams/:id',
     title: 'Exam',
     access: academicReaders,
-    load: () => import('@/app/common/exams/ExamScreen'),
+    load: createExamsLoader('ExamScreen'),
   }),
   EditExam: defineScreen({
     path: 'exams/:id/edit',
     title: 'Edit exam',
     access: academicAdmins,
-    load: () => import('@/app/admin/exams/EditExamScreen'),
+    load: createExamsLoader('EditExamScreen'),
   }),
   MarkSheet: defineScreen({
     path: 'exams/:id/marks',
     title: 'Mark sheet',
     access: academicStaff,
-    load: () => import('@/app/common/exams/MarkSheetScreen'),
+    load: createExamsLoader('MarkSheetScreen'),
   }),
   Results: defineScreen({
     path: 'results',
     title: 'Results',
     shortcut: 'results',
     access: families,
-    load: () => import('@/app/student/results/ResultsScreen'),
+    load: createExamsLoader('ResultsScreen'),
   }),
   ReportCards: defineScreen({
     path: 'exams/report-cards',
     title: 'Report cards',
     access: academicStaff,
-    load: () => import('@/app/common/results/ReportCardsScreen'),
+    load: createExamsLoader('ReportCardsScreen'),
   }),
   Outcomes: defineScreen({
     path: 'outcomes',
     title: 'Outcomes',
     shortcut: 'outcomes',
     access: [...academicReaders, 'trustAdmin'],
-    load: () => import('@/app/common/outcomes/OutcomesScreen'),
+    load: createExamsLoader('OutcomesScreen'),
   }),
   ClassOutcomes: defineScreen({
     path: 'outcomes/:sectionId/:courseId',
     title: 'Class outcomes',
     access: academicStaff,
-    load: () => import('@/app/common/outcomes/ClassOutcomesScreen'),
+    load: createExamsLoader('ClassOutcomesScreen'),
   }),
   Training: defineScreen({
     path: 'training',
     title: 'Classroom training',
     shortcut: 'training',
     access: academicReaders,
-    load: () => import('@/app/common/training/TrainingScreen'),
+    load: createTrainingLoader('TrainingScreen'),
   }),
   NewModule: defineScreen({
     path: 'training/new',
     title: 'New module',
     access: academicStaff,
-    load: () => import('@/app/common/training/NewModuleScreen'),
+    load: createTrainingLoader('NewModuleScreen'),
   }),
   Module: defineScreen({
     path: 'training/:id',
     title: 'Module',
     access: academicReaders,
-    load: () => import('@/app/common/training/ModuleScreen'),
+    load: createTrainingLoader('ModuleScreen'),
   }),
   EditModule: defineScreen({
     path: 'training/:id/edit',
     title: 'Edit module',
     access: academicStaff,
-    load: () => import('@/app/common/training/EditModuleScreen'),
+    load: createTrainingLoader('EditModuleScreen'),
   }),
 };

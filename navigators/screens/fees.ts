@@ -1,6 +1,8 @@
 import { families } from '@chalkline/domain/access';
 import { feeOffice, feeViewers } from '@chalkline/domain/fees/access';
-import { defineScreen } from '../screen';
+import { defineChunk, defineScreen } from '../screen';
+
+const createFeesLoader = defineChunk(() => import('../chunks/fees'));
 
 export const feesScreens = {
   Fees: defineScreen({
@@ -8,117 +10,117 @@ export const feesScreens = {
     title: 'Fees',
     shortcut: 'fees',
     access: families,
-    load: () => import('@/app/student/fees/FeesScreen'),
+    load: createFeesLoader('FeesScreen'),
   }),
   Checkout: defineScreen({
     path: 'fees/checkout/:id',
     title: 'Pay fees',
     access: families,
-    load: () => import('@/app/student/fees/CheckoutScreen'),
+    load: createFeesLoader('CheckoutScreen'),
   }),
   Invoice: defineScreen({
     path: 'fees/invoices/:id',
     title: 'Invoice',
     access: feeViewers,
-    load: () => import('@/app/common/fees/InvoiceScreen'),
+    load: createFeesLoader('InvoiceScreen'),
   }),
   Payment: defineScreen({
     path: 'fees/payments/:id',
     title: 'Payment',
     access: feeViewers,
-    load: () => import('@/app/common/fees/PaymentScreen'),
+    load: createFeesLoader('PaymentScreen'),
   }),
   FeeLedger: defineScreen({
     path: 'fees/ledger/:studentId',
     title: 'Ledger',
     access: feeViewers,
-    load: () => import('@/app/common/fees/LedgerScreen'),
+    load: createFeesLoader('LedgerScreen'),
   }),
   FeeOffice: defineScreen({
     path: 'fees',
     title: 'Fees',
     shortcut: 'fees',
     access: feeOffice,
-    load: () => import('@/app/admin/fees/FeeOfficeScreen'),
+    load: createFeesLoader('FeeOfficeScreen'),
   }),
   FeeCounter: defineScreen({
     path: 'fees/counter',
     title: 'Fee counter',
     shortcut: 'counter',
     access: feeOffice,
-    load: () => import('@/app/admin/fees/FeeCounterScreen'),
+    load: createFeesLoader('FeeCounterScreen'),
   }),
   FeeHeads: defineScreen({
     path: 'fees/heads',
     title: 'Fee heads',
     access: feeOffice,
-    load: () => import('@/app/admin/fees/FeeHeadsScreen'),
+    load: createFeesLoader('FeeHeadsScreen'),
   }),
   FeeHead: defineScreen({
     path: 'fees/heads/:id',
     title: 'Fee head',
     access: feeOffice,
-    load: () => import('@/app/admin/fees/FeeHeadScreen'),
+    load: createFeesLoader('FeeHeadScreen'),
   }),
   GenerateInvoices: defineScreen({
     path: 'fees/generate',
     title: 'Generate invoices',
     access: feeOffice,
-    load: () => import('@/app/admin/fees/GenerateInvoicesScreen'),
+    load: createFeesLoader('GenerateInvoicesScreen'),
   }),
   Invoices: defineScreen({
     path: 'fees/invoices',
     title: 'Invoices',
     access: feeOffice,
-    load: () => import('@/app/admin/fees/InvoicesScreen'),
+    load: createFeesLoader('InvoicesScreen'),
   }),
   Receipts: defineScreen({
     path: 'fees/receipts',
     title: 'Receipts',
     access: feeOffice,
-    load: () => import('@/app/admin/fees/ReceiptsScreen'),
+    load: createFeesLoader('ReceiptsScreen'),
   }),
   OnlinePayments: defineScreen({
     path: 'fees/online',
     title: 'Online payments',
     access: feeOffice,
-    load: () => import('@/app/admin/fees/OnlinePaymentsScreen'),
+    load: createFeesLoader('OnlinePaymentsScreen'),
   }),
   Takings: defineScreen({
     path: 'fees/takings',
     title: "Day's takings",
     access: feeOffice,
-    load: () => import('@/app/admin/fees/TakingsScreen'),
+    load: createFeesLoader('TakingsScreen'),
   }),
   FeeReports: defineScreen({
     path: 'fees/reports',
     title: 'Collections and dues',
     access: feeOffice,
-    load: () => import('@/app/admin/fees/FeeReportsScreen'),
+    load: createFeesLoader('FeeReportsScreen'),
   }),
   Defaulters: defineScreen({
     path: 'fees/defaulters',
     title: 'Defaulters',
     access: feeOffice,
-    load: () => import('@/app/admin/fees/DefaultersScreen'),
+    load: createFeesLoader('DefaultersScreen'),
   }),
   Waivers: defineScreen({
     path: 'fees/waivers',
     title: 'Waivers',
     access: feeOffice,
-    load: () => import('@/app/admin/fees/WaiversScreen'),
+    load: createFeesLoader('WaiversScreen'),
   }),
   Credits: defineScreen({
     path: 'fees/credit',
     title: 'Credit',
     access: feeOffice,
-    load: () => import('@/app/admin/fees/CreditsScreen'),
+    load: createFeesLoader('CreditsScreen'),
   }),
   TrustFees: defineScreen({
     path: 'fees',
     title: 'Fees',
     shortcut: 'fees',
     access: ['trustAdmin'],
-    load: () => import('@/app/trust/fees/TrustFeesScreen'),
+    load: createFeesLoader('TrustFeesScreen'),
   }),
 };

@@ -1,6 +1,8 @@
 import { members } from '@chalkline/domain/access';
 import { librarians } from '@chalkline/domain/library/access';
-import { defineScreen } from '../screen';
+import { defineChunk, defineScreen } from '../screen';
+
+const createLibraryLoader = defineChunk(() => import('../chunks/library'));
 
 export const libraryScreens = {
   Library: defineScreen({
@@ -8,37 +10,37 @@ export const libraryScreens = {
     title: 'Library',
     shortcut: 'library',
     access: members,
-    load: () => import('@/app/common/library/LibraryScreen'),
+    load: createLibraryLoader('LibraryScreen'),
   }),
   Book: defineScreen({
     path: 'library/books/:id',
     title: 'Book',
     access: members,
-    load: () => import('@/app/common/library/BookScreen'),
+    load: createLibraryLoader('BookScreen'),
   }),
   PastLoans: defineScreen({
     path: 'library/past-loans/:userId',
     title: 'Past loans',
     access: members,
-    load: () => import('@/app/common/library/PastLoansScreen'),
+    load: createLibraryLoader('PastLoansScreen'),
   }),
   LibraryDesk: defineScreen({
     path: 'library/desk',
     title: 'Library desk',
     shortcut: 'libraryDesk',
     access: librarians,
-    load: () => import('@/app/admin/library/DeskScreen'),
+    load: createLibraryLoader('DeskScreen'),
   }),
   Circulation: defineScreen({
     path: 'library/circulation',
     title: 'Loans and holds',
     access: librarians,
-    load: () => import('@/app/admin/library/CirculationScreen'),
+    load: createLibraryLoader('CirculationScreen'),
   }),
   Labels: defineScreen({
     path: 'library/labels',
     title: 'Barcode labels',
     access: librarians,
-    load: () => import('@/app/admin/library/LabelsScreen'),
+    load: createLibraryLoader('LabelsScreen'),
   }),
 };

@@ -1,6 +1,8 @@
 import { staff } from '@chalkline/domain/access';
 import { payrollAdmins } from '@chalkline/domain/payroll/access';
-import { defineScreen } from '../screen';
+import { defineChunk, defineScreen } from '../screen';
+
+const createPayrollLoader = defineChunk(() => import('../chunks/payroll'));
 
 export const payrollScreens = {
   Payroll: defineScreen({
@@ -8,51 +10,51 @@ export const payrollScreens = {
     title: 'Payroll',
     shortcut: 'payroll',
     access: payrollAdmins,
-    load: () => import('@/app/admin/payroll/PayrollScreen'),
+    load: createPayrollLoader('PayrollScreen'),
   }),
   PayrollRun: defineScreen({
     path: 'payroll/runs/:id',
     title: 'Payroll run',
     access: payrollAdmins,
-    load: () => import('@/app/admin/payroll/PayrollRunScreen'),
+    load: createPayrollLoader('PayrollRunScreen'),
   }),
   Salary: defineScreen({
     path: 'payroll/salaries/:userId',
     title: 'Salary',
     access: payrollAdmins,
-    load: () => import('@/app/admin/payroll/SalaryScreen'),
+    load: createPayrollLoader('SalaryScreen'),
   }),
   PayrollTotals: defineScreen({
     path: 'payroll/totals',
     title: 'Payroll',
     shortcut: 'payroll',
     access: ['trustAdmin'],
-    load: () => import('@/app/trust/payroll/PayrollTotalsScreen'),
+    load: createPayrollLoader('PayrollTotalsScreen'),
   }),
   Payslips: defineScreen({
     path: 'payslips',
     title: 'My payslips',
     shortcut: 'payslips',
     access: staff,
-    load: () => import('@/app/common/payroll/PayslipsScreen'),
+    load: createPayrollLoader('PayslipsScreen'),
   }),
   Payslip: defineScreen({
     path: 'payslips/:id',
     title: 'Payslip',
     access: staff,
-    load: () => import('@/app/common/payroll/PayslipScreen'),
+    load: createPayrollLoader('PayslipScreen'),
   }),
   Leave: defineScreen({
     path: 'leave',
     title: 'Leave',
     shortcut: 'leave',
     access: staff,
-    load: () => import('@/app/common/leave/LeaveScreen'),
+    load: createPayrollLoader('LeaveScreen'),
   }),
   LeaveRequest: defineScreen({
     path: 'leave/:id',
     title: 'Leave request',
     access: staff,
-    load: () => import('@/app/common/leave/LeaveRequestScreen'),
+    load: createPayrollLoader('LeaveRequestScreen'),
   }),
 };

@@ -4,7 +4,8 @@ import helmet from '@fastify/helmet';
 import staticFiles from '@fastify/static';
 import type { FastifyInstance } from 'fastify';
 
-const hidden = { schema: { hide: true } };
+// `publishWebBuild` has already compressed the files.
+const routeOptions = { schema: { hide: true }, compress: false } as const;
 
 /** Serves the browser build under /app/, if there is one. */
 export async function webApp(app: FastifyInstance, { root }: { root: string }) {
@@ -22,10 +23,11 @@ export async function webApp(app: FastifyInstance, { root }: { root: string }) {
       },
     },
   });
-  await app.register(staticFiles, { root, serve: false });
+  await app.register(staticFiles, { root, serve: false, preCompressed: true });
 
-  for (const entrance of ['/', '/app']) app.get(entrance, hidden, (_, reply) => reply.redirect('/app/'));
-  app.get<{ Params: { '*': string } }>('/app/*', hidden, (request, reply) => {
+  for (const entrance of ['/', '/app'])
+    app.get(entrance, routeOptions, (_, reply) => reply.redirect('/app/'));
+  app.get<{ Params: { '*': string } }>('/app/*', routeOptions, (request, reply) => {
     const file = request.params['*'];
     const namedByContent = /^(_expo|assets)\//.test(file);
     if (namedByContent) return reply.sendFile(file, { maxAge: '1y', immutable: true });

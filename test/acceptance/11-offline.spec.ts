@@ -40,9 +40,9 @@ feeTest(
   'offline before Fees has loaded, the pay button is still shown disabled',
   async ({ school, signInAs }) => {
     const page = await signInAs((await createDebtor(school)).parent);
-    // Screens are prefetched in order after sign-in, and Checkout follows Fees.
+    // Screens are prefetched in order after sign-in, and the library follows Fees.
     await page.waitForFunction(() =>
-      performance.getEntriesByType('resource').some(({ name }) => name.includes('/CheckoutScreen')),
+      performance.getEntriesByType('resource').some(({ name }) => name.includes('/library-')),
     );
 
     await page.context().setOffline(true);

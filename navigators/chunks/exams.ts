@@ -1,0 +1,11 @@
+export { default as CourseScreen } from '@/app/admin/curriculum/CourseScreen';
+export { default as CurriculumScreen } from '@/app/admin/curriculum/CurriculumScreen';
+export { default as EditExamScreen } from '@/app/admin/exams/EditExamScreen';
+export { default as NewExamScreen } from '@/app/admin/exams/NewExamScreen';
+export { default as ExamScreen } from '@/app/common/exams/ExamScreen';
+export { default as ExamsScreen } from '@/app/common/exams/ExamsScreen';
+export { default as MarkSheetScreen } from '@/app/common/exams/MarkSheetScreen';
+export { default as ClassOutcomesScreen } from '@/app/common/outcomes/ClassOutcomesScreen';
+export { default as OutcomesScreen } from '@/app/common/outcomes/OutcomesScreen';
+export { default as ReportCardsScreen } from '@/app/common/results/ReportCardsScreen';
+export { default as ResultsScreen } from '@/app/student/results/ResultsScreen';

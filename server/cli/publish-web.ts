@@ -1,0 +1,3 @@
+import { publishWebBuild } from '../http/webBuild';
+
+await publishWebBuild('.build/export', 'dist');
