@@ -4,11 +4,13 @@ import { Platform } from 'react-native';
 import { confirmDiscard } from '@/services/feedback';
 
 /** Asks before a screen with unsaved work is left. */
-export function useLeaveGuard(unsaved: boolean): void {
+export function useLeaveGuard(unsaved: boolean, onDiscard?: () => void): void {
   const navigation = useNavigation();
 
   usePreventRemove(unsaved, async ({ data }) => {
-    if (await confirmDiscard()) navigation.dispatch(data.action);
+    if (!(await confirmDiscard())) return;
+    onDiscard?.();
+    navigation.dispatch(data.action);
   });
 
   useEffect(() => {

@@ -4,10 +4,11 @@ import { acceptsMarks, publishExam } from '@chalkline/domain/exams/exams';
 import { getMarkSheet, type MarkSheet } from '@chalkline/domain/exams/marks';
 import { ExamCard } from '@/components/exams/ExamCard';
 import { CellFocus, type EntryDirection } from '@/components/exams/markSheet/CellFocus';
-import { getCellKey } from '@/components/exams/markSheet/cells';
+import { getCellKey, type Cells } from '@/components/exams/markSheet/cells';
 import { EntryControls } from '@/components/exams/markSheet/EntryControls';
 import { MarkGrid } from '@/components/exams/markSheet/MarkGrid';
 import { SheetStatus } from '@/components/exams/markSheet/SheetStatus';
+import { UnsavedMarksGuard } from '@/components/exams/markSheet/UnsavedMarksGuard';
 import { useMarkSheetForm } from '@/components/exams/markSheet/useMarkSheetForm';
 import { PublishActions } from '@/components/exams/ReviewActions';
 import { MarkSheetExport } from '@/components/exports/MarkSheetExport';
@@ -23,6 +24,9 @@ const directionOptions: Option<EntryDirection>[] = [
   { value: 'down', label: 'Column by column' },
   { value: 'across', label: 'Student by student' },
 ];
+
+// Formik deep-clones `initialValues` on every keystroke, so useMarkSheetForm sets the cells instead.
+const initialCells: Cells = {};
 
 function MarkSheetForm({ sheet }: { sheet: MarkSheet }) {
   const nav = useNav();
@@ -77,7 +81,7 @@ function MarkSheetForm({ sheet }: { sheet: MarkSheet }) {
   return (
     <Formik
       innerRef={formikRef}
-      initialValues={form.initialCells}
+      initialValues={initialCells}
       validateOnChange={false}
       onSubmit={form.submitSheet}
     >
@@ -94,6 +98,7 @@ function MarkSheetForm({ sheet }: { sheet: MarkSheet }) {
         footer={editable ? entryControls : publishable && <PublishActions exam={sheet} />}
       >
         <MarkGrid sheet={sheet} cellFocus={cellFocus} summary={summary} />
+        <UnsavedMarksGuard store={form.unsavedMarksStore} />
         <MarkSheetExport sheet={sheet} />
       </Screen>
     </Formik>

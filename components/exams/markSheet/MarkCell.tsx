@@ -1,11 +1,10 @@
-import { FastField, type FastFieldProps } from 'formik';
-import { useEffect, useRef, useState } from 'react';
+import { memo, useEffect, useRef, useState } from 'react';
 import { Platform, TextInput, View, type FocusEvent, type TextInputKeyPressEvent } from 'react-native';
 import { fontStyles, Text } from '@/components/ui/Text';
 import { radius, tint } from '@/constants/theme';
 import { themedStyles } from '@/contexts/appearance';
 import type { CellFocus } from './CellFocus';
-import { blankCell, hasConflict, isEdited, validateCellText, type Cell } from './cells';
+import { hasConflict, isEdited, validateCellText, type Cell } from './cells';
 
 /** Rows have a fixed height, which follows the system's text size up to this factor. */
 export const maxFontScale = 1.5;
@@ -17,16 +16,23 @@ interface MarkCellProps {
   cellKey: string;
   label: string;
   maxMarks: number;
+  width: number;
   cellFocus: CellFocus;
-}
-
-interface CellInputProps extends MarkCellProps {
   cell: Cell;
   required: boolean;
-  onChange(cell: Cell): void;
+  onChange(cellKey: string, cell: Cell): unknown;
 }
 
-function CellInput({ cellKey, label, maxMarks, cellFocus, cell, required, onChange }: CellInputProps) {
+export const MarkCell = memo(function MarkCell({
+  cellKey,
+  label,
+  maxMarks,
+  width,
+  cellFocus,
+  cell,
+  required,
+  onChange,
+}: MarkCellProps) {
   const styles = useStyles();
   const inputRef = useRef<TextInput>(null);
   const [focused, setFocused] = useState(false);
@@ -55,7 +61,7 @@ function CellInput({ cellKey, label, maxMarks, cellFocus, cell, required, onChan
   }
 
   return (
-    <View style={styles.cell}>
+    <View style={[styles.cell, { width }]}>
       <TextInput
         ref={inputRef}
         aria-label={label}
@@ -71,7 +77,7 @@ function CellInput({ cellKey, label, maxMarks, cellFocus, cell, required, onChan
         submitBehavior="submit"
         // react-native-web does not read submitBehavior.
         blurOnSubmit={false}
-        onChangeText={(text) => onChange({ ...cell, text })}
+        onChangeText={(text) => onChange(cellKey, { ...cell, text })}
         onSubmitEditing={() => cellFocus.advanceFocus()}
         onKeyPress={handleKeyPress}
         onFocus={handleFocus}
@@ -98,29 +104,13 @@ function CellInput({ cellKey, label, maxMarks, cellFocus, cell, required, onChan
       ) : null}
     </View>
   );
-}
+});
 
-/** FastField renders its child again only when this cell's own value changes. */
-export function MarkCell(props: MarkCellProps) {
-  return (
-    <FastField name={props.cellKey}>
-      {({ field, meta, form }: FastFieldProps<Cell | undefined>) => (
-        <CellInput
-          {...props}
-          cell={field.value ?? blankCell}
-          required={meta.touched}
-          onChange={(cell) => void form.setFieldValue(field.name, cell)}
-        />
-      )}
-    </FastField>
-  );
-}
-
-export function LockedMarkCell({ label, text }: { label: string; text: string }) {
+export function LockedMarkCell({ label, text, width }: { label: string; text: string; width: number }) {
   const styles = useStyles();
   const displayText = text === 'A' ? 'Absent' : text;
   return (
-    <View accessible role="group" aria-label={`${label}: ${displayText}`} style={styles.cell}>
+    <View accessible role="group" aria-label={`${label}: ${displayText}`} style={[styles.cell, { width }]}>
       <Text weight="semibold" align="center" muted={text === 'A'} maxFontSizeMultiplier={maxFontScale}>
         {displayText}
       </Text>
@@ -129,7 +119,7 @@ export function LockedMarkCell({ label, text }: { label: string; text: string })
 }
 
 const useStyles = themedStyles((colors) => ({
-  cell: { flex: 1, justifyContent: 'center', paddingVertical: 4, paddingRight: 6 },
+  cell: { justifyContent: 'center', paddingVertical: 4, paddingRight: 6 },
   input: {
     ...fontStyles.semibold,
     flex: 1,

@@ -1,3 +1,4 @@
+import { useFormikContext } from 'formik';
 import { memo, type ReactNode } from 'react';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { acceptsMarks, type ExamComponent } from '@chalkline/domain/exams/exams';
@@ -39,35 +40,60 @@ function LabelCell({ title, caption, align }: { title: string; caption: string; 
   );
 }
 
-interface CellRowProps {
+interface RowPosition {
+  top: number;
+  rowHeight: number;
+}
+
+const NameRow = memo(function NameRow({ student, top, rowHeight }: RowPosition & { student: RosterStudent }) {
+  const styles = useStyles();
+  return (
+    <View style={[styles.row, styles.positioned, { top, height: rowHeight }]}>
+      <LabelCell title={student.name} caption={`No. ${student.admissionNo}`} />
+    </View>
+  );
+});
+
+interface RowCellsProps {
   student: RosterStudent;
   components: ExamComponent[];
   /** Given for a sheet that no longer accepts marks. */
   lockedCells?: Cells;
   cellFocus: CellFocus;
-  top: number;
-  rowHeight: number;
   columnWidth: number;
 }
 
-const CellRow = memo(function CellRow(props: CellRowProps) {
-  const { student, components, lockedCells, cellFocus, top, rowHeight, columnWidth } = props;
+/** Renders on every keystroke, so it returns only cells, which are memoised. */
+function RowCells({ student, components, lockedCells, cellFocus, columnWidth }: RowCellsProps) {
+  const { values: cells, touched, setFieldValue } = useFormikContext<Cells>();
+  return components.map(({ name, maxMarks }, position) => {
+    const cellKey = getCellKey(student.id, position);
+    const cell = (lockedCells ?? cells)[cellKey];
+    const label = `${student.name}, ${name}`;
+    if (!cell) return null;
+    if (lockedCells)
+      return <LockedMarkCell key={cellKey} label={label} text={cell.text} width={columnWidth} />;
+    return (
+      <MarkCell
+        key={cellKey}
+        cellKey={cellKey}
+        label={label}
+        maxMarks={maxMarks}
+        width={columnWidth}
+        cellFocus={cellFocus}
+        cell={cell}
+        required={cellKey in touched}
+        onChange={setFieldValue}
+      />
+    );
+  });
+}
+
+const CellRow = memo(function CellRow({ top, rowHeight, ...props }: RowPosition & RowCellsProps) {
   const styles = useStyles();
   return (
     <View style={[styles.row, styles.positioned, { top, height: rowHeight }]}>
-      {components.map(({ name, maxMarks }, position) => {
-        const cellKey = getCellKey(student.id, position);
-        const label = `${student.name}, ${name}`;
-        return (
-          <View key={`${name} ${maxMarks}`} style={{ width: columnWidth }}>
-            {lockedCells ? (
-              <LockedMarkCell label={label} text={lockedCells[cellKey]?.text ?? ''} />
-            ) : (
-              <MarkCell cellKey={cellKey} label={label} maxMarks={maxMarks} cellFocus={cellFocus} />
-            )}
-          </View>
-        );
-      })}
+      <RowCells {...props} />
     </View>
   );
 });
@@ -129,9 +155,7 @@ export function MarkGrid({ sheet, cellFocus, summary }: MarkGridProps) {
       <View style={[styles.body, wide && styles.inset, { height: students.length * rowHeight }]}>
         <View style={{ width: nameWidth }}>
           {mountedRows.map(({ student, top }) => (
-            <View key={student.id} style={[styles.row, styles.positioned, { top, height: rowHeight }]}>
-              <LabelCell title={student.name} caption={`No. ${student.admissionNo}`} />
-            </View>
+            <NameRow key={student.id} student={student} top={top} rowHeight={rowHeight} />
           ))}
         </View>
         <ScrollView

@@ -6,7 +6,6 @@ import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { Row, Stack } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
-import { useLeaveGuard } from '@/hooks/useLeaveGuard';
 import type { PropsWithChildren } from 'react';
 import {
   countCompleteRows,
@@ -18,12 +17,11 @@ import {
   type Cells,
 } from './cells';
 
-/** The counter: the only part of the screen that follows every keystroke. `children` sit beside it. */
+/** The counter, which follows every keystroke. `children` sit beside it. */
 export function SheetStatus({ sheet, children }: PropsWithChildren<{ sheet: MarkSheet }>) {
-  const { values: cells, isSubmitting, setValues } = useFormikContext<Cells>();
+  const { values: cells, setValues } = useFormikContext<Cells>();
   const editedCount = Object.values(cells).filter(isEdited).length;
   const conflictCount = countConflicts(cells);
-  useLeaveGuard(editedCount > 0 && !isSubmitting);
 
   if (!acceptsMarks(sheet)) {
     return editedCount > 0 ? (

@@ -1,4 +1,4 @@
-import { useEffect, useRef, useState } from 'react';
+import { startTransition, useEffect, useEffectEvent, useRef, useState } from 'react';
 import {
   type LayoutChangeEvent,
   type NativeScrollEvent,
@@ -29,6 +29,8 @@ interface Viewport {
 const maxMountedCells = 120;
 /** Rows mounted beyond each edge of the viewport while scrolling. Typing needs none. */
 const scrollOverscan = 6;
+/** The rows that a phone shows below the summary. They mount before the viewport is measured. */
+const initialRowRange = { first: 0, last: 4 };
 
 /** The scroll offset nearest to `offset` that shows `length` points from `start`. */
 const getOffsetToReveal = (offset: number, viewportLength: number, start: number, length: number) =>
@@ -49,7 +51,7 @@ export function useGridViewport(size: GridSize, cellFocus: CellFocus) {
   const columnScrollerRef = useRef<ScrollView>(null);
   const headerScrollerRef = useRef<ScrollView>(null);
   const viewport = useRef<Viewport>({ x: 0, y: 0, width: 0, height: 0, summaryHeight: 0 });
-  const [rowRange, setRowRange] = useState({ first: 0, last: scrollOverscan });
+  const [rowRange, setRowRange] = useState(initialRowRange);
   const [focusedRowIndex, setFocusedRowIndex] = useState(-1);
 
   // Unmounting the focused row would close the keyboard, and Tab needs its neighbours.
@@ -57,6 +59,16 @@ export function useGridViewport(size: GridSize, cellFocus: CellFocus) {
     rowCount * columnCount <= maxMountedCells ||
     (index >= rowRange.first && index <= rowRange.last) ||
     Math.abs(index - focusedRowIndex) <= 1;
+
+  const mountRowsAroundFocus = useEffectEvent((rowIndex: number) => {
+    function updateRows() {
+      setRowRange(getRowRange(viewport.current, rowHeight, 0));
+      setFocusedRowIndex(rowIndex);
+    }
+    // When the next keystroke's row is already mounted, the rest can wait until this one has painted.
+    if ([rowIndex - 1, rowIndex, rowIndex + 1].every(isRowMounted)) startTransition(updateRows);
+    else updateRows();
+  });
 
   useEffect(() => {
     cellFocus.setFocusListener((rowIndex, columnIndex) => {
@@ -72,8 +84,7 @@ export function useGridViewport(size: GridSize, cellFocus: CellFocus) {
       if (y !== viewport.current.y) rowScrollerRef.current?.scrollTo({ y, animated: false });
       if (x !== viewport.current.x) columnScrollerRef.current?.scrollTo({ x, animated: false });
       viewport.current = { ...viewport.current, x, y };
-      setRowRange(getRowRange(viewport.current, rowHeight, 0));
-      setFocusedRowIndex(rowIndex);
+      mountRowsAroundFocus(rowIndex);
     });
   }, [cellFocus, rowHeight, columnWidth]);
 
@@ -101,7 +112,8 @@ export function useGridViewport(size: GridSize, cellFocus: CellFocus) {
     { nativeEvent: { layout } }: LayoutChangeEvent,
   ) {
     viewport.current[name] = name === 'width' ? layout.width : layout.height;
-    mountRowsAroundViewport();
+    // A transition, so that the overscan rows do not delay the first paint or keystroke.
+    startTransition(mountRowsAroundViewport);
   }
 
   return {

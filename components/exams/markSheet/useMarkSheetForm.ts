@@ -1,11 +1,12 @@
 import type { FormikProps } from 'formik';
-import { useEffect, useRef, useState } from 'react';
+import { useEffect, useEffectEvent, useLayoutEffect, useRef, useState } from 'react';
 import { saveMarks, submitMarks, type MarkSheet } from '@chalkline/domain/exams/marks';
 import { counted } from '@chalkline/domain/words';
 import { useNav } from '@/hooks/useNav';
+import { useProfile } from '@/hooks/useProfile';
 import { useWrite } from '@/hooks/useWrite';
 import { ApiError } from '@/services/api/http';
-import { confirm, couldNotSave, reasonOf, toast } from '@/services/feedback';
+import { confirm, couldNotSave, reasonOf, toast, toastFailure } from '@/services/feedback';
 import type { CellFocus } from './CellFocus';
 import {
   countConflicts,
@@ -15,6 +16,7 @@ import {
   validateCellText,
   type Cells,
 } from './cells';
+import { UnsavedMarksStore } from './UnsavedMarksStore';
 
 export interface SheetError {
   message: string;
@@ -60,22 +62,35 @@ const confirmSubmit = () =>
 /** Saving and submitting. It reaches the form through `formikRef`, so that typing does not render the caller. */
 export function useMarkSheetForm(sheet: MarkSheet, cellFocus: CellFocus) {
   const nav = useNav();
+  const { user } = useProfile();
   const writeDraft = useWrite(saveMarks);
   const writeSubmission = useWrite(submitMarks);
   const formikRef = useRef<FormikProps<Cells>>(null);
   const mergedVersion = useRef(sheet.version);
-  const [initialCells] = useState(() => mergeSavedMarks(sheet, {}));
+  const [unsavedMarksStore] = useState(() => new UnsavedMarksStore(user.id, sheet.id));
   const [error, setError] = useState<SheetError>();
 
-  useEffect(() => {
+  // A layout effect, so that the first frame already has the marks.
+  useLayoutEffect(() => {
     if (sheet.version < mergedVersion.current) return;
     mergedVersion.current = sheet.version;
     void formikRef.current?.setValues((cells) => mergeSavedMarks(sheet, cells));
   }, [sheet]);
 
+  const restoreCells = useEffectEvent((storedCells: Cells) => {
+    void formikRef.current?.setValues((cells) => mergeSavedMarks(sheet, { ...cells, ...storedCells }));
+  });
+
+  useEffect(() => {
+    unsavedMarksStore.readCells().then(
+      (storedCells) => storedCells && restoreCells(storedCells),
+      () => toastFailure('Unsaved marks on this device could not be read.'),
+    );
+  }, [unsavedMarksStore]);
+
   /** Undefined when a cell blocks the request or the user declines to overwrite. */
   async function prepareRequest(requireAll: boolean) {
-    const cells = formikRef.current?.values ?? initialCells;
+    const cells = formikRef.current?.values ?? {};
     const input = { id: sheet.id, version: mergedVersion.current, marks: listEditedMarks(sheet, cells) };
     const blockingError = findBlockingError(sheet, cells, requireAll);
     setError(blockingError);
@@ -106,6 +121,7 @@ export function useMarkSheetForm(sheet: MarkSheet, cellFocus: CellFocus) {
     const input = await prepareRequest(true);
     if (!input || !(await confirmSubmit())) return;
     await writeSubmission(input).then(() => {
+      unsavedMarksStore.clearCells();
       toast('Marks submitted');
       nav.back();
     }, showSaveError);
@@ -120,7 +136,7 @@ export function useMarkSheetForm(sheet: MarkSheet, cellFocus: CellFocus) {
 
   return {
     formikRef,
-    initialCells,
+    unsavedMarksStore,
     error,
     dismissError: () => setError(undefined),
     saveDraft,
