@@ -1,9 +1,16 @@
-import { keepPreviousData, useInfiniteQuery, useQuery } from '@tanstack/react-query';
-import { use } from 'react';
+import {
+  hashKey,
+  keepPreviousData,
+  useInfiniteQuery,
+  useQuery,
+  type InfiniteData,
+} from '@tanstack/react-query';
+import { use, useEffect } from 'react';
 import type { Endpoint, Input, Page, Reply } from '@chalkline/domain/endpoint';
 import { ScreenContext } from '@/contexts/screen';
 import { request } from '@/services/api/client';
 import { isRefusal } from '@/services/api/http';
+import { queryClient } from '@/services/api/queries';
 
 export interface Read<Data> {
   data: Data | undefined;
@@ -32,6 +39,10 @@ interface Options {
 /** `false` for the input holds the read back. */
 type Asked<E extends Endpoint> = Input<E> | false;
 
+const maxPageSize = 200;
+/** Later pages have `maxPageSize`, so that a long list takes few requests to scroll and to reload. */
+const smallPageCount = 2;
+
 function useQueryOptions(endpoint: Endpoint, shape: string, input: object | false, options: Options) {
   const { keepPrevious, everyMs, snapshot } = options;
   const saved = endpoint.saved && !snapshot;
@@ -48,46 +59,68 @@ function useQueryOptions(endpoint: Endpoint, shape: string, input: object | fals
 }
 
 /** What the server now refuses is no longer shown from memory. */
-const readOf = <Data>({ error, refetch }: Omit<Read<Data>, 'data'>, data: Data | undefined): Read<Data> => ({
-  data: isRefusal(error) ? undefined : data,
-  error,
-  refetch,
-});
+const getVisibleData = <Data>(data: Data, error: Error | null) => (isRefusal(error) ? undefined : data);
 
 export function useRead<E extends Endpoint>(
   endpoint: E,
   input: Asked<E>,
   options: Options = {},
 ): Read<Reply<E>> {
-  const query = useQuery<unknown>({
+  const { data, error, refetch } = useQuery<unknown>({
     ...useQueryOptions(endpoint, 'one', input, options),
     queryFn: () => request(endpoint, input as Input<E>),
   });
-  return readOf(query, query.data as Reply<E> | undefined);
+  return { data: getVisibleData(data as Reply<E> | undefined, error), error, refetch };
 }
 
 const requestPage = <E extends Endpoint>(endpoint: E, input: object) =>
   request<Endpoint>(endpoint, input) as Promise<Page<ItemOf<E>>>;
 
+/** A list opens again at its top, and every cached page would be reloaded then. */
+function dropLaterPages(queryHash: string) {
+  const query = queryClient.getQueryCache().get<InfiniteData<unknown>>(queryHash);
+  const data = query?.state.data;
+  if (!query || !data || data.pages.length === 1 || query.isActive()) return;
+  queryClient.setQueryData(query.queryKey, {
+    pages: data.pages.slice(0, 1),
+    pageParams: data.pageParams.slice(0, 1),
+  });
+}
+
 /** A list that loads a page at a time, for `List`. `first` is the whole first reply. */
 export function usePaged<E extends Endpoint>(endpoint: E, input: Asked<E>, options: Options = {}) {
-  const query = useInfiniteQuery({
-    ...useQueryOptions(endpoint, 'paged', input, options),
-    initialPageParam: null as string | null,
-    queryFn: ({ pageParam }) => requestPage(endpoint, { ...input, after: pageParam }),
-    getNextPageParam: (last: Page<ItemOf<E>>) => last.next,
+  const queryOptions = useQueryOptions(endpoint, 'paged', input, options);
+  const { data, error, refetch, hasNextPage, isFetchingNextPage, fetchNextPage } = useInfiniteQuery({
+    ...queryOptions,
+    initialPageParam: {},
+    queryFn: ({ pageParam }) => requestPage(endpoint, { ...input, ...pageParam }),
+    getNextPageParam: ({ next }: Page<ItemOf<E>>, pages) =>
+      next ? { after: next, ...(pages.length >= smallPageCount && { limit: maxPageSize }) } : null,
   });
-  const { data, hasNextPage, isFetching, isFetchingNextPage, fetchNextPage } = query;
+  const pages = getVisibleData(data?.pages, error);
+  const items = pages?.flatMap((page) => page.items);
+
+  const queryHash = hashKey(queryOptions.queryKey);
+  // Every page of a saved list stays readable offline.
+  const { saved } = endpoint;
+  useEffect(() => (saved ? undefined : () => dropLaterPages(queryHash)), [saved, queryHash]);
+
+  async function loadNextPage() {
+    const result = await fetchNextPage({ cancelRefetch: false });
+    // During a reload, the first call only waits for that reload.
+    if (result.isSuccess && result.hasNextPage && result.data.pages.length === pages?.length)
+      await fetchNextPage({ cancelRefetch: false });
+  }
+
   return {
-    ...readOf(
-      query,
-      data?.pages.flatMap((each) => each.items),
-    ),
+    data: items,
+    error,
+    refetch,
     first: data?.pages[0] as Reply<E> | undefined,
     hasMore: hasNextPage,
     loadAll: hasNextPage && input ? () => requestAll(endpoint, input) : undefined,
     loadingMore: isFetchingNextPage,
-    loadMore: () => void (hasNextPage && !isFetching && fetchNextPage()),
+    loadMore: () => void (hasNextPage && loadNextPage()),
   };
 }
 
@@ -96,7 +129,7 @@ export async function requestAll<E extends Endpoint>(endpoint: E, input: Input<E
   const items: ItemOf<E>[] = [];
   let after: string | null = null;
   do {
-    const page: Page<ItemOf<E>> = await requestPage(endpoint, { ...input, limit: 200, after });
+    const page: Page<ItemOf<E>> = await requestPage(endpoint, { ...input, limit: maxPageSize, after });
     items.push(...page.items);
     after = page.next;
   } while (after);
@@ -109,9 +142,9 @@ export function useAll<E extends Endpoint>(
   input: Asked<E>,
   options: Options = {},
 ): Read<ItemOf<E>[]> {
-  const query = useQuery<ItemOf<E>[]>({
+  const { data, error, refetch } = useQuery<ItemOf<E>[]>({
     ...useQueryOptions(endpoint, 'all', input, options),
     queryFn: () => requestAll(endpoint, input as Input<E>),
   });
-  return readOf(query, query.data);
+  return { data: getVisibleData(data, error), error, refetch };
 }

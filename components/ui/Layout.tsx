@@ -11,7 +11,9 @@ interface StackProps extends ViewProps {
 }
 
 export function Stack({ gap = 12, grow, align, style, ...props }: StackProps) {
-  return <View {...props} style={[{ gap, alignItems: align }, grow && styles.grow, style]} />;
+  return (
+    <View {...props} style={[gap > 0 && { gap }, align && alignStyles[align], grow && styles.grow, style]} />
+  );
 }
 
 export function Row({ gap = 8, align = 'center', wrap, style, ...props }: StackProps & { wrap?: boolean }) {
@@ -49,6 +51,13 @@ export function Section({
     </Stack>
   );
 }
+
+const alignStyles = StyleSheet.create({
+  'flex-start': { alignItems: 'flex-start' },
+  center: { alignItems: 'center' },
+  'flex-end': { alignItems: 'flex-end' },
+  stretch: { alignItems: 'stretch' },
+});
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row' },

@@ -41,6 +41,8 @@ function VirtualList<Item extends object>({
       data={read.data}
       keyExtractor={getItemKey}
       renderItem={({ item, index }) => <View style={styles.inset}>{renderItem(item, index)}</View>}
+      // The phones' default. A browser's is twice this, and mounts more hidden rows than visible ones.
+      drawDistance={250}
       onEndReached={read.loadMore}
       onEndReachedThreshold={1}
       keyboardShouldPersistTaps="handled"
@@ -69,8 +71,15 @@ export function List<Item extends object>({
   empty,
   header,
   footer,
-  ...layout
+  getRow,
+  columns,
+  exportColumns,
+  onItemPress,
+  renderActions,
+  actionsWidth,
 }: BaseListProps<Item> & ItemLayout<Item>) {
+  // A rest parameter would be a new object whenever `read` or `header` changes, and every row would render again.
+  const layout = { getRow, columns, exportColumns, onItemPress, renderActions, actionsWidth };
   const styles = useStyles();
   const wide = useWide();
   useExportSheet({ columns: getListColumns(layout), items: read.data, loadAll: read.loadAll });

@@ -1,6 +1,6 @@
 import { Platform, Text as NativeText, StyleSheet, type TextProps as NativeTextProps } from 'react-native';
 import { fonts, type Tone } from '@/constants/theme';
-import { useColors } from '@/contexts/appearance';
+import { themedStyles } from '@/contexts/appearance';
 
 export interface TextProps extends NativeTextProps {
   variant?: keyof typeof variantStyles;
@@ -12,8 +12,7 @@ export interface TextProps extends NativeTextProps {
 }
 
 export function Text({ variant = 'body', weight, tone, muted, color, align, style, ...props }: TextProps) {
-  const colors = useColors();
-  const baseColor = muted ? colors.muted : colors.text;
+  const colorStyles = useColorStyles();
   return (
     <NativeText
       maxFontSizeMultiplier={2}
@@ -21,7 +20,8 @@ export function Text({ variant = 'body', weight, tone, muted, color, align, styl
       style={[
         variantStyles[variant],
         weight && fontStyles[weight],
-        { color: color ?? (tone ? colors.ink[tone] : baseColor), textAlign: align },
+        color ? { color } : colorStyles[tone ?? (muted ? 'muted' : 'text')],
+        align && alignStyles[align],
         style,
       ]}
     />
@@ -33,11 +33,22 @@ const createFontStyle = (family: string) => ({
   fontFamily: Platform.OS === 'web' ? `${family}, system-ui, sans-serif` : family,
 });
 
-export const fontStyles = {
+export const fontStyles = StyleSheet.create({
   regular: createFontStyle(fonts.regular),
   semibold: createFontStyle(fonts.semibold),
   bold: createFontStyle(fonts.bold),
-};
+});
+
+// Style sheets, because a browser converts an inline style again for each element and each render.
+const useColorStyles = themedStyles(({ ink, text, muted }) =>
+  Object.fromEntries(Object.entries({ ...ink, text, muted }).map(([name, color]) => [name, { color }])),
+);
+
+const alignStyles = StyleSheet.create({
+  left: { textAlign: 'left' },
+  center: { textAlign: 'center' },
+  right: { textAlign: 'right' },
+});
 
 const variantStyles = StyleSheet.create({
   caption: { ...fontStyles.regular, fontSize: 12, lineHeight: 16 },
