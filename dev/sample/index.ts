@@ -33,7 +33,11 @@ const featureSeeders = [
   seedImport,
 ];
 
-async function seedTrust(context: SampleContext, definitions: InstitutionDefinition[]) {
+async function seedTrust(
+  context: SampleContext,
+  definitions: InstitutionDefinition[],
+  seeders: typeof featureSeeders,
+) {
   const { server, today, setDate } = context;
   const trustAdmin = createTrust(server.core, {
     trust: 'Sahyadri Education Trust',
@@ -43,7 +47,7 @@ async function seedTrust(context: SampleContext, definitions: InstitutionDefinit
   for (const definition of definitions) {
     setDate(addDays(today, -200));
     const institution = await seedInstitution(context, new UserClient(server, trustAdmin.id), definition);
-    for (const seedFeature of featureSeeders) {
+    for (const seedFeature of seeders) {
       setDate(today);
       await seedFeature(institution);
     }
@@ -56,6 +60,7 @@ async function seedTrust(context: SampleContext, definitions: InstitutionDefinit
 export async function ensureSampleData(
   dataDirectory: string,
   definitions = institutionDefinitions,
+  seeders = featureSeeders,
 ): Promise<void> {
   if (existsSync(dataPaths(dataDirectory).database)) return;
   // Built aside and renamed, so that an interrupted run leaves no partial sample.
@@ -75,7 +80,7 @@ export async function ensureSampleData(
     clock.setTime(new Date(epochMs).toISOString());
   }
   const today = localTime(Date.now(), sampleTimezone.name).slice(0, 10);
-  await seedTrust({ server, today, setDate }, definitions);
+  await seedTrust({ server, today, setDate }, definitions, seeders);
 
   await server.app.close();
   db.close();
