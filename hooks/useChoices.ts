@@ -21,6 +21,22 @@ export function useSections(): Read<Section[]> {
   return { ...read, data };
 }
 
+/** For reports: the sections of this year and earlier ones. `section` is `selectedId`, or else the first. */
+export function useReportSections(selectedId?: string) {
+  const { currentYear } = useInstitution();
+  const sectionsRead = useAll(listSections, {});
+  const sections = sectionsRead.data?.filter(({ year }) => year <= currentYear) ?? [];
+  return {
+    sectionsRead,
+    sections,
+    section: sections.find(({ id }) => id === selectedId) ?? sections[0],
+    sectionOptions: sections.map(({ id, label, year }) => ({
+      value: id,
+      label: year === currentYear ? label : `${label} (${year})`,
+    })),
+  };
+}
+
 /** Props for a Select, which say why it is empty when it is. */
 function choicesOf<Item>(
   read: Read<Item[]>,

@@ -2,14 +2,14 @@ import { useState } from 'react';
 import { View } from 'react-native';
 import { getStudentAttendance, type StudentAttendance } from '@chalkline/domain/attendance/registers';
 import { isLowAttendance, minAttendancePercent } from '@chalkline/domain/attendance/rules';
-import { addDays, addMonths, dayNames, daysInMonth, formatMonth, weekday } from '@chalkline/domain/dates';
+import { addDays, dayNames, daysInMonth, weekday } from '@chalkline/domain/dates';
 import { useClock } from '@/hooks/useProfile';
 import { useRead } from '@/hooks/useRead';
 import { Badge } from '../ui/Badge';
 import { Card } from '../ui/Card';
-import { Stepper } from '../ui/Choices';
 import { DetailRow } from '../ui/Details';
 import { Grid, Row, Stack } from '../ui/Layout';
+import { MonthStepper } from '../ui/MonthStepper';
 import { Loaded } from '../ui/States';
 import { Text } from '../ui/Text';
 import { DayCell, dayLegend } from './DayCell';
@@ -82,11 +82,7 @@ export function AttendanceCalendar({ studentId }: { studentId: string }) {
   return (
     <>
       {read.data && <YearSummary attendance={read.data} />}
-      <Stepper
-        unit="month"
-        label={formatMonth(shownMonth)}
-        onStep={(delta) => setMonth(addMonths(shownMonth, delta))}
-      />
+      <MonthStepper month={shownMonth} onChange={setMonth} />
       <Loaded read={month && read.data?.month !== month ? { ...read, data: undefined } : read}>
         {(attendance) => <MonthGrid attendance={attendance} />}
       </Loaded>

@@ -6,7 +6,7 @@ import { topics } from '@/constants/topics';
 import { useWide } from '@/contexts/appearance';
 import { useNav } from '@/hooks/useNav';
 import { usePaged } from '@/hooks/useRead';
-import { SectionFilter } from '../sections/SectionFilter';
+import { SectionFilter } from '../form/recordFilters';
 import { Grid } from '../ui/Layout';
 import { List } from '../ui/List';
 import type { Column } from '../ui/Table';

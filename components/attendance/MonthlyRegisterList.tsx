@@ -1,13 +1,13 @@
 import { useState, type ReactNode } from 'react';
 import { getMonthlyRegister, type MonthlyRow } from '@chalkline/domain/attendance/registers';
 import { addMonths, formatMonth } from '@chalkline/domain/dates';
-import { listSections } from '@chalkline/domain/sections';
 import { dotted } from '@chalkline/domain/words';
 import { topics } from '@/constants/topics';
 import { useWide } from '@/contexts/appearance';
+import { useReportSections } from '@/hooks/useChoices';
 import { useNav } from '@/hooks/useNav';
 import { useClock, useInstitution } from '@/hooks/useProfile';
-import { useAll, useRead } from '@/hooks/useRead';
+import { useRead } from '@/hooks/useRead';
 import { Button } from '../ui/Button';
 import { Stepper } from '../ui/Choices';
 import { Grid } from '../ui/Layout';
@@ -56,9 +56,7 @@ export function MonthlyRegisterList({ header }: { header: ReactNode }) {
   const { today } = useClock();
   const [chosenSectionId, setChosenSectionId] = useState<string>();
   const [chosenMonth, setChosenMonth] = useState<string>();
-  const sectionsRead = useAll(listSections, {});
-  const sections = sectionsRead.data?.filter(({ year }) => year <= institution.currentYear) ?? [];
-  const section = sections.find(({ id }) => id === chosenSectionId) ?? sections[0];
+  const { sectionsRead, sections, section, sectionOptions } = useReportSections(chosenSectionId);
   const read = useRead(getMonthlyRegister, section ? { id: section.id, month: chosenMonth } : false);
   const register = read.data;
   const month = chosenMonth ?? register?.month ?? today.slice(0, 7);
@@ -82,10 +80,7 @@ export function MonthlyRegisterList({ header }: { header: ReactNode }) {
             <Select
               hideLabel
               label="Section"
-              options={sections.map(({ id, label, year }) => ({
-                value: id,
-                label: year === institution.currentYear ? label : `${label} (${year})`,
-              }))}
+              options={sectionOptions}
               value={section?.id}
               onChange={chooseSection}
             />

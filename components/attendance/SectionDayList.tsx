@@ -7,11 +7,12 @@ import { topics } from '@/constants/topics';
 import { useWide } from '@/contexts/appearance';
 import { useNav } from '@/hooks/useNav';
 import { useClock } from '@/hooks/useProfile';
-import { Badge, type BadgeProps } from '../ui/Badge';
+import { type BadgeProps } from '../ui/Badge';
 import { IconButton } from '../ui/Button';
 import { DateInput } from '../ui/DateInput';
 import { Grid, Row, Stack } from '../ui/Layout';
 import { List } from '../ui/List';
+import { createStatusColumn } from '../ui/statusColumn';
 import type { Column } from '../ui/Table';
 import { countColumns } from './presentation';
 import { UnsentRegisters } from './UnsentRegisters';
@@ -31,12 +32,7 @@ const describeCounts = (section: SectionDay) =>
 
 const columns: Column<SectionDay>[] = [
   { title: 'Section', flex: 2, getValue: (section) => section.label },
-  {
-    title: 'Register',
-    flex: 1.5,
-    getValue: (section) => getBadge(section).label,
-    renderCell: (section) => <Badge {...getBadge(section)} />,
-  },
+  createStatusColumn(getBadge, { title: 'Register', flex: 1.5 }),
   { title: 'Students', format: 'number', getValue: (section) => section.studentCount },
   ...countColumns,
 ];

@@ -3,8 +3,8 @@ import { createPayment } from '@chalkline/domain/fees/payments';
 import { useOnline } from '@/hooks/useOnline';
 import { MoneyField, TextField } from '../form/fields';
 import { EndpointSheet, SheetButton } from '../form/Form';
+import { ReasonButton } from '../form/ReasonButton';
 import { counterDefaults, CounterPaymentFields, toCounterInput } from './CounterPaymentForm';
-import { ReasonButton } from './ReasonButton';
 
 /** The office's buttons for an invoice that is not voided. */
 export function InvoiceActions({ invoice: { id, balance } }: { invoice: Invoice }) {
@@ -16,7 +16,7 @@ export function InvoiceActions({ invoice: { id, balance } }: { invoice: Invoice 
         title="Void this invoice"
         warning="It stops being owed, and its fee heads can be billed again. This cannot be undone."
         endpoint={voidInvoice}
-        id={id}
+        input={{ id }}
         successMessage="Invoice voided"
       />
       {balance > 0 && (

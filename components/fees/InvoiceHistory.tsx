@@ -5,12 +5,12 @@ import { dotted } from '@chalkline/domain/words';
 import { useNav } from '@/hooks/useNav';
 import { useMoney } from '@/hooks/useProfile';
 import { useAll } from '@/hooks/useRead';
+import { ReasonButton } from '../form/ReasonButton';
 import { Section } from '../ui/Layout';
 import { Loaded } from '../ui/States';
 import { Table } from '../ui/Table';
 import { Text } from '../ui/Text';
 import { getPaymentBadge, methodLabels, reversedBadge } from './labels';
-import { ReasonButton } from './ReasonButton';
 
 export function InvoicePayments({ invoiceId }: { invoiceId: string }) {
   const nav = useNav();
@@ -62,7 +62,7 @@ export function InvoiceWaivers({ invoiceId }: { invoiceId: string }) {
               title="Reverse this waiver"
               warning={`${formatAmount(amount)} will be owed again.`}
               endpoint={reverseWaiver}
-              id={id}
+              input={{ id }}
               successMessage="Waiver reversed"
             />
           )

@@ -5,16 +5,10 @@ import type { Student } from '@chalkline/domain/students';
 import { dotted } from '@chalkline/domain/words';
 import { useNav } from '@/hooks/useNav';
 import { useMoney } from '@/hooks/useProfile';
-import { Badge, type BadgeProps } from '../ui/Badge';
+import { createStatusColumn } from '../ui/statusColumn';
 import type { Column, ItemLayout } from '../ui/Table';
 import { Text } from '../ui/Text';
 import { feeTopics, getInvoiceBadge, getPaymentBadge, methodLabels, reversedBadge } from './labels';
-
-export const createStatusColumn = <Item,>(getBadge: (item: Item) => BadgeProps): Column<Item> => ({
-  title: 'Status',
-  getValue: (item) => getBadge(item).label,
-  renderCell: (item) => <Badge {...getBadge(item)} />,
-});
 
 export const studentNameColumn: Column<{ studentName: string }> = {
   title: 'Student',
@@ -75,10 +69,7 @@ export function useReceiptLayout({ showStudent = false } = {}): ItemLayout<Recei
       ...(showStudent ? officeColumns : []),
       { title: 'Method', flex: 0.8, getValue: ({ method }) => methodLabels[method] },
       { title: 'Amount', format: 'money', getValue: ({ amount }) => amount },
-      {
-        ...createStatusColumn(({ reversed }) => getPaymentBadge({ status: 'success', reversed })),
-        flex: 1.1,
-      },
+      createStatusColumn(({ reversed }) => getPaymentBadge({ status: 'success', reversed }), { flex: 1.1 }),
     ],
     getRow: (receipt) => ({
       title: showStudent ? receipt.studentName : receipt.receiptNo,

@@ -16,6 +16,7 @@ import { Card } from '../ui/Card';
 import { Chips } from '../ui/Choices';
 import { Row, Section, Stack } from '../ui/Layout';
 import { CardList, List } from '../ui/List';
+import { createStatusColumn } from '../ui/statusColumn';
 import type { Column } from '../ui/Table';
 import { Text } from '../ui/Text';
 import { outcomeBadges } from './presentation';
@@ -37,12 +38,7 @@ function RowDetails({ row: { outcome, detail, problem } }: { row: PreviewRow }) 
 const columns: Column<PreviewRow>[] = [
   { title: 'Row', flex: 0.4, getValue: ({ row }) => row },
   { title: 'Name', flex: 1.5, getValue: ({ label }) => label },
-  {
-    title: 'Outcome',
-    flex: 0.9,
-    getValue: ({ outcome }) => outcomeBadges[outcome].label,
-    renderCell: ({ outcome }) => <Badge {...outcomeBadges[outcome]} />,
-  },
+  createStatusColumn(({ outcome }) => outcomeBadges[outcome], { title: 'Outcome', flex: 0.9 }),
   {
     title: 'Details',
     flex: 4.5,

@@ -1,8 +1,7 @@
 import { approveLeaveRequest, rejectLeaveRequest, type LeaveRequest } from '@chalkline/domain/payroll/leave';
 import { useNav } from '@/hooks/useNav';
 import { ActionButton } from '../form/ActionButton';
-import { TextField } from '../form/fields';
-import { EndpointSheet, SheetButton } from '../form/Form';
+import { ReasonButton } from '../form/ReasonButton';
 
 /** Decides a request or changes its decision, then returns to the list, where the next request waits. */
 export function DecisionButtons({ leave: { id, version, status, paid } }: { leave: LeaveRequest }) {
@@ -32,22 +31,17 @@ export function DecisionButtons({ leave: { id, version, status, paid } }: { leav
         />
       )}
       {status === 'pending' && (
-        <SheetButton
-          variant="danger"
+        <ReasonButton
           label="Reject"
-          renderSheet={(close) => (
-            <EndpointSheet
-              title="Reject leave"
-              submitLabel="Reject leave"
-              endpoint={rejectLeaveRequest}
-              initialValues={{ id, version, note: '' }}
-              successMessage="Leave rejected"
-              onSuccess={returnToList}
-              onClose={close}
-            >
-              <TextField name="note" label="Note" hint="Say why. They will see this." multiline autoFocus />
-            </EndpointSheet>
-          )}
+          title="Reject leave"
+          submitLabel="Reject leave"
+          endpoint={rejectLeaveRequest}
+          input={{ id, version }}
+          fieldName="note"
+          hint="Say why. They will see this."
+          multiline
+          successMessage="Leave rejected"
+          onSuccess={returnToList}
         />
       )}
     </>

@@ -4,11 +4,11 @@ import { topics } from '@/constants/topics';
 import { useNav } from '@/hooks/useNav';
 import { usePaged } from '@/hooks/useRead';
 import { catalogueColumns } from '../exports/reportColumns';
-import { Badge } from '../ui/Badge';
 import { Chips } from '../ui/Choices';
 import { List } from '../ui/List';
 import { SearchBox } from '../ui/SearchBox';
 import type { Action } from '../ui/States';
+import { createStatusColumn } from '../ui/statusColumn';
 import type { Column } from '../ui/Table';
 import { getAvailabilityBadge } from './badges';
 
@@ -16,11 +16,7 @@ const columns: Column<Book>[] = [
   { title: 'Title', flex: 2.2, getValue: (book) => book.title },
   { title: 'Author', flex: 1.5, getValue: (book) => book.author },
   { title: 'ISBN', getValue: (book) => book.isbn },
-  {
-    title: 'Copies',
-    getValue: (book) => getAvailabilityBadge(book).label,
-    renderCell: (book) => <Badge {...getAvailabilityBadge(book)} />,
-  },
+  createStatusColumn(getAvailabilityBadge, { title: 'Copies' }),
 ];
 
 const availabilityOptions = [

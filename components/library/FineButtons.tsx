@@ -1,38 +1,11 @@
 import { payFine, reopenFine, waiveFine, type Loan } from '@chalkline/domain/library/loans';
 import { useMoney } from '@/hooks/useProfile';
 import { ActionButton } from '../form/ActionButton';
-import { TextField } from '../form/fields';
-import { EndpointSheet, SheetButton } from '../form/Form';
+import { ReasonButton } from '../form/ReasonButton';
 
 interface FineButtonsProps {
   loan: Loan;
   onSuccess?(): void;
-}
-
-interface ReasonButtonProps extends FineButtonsProps {
-  label: string;
-  endpoint: typeof waiveFine | typeof reopenFine;
-  successMessage: string;
-}
-
-function ReasonButton({ loan, label, ...formProps }: ReasonButtonProps) {
-  return (
-    <SheetButton
-      variant="secondary"
-      label={label}
-      renderSheet={(close) => (
-        <EndpointSheet
-          {...formProps}
-          title={label}
-          submitLabel={label}
-          initialValues={{ id: loan.id, reason: '' }}
-          onClose={close}
-        >
-          <TextField name="reason" label="Reason" autoFocus />
-        </EndpointSheet>
-      )}
-    />
-  );
 }
 
 /** Renders nothing for a loan without a fine. */
@@ -42,7 +15,8 @@ export function FineButtons({ loan, onSuccess }: FineButtonsProps) {
   if (loan.fineStatus !== 'unpaid') {
     return (
       <ReasonButton
-        loan={loan}
+        variant="secondary"
+        input={{ id: loan.id }}
         label="Reopen fine"
         endpoint={reopenFine}
         successMessage="Fine reopened"
@@ -53,7 +27,8 @@ export function FineButtons({ loan, onSuccess }: FineButtonsProps) {
   return (
     <>
       <ReasonButton
-        loan={loan}
+        variant="secondary"
+        input={{ id: loan.id }}
         label="Waive fine"
         endpoint={waiveFine}
         successMessage="Fine waived"

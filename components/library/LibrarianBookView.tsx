@@ -7,11 +7,11 @@ import { topics } from '@/constants/topics';
 import { useNav } from '@/hooks/useNav';
 import { useAll, usePaged } from '@/hooks/useRead';
 import { DeleteButton } from '../form/ActionButton';
-import { Badge } from '../ui/Badge';
 import { Button, ButtonRow } from '../ui/Button';
 import { Section } from '../ui/Layout';
 import { List } from '../ui/List';
 import { Screen } from '../ui/Screen';
+import { createStatusColumn } from '../ui/statusColumn';
 import { Table, type Column } from '../ui/Table';
 import { AddCopiesSheet } from './AddCopiesSheet';
 import { copyBadges } from './badges';
@@ -25,11 +25,7 @@ const copyColumns: Column<Copy>[] = [
   { title: 'Barcode', getValue: (copy) => copy.barcode },
   { title: 'Borrower', flex: 1.5, getValue: (copy) => copy.borrowerName },
   { title: 'Due', format: 'date', getValue: (copy) => copy.dueAt },
-  {
-    title: 'Status',
-    getValue: ({ status }) => copyBadges[status].label,
-    renderCell: ({ status }) => <Badge {...copyBadges[status]} />,
-  },
+  createStatusColumn(({ status }) => copyBadges[status]),
 ];
 
 export function LibrarianBookView({ book }: { book: Book }) {

@@ -2,8 +2,8 @@ import { useState, type ReactNode } from 'react';
 import type { Loan } from '@chalkline/domain/library/loans';
 import { topics } from '@/constants/topics';
 import type { PagedRead } from '@/hooks/useRead';
-import { Badge } from '../ui/Badge';
 import { List } from '../ui/List';
+import { createStatusColumn } from '../ui/statusColumn';
 import type { Column } from '../ui/Table';
 import { getLoanBadge } from './badges';
 import { LoanSheet } from './LoanSheet';
@@ -20,12 +20,7 @@ const getColumns = (showBorrower: boolean): Column<Loan>[] => [
   { title: 'Barcode', getValue: (loan) => loan.barcode },
   { title: 'Due', format: 'date', getValue: (loan) => loan.dueAt },
   { title: 'Fine', flex: 0.5, format: 'money', getValue: (loan) => loan.fine || null },
-  {
-    title: 'Status',
-    flex: 1.2,
-    getValue: (loan) => getLoanBadge(loan).label,
-    renderCell: (loan) => <Badge {...getLoanBadge(loan)} />,
-  },
+  createStatusColumn(getLoanBadge, { flex: 1.2 }),
 ];
 
 interface LoanListProps {

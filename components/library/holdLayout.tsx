@@ -1,6 +1,6 @@
 import type { Hold } from '@chalkline/domain/library/holds';
 import { dotted } from '@chalkline/domain/words';
-import { Badge } from '../ui/Badge';
+import { createStatusColumn } from '../ui/statusColumn';
 import type { Column, ItemLayout } from '../ui/Table';
 import { describeHoldTiming, getHoldBadge } from './badges';
 import { CancelHoldButton } from './CancelHoldButton';
@@ -13,11 +13,7 @@ const queueColumns: Column<Hold>[] = [
   { title: 'Class or post', flex: 1.3, getValue: (hold) => hold.borrowerDetail },
   { title: 'Copy', getValue: (hold) => hold.barcode },
   { title: 'When', flex: 1.6, getValue: describeHoldTiming },
-  {
-    title: 'Status',
-    getValue: (hold) => getHoldBadge(hold).label,
-    renderCell: (hold) => <Badge {...getHoldBadge(hold)} />,
-  },
+  createStatusColumn(getHoldBadge),
 ];
 
 /** The holds on one book, for a librarian. */

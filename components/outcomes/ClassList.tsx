@@ -9,10 +9,10 @@ import { topics } from '@/constants/topics';
 import { useNav } from '@/hooks/useNav';
 import { useInstitution, useProfile } from '@/hooks/useProfile';
 import { usePaged, useRead } from '@/hooks/useRead';
+import { SectionFilter } from '../form/recordFilters';
 import { YearChips } from '../results/YearChips';
-import { SectionFilter } from '../sections/SectionFilter';
-import { Badge } from '../ui/Badge';
 import { List } from '../ui/List';
+import { createStatusColumn } from '../ui/statusColumn';
 import type { Column } from '../ui/Table';
 import { flaggedBadge, onTrackBadge } from './attainmentDisplay';
 import { FlagRuleNote } from './FlagRuleNote';
@@ -25,11 +25,7 @@ const getClassBadge = ({ flaggedCount }: ClassAttainment) =>
 const columns: Column<ClassAttainment>[] = [
   { title: 'Section', getValue: (item) => item.sectionLabel },
   { title: 'Course', flex: 1.6, getValue: (item) => item.courseTitle },
-  {
-    title: 'Status',
-    getValue: (item) => getClassBadge(item).label,
-    renderCell: (item) => <Badge {...getClassBadge(item)} />,
-  },
+  createStatusColumn(getClassBadge),
   { title: 'Outcomes assessed', format: 'number', getValue: (item) => item.outcomeCount },
   { title: 'Reach targets', format: 'percent', getValue: (item) => item.percentReached },
 ];

@@ -5,7 +5,7 @@ import { useClock } from '@/hooks/useProfile';
 import { useFormField } from '../form/fields';
 import { EndpointSheet } from '../form/Form';
 import { Labeled } from '../ui/Input';
-import { MonthStepper } from './MonthStepper';
+import { MonthStepper } from '../ui/MonthStepper';
 
 function MonthField() {
   const { value, error, setValue } = useFormField<string>('month');

@@ -5,19 +5,15 @@ import { topics } from '@/constants/topics';
 import { useNav } from '@/hooks/useNav';
 import { useMoney } from '@/hooks/useProfile';
 import type { PagedRead } from '@/hooks/useRead';
-import { Badge } from '../ui/Badge';
 import { List } from '../ui/List';
 import type { Action } from '../ui/States';
+import { createStatusColumn } from '../ui/statusColumn';
 import type { Column } from '../ui/Table';
 import { runBadges } from './runBadges';
 
 const columns: Column<PayrollRun>[] = [
   { title: 'Month', flex: 1.3, getValue: ({ month }) => formatMonth(month) },
-  {
-    title: 'Status',
-    getValue: ({ status }) => runBadges[status].label,
-    renderCell: ({ status }) => <Badge {...runBadges[status]} />,
-  },
+  createStatusColumn(({ status }) => runBadges[status]),
   { title: 'Paid on', format: 'date', getValue: (run) => run.paidOn },
   { title: 'Staff', format: 'number', flex: 0.5, getValue: (run) => run.staffCount },
   { title: 'Gross pay', format: 'money', getValue: (run) => run.gross },

@@ -8,11 +8,11 @@ import {
 import { formatShortDate } from '@chalkline/domain/dates';
 import { dotted } from '@chalkline/domain/words';
 import { applicationBadges } from '@/components/admissions/applicationBadges';
-import { Badge } from '@/components/ui/Badge';
 import { Chips, type Option } from '@/components/ui/Choices';
 import { List } from '@/components/ui/List';
 import { Screen } from '@/components/ui/Screen';
 import { SearchBox } from '@/components/ui/SearchBox';
+import { createStatusColumn } from '@/components/ui/statusColumn';
 import type { Column } from '@/components/ui/Table';
 import { topics } from '@/constants/topics';
 import { useNav } from '@/hooks/useNav';
@@ -24,11 +24,7 @@ const columns: Column<Application>[] = [
   { title: 'Guardian', flex: 1.4, getValue: (application) => application.guardianName },
   { title: 'Phone', flex: 1.2, getValue: (application) => application.guardianPhone },
   { title: 'Applied', format: 'date', getValue: (application) => application.appliedOn },
-  {
-    title: 'Status',
-    getValue: ({ status }) => applicationBadges[status].label,
-    renderCell: ({ status }) => <Badge {...applicationBadges[status]} />,
-  },
+  createStatusColumn(({ status }) => applicationBadges[status]),
 ];
 
 export default function AdmissionsScreen() {

@@ -6,8 +6,8 @@ import { ApplicationFields } from '@/components/admissions/ApplicationFields';
 import { EnrolSheet } from '@/components/admissions/EnrolSheet';
 import { Attachments } from '@/components/files/Attachments';
 import { ActionButton, DeleteButton } from '@/components/form/ActionButton';
-import { TextField } from '@/components/form/fields';
 import { EndpointSheet, SheetButton } from '@/components/form/Form';
+import { ReasonButton } from '@/components/form/ReasonButton';
 import { InviteStatus } from '@/components/people/InviteStatus';
 import { Guardians } from '@/components/students/Guardians';
 import { Banner } from '@/components/ui/Banner';
@@ -43,27 +43,16 @@ function StageActions({ application }: { application: api.Application }) {
   }
   return (
     <>
-      <SheetButton
-        variant="danger"
+      <ReasonButton
         label="Reject"
-        renderSheet={(close) => (
-          <EndpointSheet
-            title="Reject application"
-            submitLabel="Reject application"
-            endpoint={api.rejectApplication}
-            initialValues={{ id, note: '' }}
-            successMessage="Application rejected"
-            onClose={close}
-          >
-            <TextField
-              name="note"
-              label="Note"
-              hint="Say why, for whoever the family asks."
-              multiline
-              autoFocus
-            />
-          </EndpointSheet>
-        )}
+        title="Reject application"
+        submitLabel="Reject application"
+        endpoint={api.rejectApplication}
+        input={{ id }}
+        fieldName="note"
+        hint="Say why, for whoever the family asks."
+        multiline
+        successMessage="Application rejected"
       />
       {status === 'submitted' && (
         <ActionButton

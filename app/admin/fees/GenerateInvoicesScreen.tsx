@@ -4,7 +4,7 @@ import { listInvoiceRuns, voidInvoiceRun, type InvoiceRun } from '@chalkline/dom
 import { counted, dotted } from '@chalkline/domain/words';
 import { GenerationPreview } from '@/components/fees/GenerationPreview';
 import { feeTopics, voidedBadge } from '@/components/fees/labels';
-import { ReasonButton } from '@/components/fees/ReasonButton';
+import { ReasonButton } from '@/components/form/ReasonButton';
 import { Badge } from '@/components/ui/Badge';
 import { Stepper } from '@/components/ui/Choices';
 import { Section } from '@/components/ui/Layout';
@@ -35,7 +35,7 @@ function RunAction({ run: { id, className, date, invoiceCount, voided } }: { run
       title={`Void ${counted(invoiceCount, 'invoice')} of ${className}`}
       warning="Their fee heads can then be billed again. Invoices with a payment are kept. This cannot be undone."
       endpoint={voidInvoiceRun}
-      id={id}
+      input={{ id }}
       onSuccess={({ voidedCount, keptCount }) =>
         toast(
           dotted(

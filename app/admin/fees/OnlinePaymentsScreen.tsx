@@ -10,7 +10,7 @@ import {
 import { formatMoney } from '@chalkline/domain/money';
 import { dotted } from '@chalkline/domain/words';
 import { feeTopics, getPaymentBadge } from '@/components/fees/labels';
-import { createStatusColumn, studentNameColumn } from '@/components/fees/layouts';
+import { studentNameColumn } from '@/components/fees/layouts';
 import { TextField } from '@/components/form/fields';
 import { EndpointSheet } from '@/components/form/Form';
 import { Banner } from '@/components/ui/Banner';
@@ -18,6 +18,7 @@ import { IconButton } from '@/components/ui/Button';
 import { Chips, type Option } from '@/components/ui/Choices';
 import { List } from '@/components/ui/List';
 import { Screen } from '@/components/ui/Screen';
+import { createStatusColumn } from '@/components/ui/statusColumn';
 import { useNav } from '@/hooks/useNav';
 import { useInstitution, useMoney, useProfile } from '@/hooks/useProfile';
 import { usePaged, useRead } from '@/hooks/useRead';

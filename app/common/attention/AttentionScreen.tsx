@@ -9,7 +9,7 @@ import { capitalised } from '@chalkline/domain/words';
 import { AttentionActions } from '@/components/attention/AttentionActions';
 import { AttentionCard } from '@/components/attention/AttentionCard';
 import { attentionColumns } from '@/components/attention/columns';
-import { SectionFilter } from '@/components/sections/SectionFilter';
+import { SectionFilter } from '@/components/form/recordFilters';
 import { Chips } from '@/components/ui/Choices';
 import { Grid, Stack } from '@/components/ui/Layout';
 import { CardList, List } from '@/components/ui/List';

@@ -4,7 +4,7 @@ import { listDiary, type DiaryEntry } from '@chalkline/domain/diary';
 import { DiaryCard } from '@/components/diary/DiaryCard';
 import { DiaryDrafts } from '@/components/diary/DiaryDrafts';
 import { ReadersSheet } from '@/components/diary/ReadersSheet';
-import { SectionFilter } from '@/components/sections/SectionFilter';
+import { SectionFilter } from '@/components/form/recordFilters';
 import { ChildSwitcher } from '@/components/students/ChildSwitcher';
 import { Stepper } from '@/components/ui/Choices';
 import { CardList } from '@/components/ui/List';

@@ -1,10 +1,10 @@
 import { useState } from 'react';
-import { addMonths, formatMonth } from '@chalkline/domain/dates';
+import { formatMonth } from '@chalkline/domain/dates';
 import { createEvent, listEvents, type CalendarEvent } from '@chalkline/domain/events/events';
 import { formatEventPeriod } from '@chalkline/domain/events/format';
 import { EventCard } from '@/components/events/EventCard';
-import { Stepper } from '@/components/ui/Choices';
 import { CardList, List } from '@/components/ui/List';
+import { MonthStepper } from '@/components/ui/MonthStepper';
 import { Screen } from '@/components/ui/Screen';
 import type { Column } from '@/components/ui/Table';
 import { topics } from '@/constants/topics';
@@ -35,13 +35,7 @@ export default function EventsScreen() {
   const listProps = {
     read,
     empty: { topic: topics.events, message: `No events in ${formatMonth(month)}`, action: createAction },
-    header: (
-      <Stepper
-        unit="month"
-        label={formatMonth(month)}
-        onStep={(delta) => setMonth(addMonths(month, delta))}
-      />
-    ),
+    header: <MonthStepper month={month} onChange={setMonth} />,
   };
   return (
     <Screen narrow={!showsTable} scrollable={false} createAction={createAction}>

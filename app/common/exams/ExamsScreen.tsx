@@ -4,18 +4,16 @@ import type { Input } from '@chalkline/domain/endpoint';
 import { createExam, listExams, type Exam } from '@chalkline/domain/exams/exams';
 import { dotted } from '@chalkline/domain/words';
 import { getExamBadge } from '@/components/exams/examBadge';
-import { SectionFilter } from '@/components/sections/SectionFilter';
+import { CourseFilter, SectionFilter } from '@/components/form/recordFilters';
 import { ChildSwitcher } from '@/components/students/ChildSwitcher';
-import { Badge } from '@/components/ui/Badge';
 import { Button } from '@/components/ui/Button';
 import { Chips } from '@/components/ui/Choices';
 import { Grid } from '@/components/ui/Layout';
 import { List } from '@/components/ui/List';
 import { Screen } from '@/components/ui/Screen';
-import { Select } from '@/components/ui/Select';
+import { createStatusColumn } from '@/components/ui/statusColumn';
 import type { Column } from '@/components/ui/Table';
 import { topics } from '@/constants/topics';
-import { useCourseChoices } from '@/hooks/useChoices';
 import { useNav } from '@/hooks/useNav';
 import { useProfile } from '@/hooks/useProfile';
 import { usePaged } from '@/hooks/useRead';
@@ -44,24 +42,8 @@ const columns: Column<Exam>[] = [
   { title: 'Exam', flex: 1.4, getValue: (exam) => exam.name },
   { title: 'Section', getValue: (exam) => exam.sectionLabel },
   { title: 'Date', format: 'date', getValue: (exam) => exam.date },
-  {
-    title: 'Status',
-    getValue: (exam) => getExamBadge(exam).label,
-    renderCell: (exam) => <Badge {...getExamBadge(exam)} />,
-  },
+  createStatusColumn(getExamBadge),
 ];
-
-function CourseFilter(props: { value: string; onChange(courseId: string): void }) {
-  const { options } = useCourseChoices();
-  return (
-    <Select
-      hideLabel
-      label="Filter by course"
-      options={[{ value: '', label: 'All courses' }, ...options]}
-      {...props}
-    />
-  );
-}
 
 export default function ExamsScreen({ filter }: { filter?: string }) {
   const nav = useNav();

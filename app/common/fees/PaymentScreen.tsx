@@ -1,9 +1,9 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
 import { getPayment, resolvePayment, reversePayment, type Payment } from '@chalkline/domain/fees/payments';
-import { ReasonButton } from '@/components/fees/ReasonButton';
 import { ReceiptButton } from '@/components/fees/ReceiptButton';
 import { ReceiptDetails } from '@/components/fees/ReceiptDetails';
 import { UnsettledPayment } from '@/components/fees/UnsettledPayment';
+import { ReasonButton } from '@/components/form/ReasonButton';
 import { Button, ButtonRow } from '@/components/ui/Button';
 import { LoadedScreen, Screen } from '@/components/ui/Screen';
 import { useNav } from '@/hooks/useNav';
@@ -49,7 +49,7 @@ function OfficeActions({ payment }: { payment: Payment }) {
           title={`Reverse ${receiptNo}`}
           warning={`Its invoices are owed again${method === 'online' ? ', and the money becomes credit' : ''}. The family is told the reason. This cannot be undone.`}
           endpoint={reversePayment}
-          id={id}
+          input={{ id }}
           successMessage="Payment reversed"
         />
       )}
@@ -63,7 +63,7 @@ function OfficeActions({ payment }: { payment: Payment }) {
               : 'This marks the payment as failed, so that its invoice can be voided. If the bank confirms it later, the money is still credited.'
           }
           endpoint={resolvePayment}
-          id={id}
+          input={{ id }}
           successMessage="Payment resolved"
         />
       )}

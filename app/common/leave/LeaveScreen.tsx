@@ -11,10 +11,10 @@ import {
 import { dotted } from '@chalkline/domain/words';
 import { formatPayType, leaveBadges } from '@/components/leave/leaveBadges';
 import { LeaveSheet } from '@/components/leave/LeaveSheet';
-import { Badge } from '@/components/ui/Badge';
 import { Chips, Segments } from '@/components/ui/Choices';
 import { List } from '@/components/ui/List';
 import { Screen } from '@/components/ui/Screen';
+import { createStatusColumn } from '@/components/ui/statusColumn';
 import type { Column, ItemLayout } from '@/components/ui/Table';
 import { topics } from '@/constants/topics';
 import { useNav } from '@/hooks/useNav';
@@ -36,11 +36,7 @@ const columns: Column<LeaveRequest>[] = [
   { title: 'Days', format: 'number', flex: 0.4, getValue: (leave) => countLeaveDays(leave) },
   { title: 'Reason', flex: 2.2, getValue: (leave) => leave.reason },
   { title: 'Pay', flex: 0.6, getValue: formatPayType },
-  {
-    title: 'Status',
-    getValue: ({ status }) => leaveBadges[status].label,
-    renderCell: ({ status }) => <Badge {...leaveBadges[status]} />,
-  },
+  createStatusColumn(({ status }) => leaveBadges[status]),
 ];
 
 const describeDuration = (leave: LeaveRequest) =>

@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
 import { RefreshControl, ScrollView, StyleSheet, View } from 'react-native';
 import { createBook } from '@chalkline/domain/library/books';
 import { BookSheet } from '@/components/library/BookSheet';
@@ -6,6 +6,7 @@ import { BorrowerAccount } from '@/components/library/BorrowerAccount';
 import { Catalogue } from '@/components/library/Catalogue';
 import { useOwnAccount } from '@/components/library/useOwnAccount';
 import { ChildSwitcher } from '@/components/students/ChildSwitcher';
+import { useLinkedChild } from '@/components/students/useLinkedChild';
 import { IconButton } from '@/components/ui/Button';
 import { Segments } from '@/components/ui/Choices';
 import { contentStyles, Screen, usePullToRefresh } from '@/components/ui/Screen';
@@ -13,7 +14,6 @@ import { gutter } from '@/constants/theme';
 import { useNav } from '@/hooks/useNav';
 import { useOnline } from '@/hooks/useOnline';
 import { useProfile } from '@/hooks/useProfile';
-import { chooseChild } from '@/services/session';
 
 /** `view=loans` opens the account, and `studentId` selects that child for a parent. */
 export default function LibraryScreen({ view, studentId }: { view?: string; studentId?: string }) {
@@ -25,9 +25,7 @@ export default function LibraryScreen({ view, studentId }: { view?: string; stud
   const { userId, account } = useOwnAccount();
   const [showAccount, setShowAccount] = useState(view === 'loans' || !online);
   const [creating, setCreating] = useState(false);
-  useEffect(() => {
-    if (studentId) chooseChild(studentId);
-  }, [studentId]);
+  useLinkedChild(studentId);
 
   const createAction = can(createBook) && { label: 'New book', onPress: () => setCreating(true) };
   const accountLabel = user.role === 'parent' ? 'Loans' : 'My loans';

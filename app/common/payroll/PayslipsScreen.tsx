@@ -2,9 +2,9 @@ import { formatMonth, formatShortDate } from '@chalkline/domain/dates';
 import { listPayslips, type Payslip } from '@chalkline/domain/payroll/payslips';
 import { registerAmounts } from '@/components/payroll/register';
 import { runBadges } from '@/components/payroll/runBadges';
-import { Badge } from '@/components/ui/Badge';
 import { List } from '@/components/ui/List';
 import { Screen } from '@/components/ui/Screen';
+import { createStatusColumn } from '@/components/ui/statusColumn';
 import type { Column } from '@/components/ui/Table';
 import { topics } from '@/constants/topics';
 import { useNav } from '@/hooks/useNav';
@@ -13,11 +13,7 @@ import { usePaged } from '@/hooks/useRead';
 
 const columns: Column<Payslip>[] = [
   { title: 'Month', flex: 1.3, getValue: ({ month }) => formatMonth(month) },
-  {
-    title: 'Status',
-    getValue: ({ status }) => runBadges[status].label,
-    renderCell: ({ status }) => <Badge {...runBadges[status]} />,
-  },
+  createStatusColumn(({ status }) => runBadges[status]),
   ...registerAmounts,
 ];
 

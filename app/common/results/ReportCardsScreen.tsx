@@ -1,7 +1,6 @@
 import { useState } from 'react';
 import { updateGradeScale } from '@chalkline/domain/results/grades';
 import { listReportCards, type ReportCard } from '@chalkline/domain/results/results';
-import { listSections } from '@chalkline/domain/sections';
 import { dotted } from '@chalkline/domain/words';
 import { formatTotalPercent } from '@/components/results/formatting';
 import { GradeScaleButton } from '@/components/results/GradeScaleButton';
@@ -14,6 +13,7 @@ import { Select } from '@/components/ui/Select';
 import { Sheet } from '@/components/ui/Sheet';
 import type { Column } from '@/components/ui/Table';
 import { topics } from '@/constants/topics';
+import { useReportSections } from '@/hooks/useChoices';
 import { useInstitution, useProfile } from '@/hooks/useProfile';
 import { useAll } from '@/hooks/useRead';
 
@@ -31,15 +31,9 @@ export default function ReportCardsScreen() {
   const { can } = useProfile();
   const [chosenSectionId, setChosenSectionId] = useState<string>();
   const [openCard, setOpenCard] = useState<ReportCard>();
-  const sectionsRead = useAll(listSections, {});
-  const sections = sectionsRead.data?.filter(({ year }) => year <= institution.currentYear);
-  const section = sections?.find(({ id }) => id === chosenSectionId) ?? sections?.[0];
+  const { sectionsRead, section, sectionOptions } = useReportSections(chosenSectionId);
   const cardsRead = useAll(listReportCards, section ? { id: section.id } : false);
   const cards = cardsRead.data ?? [];
-  const sectionOptions = (sections ?? []).map(({ id, label, year }) => ({
-    value: id,
-    label: year === institution.currentYear ? label : `${label} (${year})`,
-  }));
 
   return (
     <Screen
@@ -57,7 +51,7 @@ export default function ReportCardsScreen() {
       }
     >
       <List
-        read={section ? cardsRead : { ...sectionsRead, data: sections && cards }}
+        read={section ? cardsRead : { ...sectionsRead, data: sectionsRead.data && cards }}
         empty={{
           topic: topics.results,
           message: section ? 'No students in this section' : 'No sections yet',

@@ -1,8 +1,8 @@
 import { useState } from 'react';
 import { createApplication } from '@chalkline/domain/admissions';
 import { listStudents } from '@chalkline/domain/students';
+import { SectionFilter } from '@/components/form/recordFilters';
 import { ImportButton } from '@/components/imports/ImportButton';
-import { SectionFilter } from '@/components/sections/SectionFilter';
 import { getStudentRow, studentColumns } from '@/components/students/studentLayout';
 import { Grid } from '@/components/ui/Layout';
 import { List } from '@/components/ui/List';

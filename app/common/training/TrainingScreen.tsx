@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { listModules, type TrainingModule } from '@chalkline/domain/training/modules';
-import { SectionFilter } from '@/components/sections/SectionFilter';
+import { SectionFilter } from '@/components/form/recordFilters';
 import { ChildSwitcher } from '@/components/students/ChildSwitcher';
 import { getCompletionPercent, getStaffModuleRow } from '@/components/training/moduleStatus';
 import { StudentModules } from '@/components/training/StudentModules';

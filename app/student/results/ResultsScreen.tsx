@@ -1,11 +1,11 @@
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
 import { StudentResults } from '@/components/results/StudentResults';
 import { ChildSwitcher } from '@/components/students/ChildSwitcher';
+import { useLinkedChild } from '@/components/students/useLinkedChild';
 import { Screen } from '@/components/ui/Screen';
 import { EmptyState } from '@/components/ui/States';
 import { topics } from '@/constants/topics';
 import { useProfile } from '@/hooks/useProfile';
-import { chooseChild } from '@/services/session';
 
 /** Opens on the child who is in `sectionId`, which a notice's link names. */
 export default function ResultsScreen({ sectionId }: { sectionId?: string }) {
@@ -15,9 +15,7 @@ export default function ResultsScreen({ sectionId }: { sectionId?: string }) {
       ? undefined
       : students.find((child) => child.sectionId === sectionId)?.id,
   );
-  useEffect(() => {
-    if (linkedChildId) chooseChild(linkedChildId);
-  }, [linkedChildId]);
+  useLinkedChild(linkedChildId);
 
   return (
     <Screen narrow>

@@ -2,12 +2,13 @@ import { useState } from 'react';
 import { formatMoney, toUnits } from '@chalkline/domain/money';
 import { getPayrollTotals, type InstitutionPayroll } from '@chalkline/domain/payroll/runs';
 import { counted } from '@chalkline/domain/words';
-import { MonthStepper } from '@/components/payroll/MonthStepper';
 import { PayTotals } from '@/components/payroll/PayTotals';
 import { runBadges } from '@/components/payroll/runBadges';
-import { Badge, type BadgeProps } from '@/components/ui/Badge';
+import { type BadgeProps } from '@/components/ui/Badge';
 import { List } from '@/components/ui/List';
+import { MonthStepper } from '@/components/ui/MonthStepper';
 import { Screen } from '@/components/ui/Screen';
+import { createStatusColumn } from '@/components/ui/statusColumn';
 import type { Column } from '@/components/ui/Table';
 import { Text } from '@/components/ui/Text';
 import { topics } from '@/constants/topics';
@@ -29,11 +30,7 @@ const createAmountColumn = (title: string, field: 'gross' | 'net'): Column<Insti
 
 const columns: Column<InstitutionPayroll>[] = [
   { title: 'Institution', flex: 2, getValue: (payroll) => payroll.name },
-  {
-    title: 'Status',
-    getValue: (payroll) => getBadge(payroll).label,
-    renderCell: (payroll) => <Badge {...getBadge(payroll)} />,
-  },
+  createStatusColumn(getBadge),
   { title: 'Currency', flex: 0.6, getValue: (payroll) => payroll.currency },
   { title: 'Staff', format: 'number', flex: 0.5, getValue: (payroll) => payroll.staffCount || null },
   createAmountColumn('Gross pay', 'gross'),

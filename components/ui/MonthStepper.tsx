@@ -1,5 +1,5 @@
 import { addMonths, formatMonth } from '@chalkline/domain/dates';
-import { Stepper } from '../ui/Choices';
+import { Stepper } from './Choices';
 
 export function MonthStepper({ month, onChange }: { month: string; onChange(month: string): void }) {
   return (
