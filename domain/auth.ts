@@ -16,7 +16,6 @@ const ownStudent = z.object({
   sectionId: z.string().nullable(),
   sectionLabel: z.string().nullable(),
 });
-export type OwnStudent = z.infer<typeof ownStudent>;
 
 const signIn = z.object({
   accessToken: z.string(),

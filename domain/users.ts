@@ -32,7 +32,6 @@ export const user = z.object({
 export type User = z.infer<typeof user>;
 
 export const deliveryStatus = z.enum(['waiting', 'sent', 'failed', 'cancelled']);
-export type DeliveryStatus = z.infer<typeof deliveryStatus>;
 
 const invite = z.object({
   channel: z.enum(['email', 'sms']),

@@ -102,7 +102,7 @@ async function sendDraft(draft: Draft) {
 
 let sending = Promise.resolve();
 
-export function sendDrafts(userId: string): Promise<void> {
+function sendDrafts(userId: string): Promise<void> {
   const sendWaiting = async () => {
     for (const draft of await show(userId)) {
       if (!draft.refusal && onlineManager.isOnline()) await sendDraft(draft);

@@ -1,5 +1,5 @@
+import { sumField } from '@chalkline/domain/collections';
 import { generateInvoices, previewInvoices, type RunSummary } from '@chalkline/domain/fees/invoices';
-import { sumField } from '@chalkline/domain/fees/rules';
 import { counted, dotted } from '@chalkline/domain/words';
 import { useMoney } from '@/hooks/useProfile';
 import { useRead } from '@/hooks/useRead';

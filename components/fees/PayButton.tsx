@@ -1,7 +1,7 @@
+import { sumField } from '@chalkline/domain/collections';
 import type { FeeAccount } from '@chalkline/domain/fees/accounts';
 import type { Invoice } from '@chalkline/domain/fees/invoices';
 import { createPayment } from '@chalkline/domain/fees/payments';
-import { sumField } from '@chalkline/domain/fees/rules';
 import { useNav } from '@/hooks/useNav';
 import { useOnline } from '@/hooks/useOnline';
 import { useMoney, useProfile } from '@/hooks/useProfile';

@@ -5,7 +5,7 @@ import type { useProfile } from '@/hooks/useProfile';
 import type { ListRowProps } from '../ui/ListRow';
 import type { Stat } from '../ui/StatGrid';
 
-export interface HomePartInput {
+interface HomePartInput {
   home: Home;
   profile: ReturnType<typeof useProfile>;
   nav: Nav;

@@ -1,3 +1,4 @@
+import { sumBy } from '@chalkline/domain/collections';
 import { formatMonth } from '@chalkline/domain/dates';
 import type { Institution } from '@chalkline/domain/institutions';
 import { formatMoney } from '@chalkline/domain/money';
@@ -15,7 +16,7 @@ export async function printRegister(institution: Institution, run: PayrollRun) {
   const title = `Payroll register – ${formatMonth(run.month)}`;
   const renderSums = (rows: Payslip[]) =>
     registerAmounts.map(({ getValue }) => {
-      const sum = rows.reduce((total, payslip) => total + getValue(payslip), 0);
+      const sum = sumBy(rows, getValue);
       return html`<td class="number">${formatMoney(sum, institution)}</td>`;
     });
   function renderPayslip(payslip: Payslip) {

@@ -1,3 +1,4 @@
+import { sumBy } from '@chalkline/domain/collections';
 import { counted, dotted } from '@chalkline/domain/words';
 import type { YearEnd } from '@chalkline/domain/yearEnd/yearEnd';
 import { useNav } from '@/hooks/useNav';
@@ -24,11 +25,7 @@ export function YearEndPreview({
             tone={key === 'undecided' && counts[key] > 0 ? 'danger' : undefined}
           />
         ))}
-        <DetailRow
-          emphasized
-          label="All students"
-          value={countKeys.reduce((sum, key) => sum + counts[key], 0)}
-        />
+        <DetailRow emphasized label="All students" value={sumBy(countKeys, (key) => counts[key])} />
       </Card>
       {unpublishedExamCount > 0 && (
         <Banner

@@ -19,7 +19,7 @@ export interface SampleContext {
   setDate(date: string, time?: string): void;
 }
 
-export interface SampleStudent extends StudentRecord {
+interface SampleStudent extends StudentRecord {
   parent: UserClient;
 }
 

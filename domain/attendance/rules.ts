@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { toPercent } from '../exams/decimals';
 
 export const attendanceStatuses = ['present', 'absent', 'late', 'excused'] as const;
 export const attendanceStatus = z.enum(attendanceStatuses);
@@ -24,8 +25,7 @@ export const getExpectedCount = (counts: AttendanceCounts) => getAttendedCount(c
 
 export function addPercent<Counts extends AttendanceCounts>(counts: Counts): Counts & AttendanceSummary {
   const expectedCount = getExpectedCount(counts);
-  const percent =
-    expectedCount > 0 ? Math.round((10_000 * getAttendedCount(counts)) / expectedCount) / 100 : null;
+  const percent = expectedCount > 0 ? toPercent(getAttendedCount(counts), expectedCount) : null;
   return { ...counts, percent };
 }
 

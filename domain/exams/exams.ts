@@ -11,7 +11,7 @@ export const academicReaders = [...families, ...academicStaff] as const;
 export const maxComponentCount = 20;
 export const weightDigitCount = 4;
 
-export const examStatus = z.enum(['scheduled', 'marking', 'submitted', 'published']);
+const examStatus = z.enum(['scheduled', 'marking', 'submitted', 'published']);
 export type ExamStatus = z.infer<typeof examStatus>;
 
 export const acceptsMarks = ({ status }: { status: ExamStatus }) =>

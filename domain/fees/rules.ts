@@ -21,9 +21,6 @@ export function parseReceiptNo(text: string): number | null {
   return digits ? Number(digits) : null;
 }
 
-export const sumField = <Field extends string>(rows: Record<Field, number>[], field: Field): number =>
-  rows.reduce((sum, row) => sum + row[field], 0);
-
 /** Equal instalments in whole currency units. The first also takes the remainder. */
 export function splitIntoInstalments(
   { amount, dueDate, laterDueDates }: { amount: number; dueDate: string; laterDueDates: string[] },

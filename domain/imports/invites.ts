@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { endpoint } from '../endpoint';
 
-export const inviteGroups = ['families', 'staff'] as const;
+const inviteGroups = ['families', 'staff'] as const;
 export type InviteGroup = (typeof inviteGroups)[number];
 
 export const accessByInviteGroup = { families: ['admin:admissions'], staff: ['admin:unlimited'] } as const;

@@ -16,7 +16,7 @@ import {
 } from '../fields';
 import { librarians } from './access';
 
-export const maxBarcodeLength = 48;
+const maxBarcodeLength = 48;
 /** Printable ASCII, which is what a Code 128 label can carry. */
 export const barcode = text(maxBarcodeLength).regex(
   /^[ -~]*$/,

@@ -36,7 +36,6 @@ const evidence = z.object({
   maxMarks: z.number(),
   weight: z.number(),
 });
-export type Evidence = z.infer<typeof evidence>;
 
 const sectionAttainment = describedOutcome.extend({
   studentCount: z.number(),

@@ -1,3 +1,4 @@
+import { sumBy } from '../collections';
 import { toHundredths, toPercent } from '../exams/decimals';
 import { weightDigitCount } from '../exams/exams';
 
@@ -56,7 +57,6 @@ export const computePercentReached = ({ studentCount, reached }: HeadCounts) =>
 
 /** The mean of the assessed students' percentages. */
 export function computeAveragePercent(attainments: Attainment[]): number | null {
-  const hundredths = attainments.flatMap(({ percent }) => (percent === null ? [] : toHundredths(percent)));
-  const sum = hundredths.reduce((total, value) => total + value, 0);
-  return hundredths.length > 0 ? toPercent(sum, hundredths.length * 10_000) : null;
+  const percents = attainments.flatMap(({ percent }) => percent ?? []);
+  return percents.length > 0 ? toPercent(sumBy(percents, toHundredths), percents.length * 10_000) : null;
 }

@@ -1,3 +1,4 @@
+import { sumBy, sumField } from '../collections';
 import { daysBetween, daysInMonth } from '../dates';
 import { shareOf } from '../money';
 import type { LeavePeriod } from './leave';
@@ -41,10 +42,7 @@ export const countLeaveDays = (leave: LeavePeriod, range: DateRange = leave) =>
   countDays(intersectRanges(leave, range)) * (leave.halfDay ? 0.5 : 1);
 
 export const sumLeaveDays = (leaves: LeavePeriod[], range: DateRange) =>
-  leaves.reduce((total, leave) => total + countLeaveDays(leave, range), 0);
-
-export const sumAmounts = (lines: { amount: number }[]) =>
-  lines.reduce((total, line) => total + line.amount, 0);
+  sumBy(leaves, (leave) => countLeaveDays(leave, range));
 
 export const filterLines = (
   lines: PayslipLine[],
@@ -59,8 +57,8 @@ export const toPayslipLines = (
 ): PayslipLine[] => lines.map(({ name, amount }) => ({ kind, source, name, amount, correctedMonth: null }));
 
 export function calculateTotals({ basic, allowances, deductions }: SalaryTerms, leaveDeduction = 0) {
-  const gross = basic + sumAmounts(allowances);
-  const deductionTotal = sumAmounts(deductions);
+  const gross = basic + sumField(allowances, 'amount');
+  const deductionTotal = sumField(deductions, 'amount');
   return { gross, deductions: deductionTotal, net: Math.max(0, gross - deductionTotal - leaveDeduction) };
 }
 

@@ -1,7 +1,8 @@
+import { sumField } from '../collections';
 import { daysInMonth } from '../dates';
 import { formatMoney, type MoneyLocale } from '../money';
 import { counted } from '../words';
-import { filterLines, sumAmounts } from './calculation';
+import { filterLines } from './calculation';
 import type { Payslip, PayslipLine } from './payslips';
 
 export interface StatementRow {
@@ -31,7 +32,10 @@ export function buildStatement(payslip: Payslip, locale: MoneyLocale) {
   });
 
   const notesBySource: Partial<Record<PayslipLine['source'], string>> = {
-    service: formatShare(basic + sumAmounts(filterLines(lines, 'allowance', 'structure')), daysOutOfService),
+    service: formatShare(
+      basic + sumField(filterLines(lines, 'allowance', 'structure'), 'amount'),
+      daysOutOfService,
+    ),
     correction: 'Decided after that payroll was approved',
     oneOff: 'This month only',
   };

@@ -2,7 +2,7 @@ import { createHmac, timingSafeEqual } from 'node:crypto';
 import { z } from 'zod';
 import type { Settings } from '../settings';
 
-export interface CheckoutRequest {
+interface CheckoutRequest {
   orderId: string;
   amount: number;
   currency: string;

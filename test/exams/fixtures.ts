@@ -47,7 +47,7 @@ export const createMark = (
   absent: score === null,
 });
 
-export async function submitAndPublish({ admin }: School, id: string, marks: MarkInput[]) {
+async function submitAndPublish({ admin }: School, id: string, marks: MarkInput[]) {
   await admin.call(submitMarks, { id, marks });
   return admin.call(publishExam, { id });
 }

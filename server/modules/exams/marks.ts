@@ -9,8 +9,9 @@ import {
 import type { Core, Scoped } from '../../context';
 import { saveChanges } from '../../db/records';
 import { invalid } from '../../http/errors';
+import { getStudentInScope } from '../students/scope';
 import { assertExamStatus, auditExam } from './records';
-import { assertStudentInScope, getRoster } from './roster';
+import { getRoster } from './roster';
 
 /** Null is an absence; undefined is a blank cell. */
 type CellValue = number | null | undefined;
@@ -66,7 +67,7 @@ function resolveCells(ctx: Scoped, marks: MarkInput[], students: RosterStudent[]
   return marks.map((mark, index) => {
     const student = studentsById.get(mark.studentId);
     if (!student) {
-      assertStudentInScope(ctx, mark.studentId);
+      getStudentInScope(ctx, mark.studentId);
       throw invalid(`marks.${index}.studentId`, 'This student is not on the mark sheet');
     }
     const column = columns.find(({ name }) => name === mark.component);

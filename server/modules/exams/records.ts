@@ -48,7 +48,7 @@ export const getExamInScope = (ctx: Scoped, id: string) =>
     'Exam',
   );
 
-export const getVisibleExam = (ctx: Member, id: string) =>
+const getVisibleExam = (ctx: Member, id: string) =>
   found(
     ctx.db.get<Exam>(
       `SELECT ${getExamColumns(ctx)} FROM exams e WHERE e.id = @id AND ${buildExamScopeCondition(ctx)}`,

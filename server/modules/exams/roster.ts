@@ -1,8 +1,9 @@
 import type { Exam } from '@chalkline/domain/exams/exams';
 import type { RosterStudent } from '@chalkline/domain/exams/marks';
 import type { Core, Scoped } from '../../context';
-import { invalid, notFound } from '../../http/errors';
+import { invalid } from '../../http/errors';
 import { rosterOn } from '../students/membership';
+import { getStudentInScope } from '../students/scope';
 
 export function getRoster(ctx: Core, exam: Exam): RosterStudent[] {
   const fixedRoster = ctx.db.all<RosterStudent>(
@@ -25,11 +26,6 @@ export function setRoster({ db }: Core, examId: string, studentIds: string[] | n
   db.update('exams', examId, { rosterFixed: studentIds !== null });
 }
 
-export function assertStudentInScope({ db, institution }: Scoped, studentId: string): void {
-  if (!db.has('SELECT 1 FROM students WHERE id = ? AND institutionId = ?', studentId, institution.id))
-    throw notFound('Student');
-}
-
 /** Each student must be, or once have been, a member of the section. */
 export function assertSectionMembers(ctx: Scoped, sectionId: string, studentIds: string[]): void {
   const nonMemberId = ctx.db.value(
@@ -38,6 +34,6 @@ export function assertSectionMembers(ctx: Scoped, sectionId: string, studentIds:
     sectionId,
   );
   if (nonMemberId === undefined) return;
-  assertStudentInScope(ctx, nonMemberId);
+  getStudentInScope(ctx, nonMemberId);
   throw invalid('studentIds', 'Choose students of this section');
 }

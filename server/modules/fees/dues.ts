@@ -1,6 +1,6 @@
+import { sumField } from '@chalkline/domain/collections';
 import { daysBetween } from '@chalkline/domain/dates';
 import type { Dues } from '@chalkline/domain/fees/reports';
-import { sumField } from '@chalkline/domain/fees/rules';
 import type { Scoped } from '../../context';
 import { today } from '../../time';
 import { isOpenSql, isOverdueSql } from './invoiceRecords';

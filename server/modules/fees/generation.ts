@@ -1,6 +1,6 @@
 import { setImmediate } from 'node:timers/promises';
+import { sumField } from '@chalkline/domain/collections';
 import type { InvoiceRun, RunSummary } from '@chalkline/domain/fees/invoices';
-import { sumField } from '@chalkline/domain/fees/rules';
 import type { Scoped } from '../../context';
 import { newId } from '../../db/db';
 import { found } from '../../http/errors';

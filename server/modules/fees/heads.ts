@@ -5,7 +5,7 @@ import { newId } from '../../db/db';
 import { deleteUnused, saveChanges } from '../../db/records';
 import { conflict, found, invalid } from '../../http/errors';
 import { audit } from '../audit/trail';
-import { getStudentInScope } from './scope';
+import { getStudentInScope } from '../students/scope';
 
 /** For `feeHeads h`. */
 export const feeHeadColumns = `h.id, h.institutionId, h.year, h.className, h.name, h.amount, h.dueDate, h.version,

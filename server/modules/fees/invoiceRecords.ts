@@ -1,5 +1,6 @@
+import { sumField } from '@chalkline/domain/collections';
 import type { Invoice } from '@chalkline/domain/fees/invoices';
-import { allocateAmount, getInvoiceStatus, sumField } from '@chalkline/domain/fees/rules';
+import { allocateAmount, getInvoiceStatus } from '@chalkline/domain/fees/rules';
 import { formatMoney } from '@chalkline/domain/money';
 import type { Member, Scoped } from '../../context';
 import { conflict, found, invalid, notFound } from '../../http/errors';

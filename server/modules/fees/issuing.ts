@@ -1,13 +1,13 @@
+import { sumField } from '@chalkline/domain/collections';
 import type { Invoice } from '@chalkline/domain/fees/invoices';
-import { sumField } from '@chalkline/domain/fees/rules';
 import type { Scoped } from '../../context';
 import { newId } from '../../db/db';
 import { found } from '../../http/errors';
 import { today } from '../../time';
 import { audit } from '../audit/trail';
+import { getStudentInScope } from '../students/scope';
 import { getInvoiceAuditTarget, selectInvoices } from './invoiceRecords';
 import { postLedgerEntry } from './ledger';
-import { getStudentInScope } from './scope';
 
 export interface InvoiceDraft {
   studentId: string;

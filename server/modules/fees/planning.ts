@@ -1,6 +1,7 @@
+import { sumField } from '@chalkline/domain/collections';
 import type { FeeHead } from '@chalkline/domain/fees/heads';
 import type { RunSummary } from '@chalkline/domain/fees/invoices';
-import { getConcessionAmount, splitIntoInstalments, sumField } from '@chalkline/domain/fees/rules';
+import { getConcessionAmount, splitIntoInstalments } from '@chalkline/domain/fees/rules';
 import type { Concession } from '@chalkline/domain/fees/waivers';
 import type { Scoped } from '../../context';
 import { nameKey } from '../../db/search';

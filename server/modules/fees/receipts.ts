@@ -1,5 +1,6 @@
+import { sumField } from '@chalkline/domain/collections';
 import type { PaymentMethod } from '@chalkline/domain/fees/payments';
-import { formatReceiptNo, sumField } from '@chalkline/domain/fees/rules';
+import { formatReceiptNo } from '@chalkline/domain/fees/rules';
 import { formatMoney } from '@chalkline/domain/money';
 import type { Student } from '@chalkline/domain/students';
 import type { Scoped } from '../../context';

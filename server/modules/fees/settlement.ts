@@ -4,10 +4,10 @@ import { conflict, found } from '../../http/errors';
 import { instant } from '../../time';
 import { audit } from '../audit/trail';
 import { scopedTo } from '../institutions/records';
+import { getStudentInScope } from '../students/scope';
 import { checkoutDurationMs, findOrder, requireGateway, type OrderRecord } from './orderRecords';
 import type { PaymentRecord, PaymentShare } from './paymentRecords';
 import { issueReceipt } from './receipts';
-import { getStudentInScope } from './scope';
 
 const getAuditTarget = (ctx: Scoped, { id, studentId }: OrderRecord) => ({
   recordId: id,

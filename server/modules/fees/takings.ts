@@ -1,7 +1,7 @@
+import { sumField } from '@chalkline/domain/collections';
 import { addMonths } from '@chalkline/domain/dates';
 import { paymentMethod } from '@chalkline/domain/fees/payments';
 import type { Takings } from '@chalkline/domain/fees/reports';
-import { sumField } from '@chalkline/domain/fees/rules';
 import type { Scoped } from '../../context';
 import { today } from '../../time';
 

@@ -1,3 +1,4 @@
+import { sumField } from '@chalkline/domain/collections';
 import type { CodeMatches, LibraryAccount } from '@chalkline/domain/library/desk';
 import type { Scoped } from '../../context';
 import { findBorrowersByName, findBorrowersByNumber } from './borrowers';
@@ -9,7 +10,7 @@ import { countInstitutionLoans, listBorrowerLoans, loanConditions } from './loan
 export function loadAccount(ctx: Scoped, userId: string): LibraryAccount {
   const openLoans = listBorrowerLoans(ctx, userId, 'open');
   const unpaidLoans = listBorrowerLoans(ctx, userId, 'unpaid');
-  const fineTotal = [...openLoans, ...unpaidLoans].reduce((sum, { fine }) => sum + fine, 0);
+  const fineTotal = sumField([...openLoans, ...unpaidLoans], 'fine');
   return { openLoans, unpaidLoans, holds: listOpenHolds(ctx, userId), fineTotal };
 }
 

@@ -41,7 +41,7 @@ export interface MessageRow extends Omit<
 
 type RecordRow = MessageRow & Pick<MessageRecord, 'readBy'>;
 
-export const toMessage = <Row extends MessageRow>(ctx: Member, row: Row) => ({
+const toMessage = <Row extends MessageRow>(ctx: Member, row: Row) => ({
   ...row,
   ...describeAudience(ctx, row.audienceEntries),
   senderName: row.senderName ?? ctx.institution.name,

@@ -1,3 +1,4 @@
+import { appendToGroup, sumField } from '@chalkline/domain/collections';
 import type { Exam } from '@chalkline/domain/exams/exams';
 import type { Outcome } from '@chalkline/domain/outcomes/outcomes';
 import { computeAveragePercent, isFlagged } from '@chalkline/domain/outcomes/rules';
@@ -51,15 +52,13 @@ function storeClassFigures(
     outcomeCount: figures.length,
     flaggedCount: figures.filter(({ flagged }) => flagged).length,
     studentCount: figures.length * cohortSize,
-    reached: figures.reduce((sum, { reached }) => sum + reached, 0),
+    reached: sumField(figures, 'reached'),
   });
   const outcomesByStudent = new Map<string, object[]>();
   for (const { belowTarget, ...row } of figures) {
     db.insert('sectionOutcomes', { ...classKey, ...row });
-    for (const { studentId, percent } of belowTarget) {
-      const outcomes = outcomesByStudent.get(studentId) ?? [];
-      outcomesByStudent.set(studentId, [...outcomes, { outcomeId: row.outcomeId, percent }]);
-    }
+    for (const { studentId, percent } of belowTarget)
+      appendToGroup(outcomesByStudent, studentId, { outcomeId: row.outcomeId, percent });
   }
   for (const [studentId, outcomes] of outcomesByStudent)
     db.insert('studentsBelowTarget', { ...classKey, studentId, outcomes });

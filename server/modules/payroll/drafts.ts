@@ -9,7 +9,7 @@ import {
   sumLeaveDays,
 } from '@chalkline/domain/payroll/calculation';
 import type { LeavePeriod } from '@chalkline/domain/payroll/leave';
-import type { DraftWarning, PayrollRun } from '@chalkline/domain/payroll/runs';
+import type { PayrollRun } from '@chalkline/domain/payroll/runs';
 import type { SalaryStructure } from '@chalkline/domain/payroll/salaries';
 import type { Scoped } from '../../context';
 import { newId } from '../../db/db';
@@ -17,6 +17,7 @@ import { conflict } from '../../http/errors';
 import { hasRole } from '../users/search';
 import { listUnsettledCorrections, toCorrectionLine, type LeaveCorrection } from './corrections';
 import {
+  inServiceCondition,
   listApprovedLeave,
   payslipColumns,
   payslipTables,
@@ -35,10 +36,6 @@ interface PayslipSources {
   corrections: LeaveCorrection[];
   manualEntries?: ManualEntries;
 }
-
-/** True for a `salaryStructures s` in service on any day from @startDate to @endDate. */
-const inServiceCondition =
-  '(s.joinedOn IS NULL OR s.joinedOn <= @endDate) AND (s.leftOn IS NULL OR s.leftOn >= @startDate)';
 
 export function assertRunIsDraft({ status, month }: Pick<PayrollRun, 'status' | 'month'>): void {
   if (status !== 'draft')
@@ -173,17 +170,4 @@ export function reassignCorrections(ctx: Scoped, changedMonth: string): void {
     );
     for (const userId of userIds) calculateDraft(ctx, draft, { userId });
   }
-}
-
-export function listDraftWarnings({ db, institution }: Scoped, month: string): DraftWarning[] {
-  return db.all<DraftWarning>(
-    `SELECT u.id AS userId, u.name,
-       CASE WHEN s.id IS NULL THEN 'noStructure' WHEN u.active THEN 'notCalculated' ELSE 'noLeavingDate' END AS cause
-     FROM users u LEFT JOIN salaryStructures s ON s.id = u.id
-     WHERE u.institutionId = @institutionId AND ${hasRole.staff} AND ${inServiceCondition}
-       AND CASE WHEN u.active THEN NOT EXISTS (SELECT 1 FROM payslips WHERE userId = u.id AND month = @month)
-                ELSE s.id IS NOT NULL AND s.leftOn IS NULL END
-     ORDER BY u.name, u.id`,
-    { ...getMonthRange(month), month, institutionId: institution.id },
-  );
 }

@@ -58,3 +58,7 @@ export function listApprovedLeave(
     { ...range, userId, institutionId: institution.id, paid: Number(paid) },
   );
 }
+
+/** True for a `salaryStructures s` in service on any day from @startDate to @endDate. */
+export const inServiceCondition =
+  '(s.joinedOn IS NULL OR s.joinedOn <= @endDate) AND (s.leftOn IS NULL OR s.leftOn >= @startDate)';

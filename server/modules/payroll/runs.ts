@@ -1,6 +1,5 @@
 import { addMonths, formatMonth } from '@chalkline/domain/dates';
 import type { Checked } from '@chalkline/domain/endpoint';
-import { getMonthRange } from '@chalkline/domain/payroll/calculation';
 import type { listPayrollRuns, payPayrollRun, PayrollRun, RunDetails } from '@chalkline/domain/payroll/runs';
 import type { Scoped } from '../../context';
 import { newId } from '../../db/db';
@@ -10,7 +9,8 @@ import { page } from '../../http/paging';
 import { today } from '../../time';
 import { audit } from '../audit/trail';
 import { sendNotice } from '../messages/notices';
-import { assertRunIsDraft, calculateDraft, listDraftWarnings, reassignCorrections } from './drafts';
+import { assertRunIsDraft, calculateDraft, reassignCorrections } from './drafts';
+import { countPendingLeave, listDraftWarnings } from './draftWarnings';
 import { getRun } from './records';
 
 export function listRuns({ db, institution }: Scoped, query: Checked<typeof listPayrollRuns>) {
@@ -26,14 +26,6 @@ export function listRuns({ db, institution }: Scoped, query: Checked<typeof list
     descending: true,
     params: { institutionId: institution.id },
   });
-}
-
-function countPendingLeave({ db, institution }: Scoped, month: string): number {
-  return db.number(
-    `SELECT count(*) FROM leaveRequests
-     WHERE institutionId = @institutionId AND status = 'pending' AND endDate >= @startDate AND startDate <= @endDate`,
-    { ...getMonthRange(month), institutionId: institution.id },
-  );
 }
 
 export function getRunDetails(ctx: Scoped, run: PayrollRun): RunDetails {

@@ -1,17 +1,17 @@
 import { isFamily, type Role } from '@chalkline/domain/access';
 import type { Student } from '@chalkline/domain/students';
-import type { Actor, Caller, Core, Member } from '../../context';
+import type { Actor, Caller, Core, Member, Scoped } from '../../context';
 import { found, invalid } from '../../http/errors';
 import { taughtSections } from '../sections/scope';
 
 /** For `students s JOIN users u`. A parent's columns need `@me`, and hold no other guardian's phone. */
-export const getStudentColumns = (user?: Actor | null) =>
+export const getStudentColumns = (user?: Actor) =>
   `s.id, s.userId, u.name, s.admissionNo, s.sectionId, s.dob, s.version,
   (SELECT label FROM sections WHERE id = s.sectionId) AS sectionLabel,
   (SELECT p.phone FROM guardians g JOIN users p ON p.id = g.userId
    WHERE g.studentId = s.id ${user?.role === 'parent' ? 'AND g.userId = @me' : ''} ORDER BY g.id) AS guardianPhone`;
 
-const buildStudentSelect = ({ user }: Pick<Caller, 'user'>) =>
+const buildStudentSelect = (user?: Actor) =>
   `SELECT ${getStudentColumns(user)} FROM students s JOIN users u ON u.id = s.userId`;
 
 const conditionByRole: Record<Role, string> = {
@@ -28,16 +28,23 @@ export const maySeeStudent = ({ user }: Pick<Caller, 'user'>) => conditionByRole
 /** A parent's children, or a student's own record. Empty for everyone else. */
 export const ownStudents = (ctx: Pick<Caller, 'db' | 'user'>) =>
   isFamily(ctx.user)
-    ? ctx.db.all<Student>(`${buildStudentSelect(ctx)} WHERE ${maySeeStudent(ctx)} ORDER BY s.id`, {
+    ? ctx.db.all<Student>(`${buildStudentSelect(ctx.user)} WHERE ${maySeeStudent(ctx)} ORDER BY s.id`, {
         me: ctx.user.id,
       })
     : [];
+
+/** Any student of the institution, or 404. For work that has no caller to check. */
+export const getStudentInScope = ({ db, institution }: Scoped, id: string): Student =>
+  found(
+    db.get<Student>(`${buildStudentSelect()} WHERE s.id = ? AND s.institutionId = ?`, id, institution.id),
+    'Student',
+  );
 
 /** A student whom the caller may see, or 404. */
 export const visibleStudent = (ctx: Member, id: string) =>
   found(
     ctx.db.get<Student>(
-      `${buildStudentSelect(ctx)} WHERE s.id = @id AND s.institutionId = @scope AND ${maySeeStudent(ctx)}`,
+      `${buildStudentSelect(ctx.user)} WHERE s.id = @id AND s.institutionId = @scope AND ${maySeeStudent(ctx)}`,
       {
         id,
         scope: ctx.institution.id,

@@ -1,9 +1,10 @@
+import { appendToGroup } from '@chalkline/domain/collections';
 import type { Book } from '@chalkline/domain/library/books';
 import { getIsbnKey } from '@chalkline/domain/library/isbn';
 import { getTextKey } from '../../../db/search';
 import { createRowError } from '../fields/field';
 import type { ImportContext } from './importer';
-import { appendToGroup, createIdentifierLookup, hasCommonWord } from './matching';
+import { createIdentifierLookup, hasCommonWord } from './matching';
 
 export type BookDetails = Pick<Book, 'title' | 'author' | 'isbn' | 'value'>;
 

@@ -11,7 +11,7 @@ import {
 } from '../fields/field';
 import { createTextParser, hasLostDigits, readIdentifier, readText } from '../fields/text';
 
-export interface ParsedIsbn {
+interface ParsedIsbn {
   text: string;
   /** Whether leading zeros that a spreadsheet dropped were restored. */
   isPadded?: boolean;

@@ -1,6 +1,6 @@
+import { sumField } from '@chalkline/domain/collections';
 import { formatDate } from '@chalkline/domain/dates';
 import { createInvoice } from '@chalkline/domain/fees/invoices';
-import { sumField } from '@chalkline/domain/fees/rules';
 import { formatMoney } from '@chalkline/domain/money';
 import { counted } from '@chalkline/domain/words';
 import { nameKey } from '../../../db/search';

@@ -1,3 +1,4 @@
+import { groupBy } from '@chalkline/domain/collections';
 import type { Exam } from '@chalkline/domain/exams/exams';
 import {
   formatMarkText,
@@ -22,7 +23,7 @@ import {
   type ImportRow,
   type Plan,
 } from './importer';
-import { appendToGroup, createDuplicateCheck, createIdentifierLookup } from './matching';
+import { createDuplicateCheck, createIdentifierLookup } from './matching';
 import { studentFields } from './studentFields';
 import { assertNameMatches } from './studentMatching';
 
@@ -59,8 +60,7 @@ function createComponentField({ name, maxMarks }: Exam['components'][number], ex
 
 function createRosterMatcher(roster: RosterStudent[]) {
   const findByAdmissionNo = createIdentifierLookup(roster, ({ admissionNo }) => admissionNo);
-  const studentsByName = new Map<string, RosterStudent[]>();
-  for (const student of roster) appendToGroup(studentsByName, nameKey(student.name), student);
+  const studentsByName = groupBy(roster, (student) => nameKey(student.name));
 
   return ({ admissionNo, name }: MarkValues): RosterStudent => {
     if (!admissionNo && !name) throw createRowError('The row has no admission number or name.');

@@ -1,11 +1,6 @@
+import { appendToGroup } from '@chalkline/domain/collections';
 import { nameKey, splitWords } from '../../../db/search';
 import { createRowError } from '../fields/field';
-
-export function appendToGroup<Key, Item>(groups: Map<Key, Item[]>, key: Key, item: Item): void {
-  const group = groups.get(key);
-  if (group) group.push(item);
-  else groups.set(key, [item]);
-}
 
 /** Finds a record by its identifier in any case, or by one whose leading zeros a spreadsheet dropped. */
 export function createIdentifierLookup<Item>(items: Item[], getIdentifier: (item: Item) => string | null) {

@@ -1,4 +1,5 @@
 import { allows } from '@chalkline/domain/access';
+import { appendToGroup } from '@chalkline/domain/collections';
 import { createUser, updateUser, type User } from '@chalkline/domain/users';
 import { nameKey } from '../../../db/search';
 import {
@@ -10,7 +11,6 @@ import {
 import type { Fields } from '../fields/field';
 import { createTextParser } from '../fields/text';
 import { describeChange, type ImportContext, type ImportRow } from './importer';
-import { appendToGroup } from './matching';
 
 export const createNameParser = createTextParser(createUser.input.shape.name);
 

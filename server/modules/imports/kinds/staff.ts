@@ -1,4 +1,5 @@
 import { roleNames } from '@chalkline/domain/access';
+import { appendToGroup } from '@chalkline/domain/collections';
 import type { User } from '@chalkline/domain/users';
 import { dotted } from '@chalkline/domain/words';
 import { newId } from '../../../db/db';
@@ -17,7 +18,6 @@ import {
   type Plan,
 } from './importer';
 import {
-  appendToGroup,
   createDuplicateCheck,
   createIdentifierLookup,
   getPersonKey,

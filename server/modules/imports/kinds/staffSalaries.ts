@@ -1,3 +1,4 @@
+import { sumField } from '@chalkline/domain/collections';
 import { formatDate } from '@chalkline/domain/dates';
 import { formatMoney } from '@chalkline/domain/money';
 import { maxLineCount, type SalaryLine, type SalaryStructure } from '@chalkline/domain/payroll/salaries';
@@ -57,7 +58,7 @@ export function planSalary(
     for (const { name, amount } of totalsLast) {
       const line = lines.find((candidate) => !isNewText(name, candidate.name));
       // A column named just "Allowances" is often the sum of the others, as in an export of salaries.
-      const isSum = isTotalHeading(name) && amount === lines.reduce((sum, other) => sum + other.amount, 0);
+      const isSum = isTotalHeading(name) && amount === sumField(lines, 'amount');
       if (isSum || (!line && amount === 0)) continue;
       compareAmounts(name, line?.amount, amount);
       if (line) line.amount = amount;

@@ -1,3 +1,4 @@
+import { appendToGroup, groupBy } from '@chalkline/domain/collections';
 import type { Student } from '@chalkline/domain/students';
 import type { User } from '@chalkline/domain/users';
 import { newId } from '../../../db/db';
@@ -5,7 +6,7 @@ import { insertGuardianLink } from '../../students/guardians';
 import { changeAccount, insertAccount } from '../../users/accounts';
 import { userById, userColumns } from '../../users/records';
 import { catchRefusal, describeChange, type ImportContext, type ImportRow } from './importer';
-import { appendToGroup, getPersonKey } from './matching';
+import { getPersonKey } from './matching';
 import type { ContactPlanner, Contacts } from './people';
 import type { StudentValues } from './studentFields';
 
@@ -85,8 +86,7 @@ export function planGuardians(ctx: ImportContext, contactPlanner: ContactPlanner
   }
 
   const entries = studentRows.flatMap(listGuardianEntries);
-  const entriesByPhone = new Map<string | null, GuardianEntry[]>();
-  for (const entry of entries) appendToGroup(entriesByPhone, entry.phone, entry);
+  const entriesByPhone = groupBy(entries, ({ phone }): Parent['phone'] => phone);
   const holdReasonsByPhone = new Map(
     [...entriesByPhone].map(([phone, group]) => [phone, findHoldReason(group, parentsByPhone.get(phone))]),
   );

@@ -1,9 +1,10 @@
+import { groupBy } from '@chalkline/domain/collections';
 import type { Student } from '@chalkline/domain/students';
 import type { User } from '@chalkline/domain/users';
 import { nameKey } from '../../../db/search';
 import { createRowError } from '../fields/field';
 import type { ImportContext, ImportRow } from './importer';
-import { appendToGroup, createIdentifierLookup, hasCommonWord } from './matching';
+import { createIdentifierLookup, hasCommonWord } from './matching';
 import { getFullName } from './people';
 import type { StudentValues } from './studentFields';
 import { listGuardianPhones } from './studentGuardians';
@@ -48,8 +49,7 @@ function couldBeOneStudent(first: StudentValues, second: StudentValues): boolean
 /** Returns a function that refuses an unnumbered row when a numbered or earlier row could be the same student. */
 export function createNamesakeCheck(rows: ImportRow<StudentValues>[]) {
   const getNameKey = ({ values }: ImportRow<StudentValues>) => nameKey(getFullName(values) ?? '');
-  const rowsByName = new Map<string, ImportRow<StudentValues>[]>();
-  for (const row of rows) appendToGroup(rowsByName, getNameKey(row), row);
+  const rowsByName = groupBy(rows, getNameKey);
   rowsByName.delete('');
 
   return (row: ImportRow<StudentValues>): void => {
@@ -74,8 +74,7 @@ export function createStudentMatcher(
 ) {
   const students = listStoredStudents(ctx);
   const findByAdmissionNo = createIdentifierLookup(students, ({ admissionNo }) => admissionNo);
-  const studentsByName = new Map<string, StoredStudent[]>();
-  for (const student of students) appendToGroup(studentsByName, nameKey(student.name), student);
+  const studentsByName = groupBy(students, (student) => nameKey(student.name));
 
   function findByNumber(admissionNo: string, name: string | undefined, { dob }: StudentValues) {
     const student = findByAdmissionNo(

@@ -1,3 +1,4 @@
+import { appendToGroup } from '@chalkline/domain/collections';
 import { createSection, type Section } from '@chalkline/domain/sections';
 import { counted } from '@chalkline/domain/words';
 import { nameKey, splitWords } from '../../../db/search';
@@ -5,7 +6,6 @@ import { addSection } from '../../sections/records';
 import { createRowError, validateValue } from '../fields/field';
 import { toAsciiDigits } from '../reading/cells';
 import { formatList, type ImportContext } from './importer';
-import { appendToGroup } from './matching';
 import type { StudentValues } from './studentFields';
 
 /** `id` is undefined until a new section is stored. */
