@@ -14,6 +14,7 @@ import { fonts } from '@/constants/theme';
 import { AppearanceProvider } from '@/contexts/appearance';
 import { queryClient } from '@/services/api/queries';
 import { watchConnection } from '@/services/connection';
+import { watchPendingSignOut } from '@/services/pendingSignOut';
 import type { PushGateway } from '@/services/push/gateway';
 import { restoreSession, useSession } from '@/services/session';
 import { SessionRouter } from './SessionRouter';
@@ -38,6 +39,8 @@ function AppContent({ pushGateway }: AppProps) {
     void restoreSession();
     return watchConnection();
   }, []);
+
+  useEffect(watchPendingSignOut, []);
 
   useEffect(() => {
     if (ready) void hideAsync();

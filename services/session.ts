@@ -63,10 +63,14 @@ export async function adoptSignIn({
 }
 
 /** Forgets the sign-in and its saved reads on this device. Unsent drafts stay. */
-export async function endSession(): Promise<void> {
+export async function endSession({ keepStoredTokens = false } = {}): Promise<void> {
   tokens = null;
   usableUntil = 0;
-  await Promise.allSettled([storeTokens(null), AsyncStorage.removeItem(profileKey), wipeSavedReads()]);
+  await Promise.allSettled([
+    !keepStoredTokens && storeTokens(null),
+    AsyncStorage.removeItem(profileKey),
+    wipeSavedReads(),
+  ]);
   useSession.setState({ profile: null });
   queryClient.clear();
 }

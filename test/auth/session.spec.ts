@@ -53,3 +53,23 @@ test('an account without a role is told that it is not linked', async ({ server,
 
   await expect(getVisibleText(page, 'Account not yet linked to an institution')).toBeVisible();
 });
+
+test('an offline sign-out reaches the server when the connection returns', async ({
+  server,
+  school,
+  signInAs,
+}) => {
+  const page = await signInAs(school.teacher, 'profile');
+  const countSessions = () =>
+    server.db.number('SELECT count(*) FROM sessions WHERE userId = ?', school.teacher.user.id);
+  await pressButton(page, 'Sign out');
+  await page.context().setOffline(true);
+  await pressButton(page, 'Sign out');
+  await expect(getVisibleText(page, 'Welcome to Chalkline')).toBeVisible();
+  expect(countSessions()).toBe(1);
+  server.clock.advanceBy(minutes(20));
+
+  await page.context().setOffline(false);
+
+  await expect.poll(countSessions).toBe(0);
+});
