@@ -1,5 +1,7 @@
 import { readFileSync } from 'node:fs';
-import { listDiary } from '@chalkline/domain/diary';
+import { createDiaryEntry, listDiary } from '@chalkline/domain/diary';
+import { recordLeaving } from '@chalkline/domain/leaving';
+import { assignTeacher } from '@chalkline/domain/sections';
 import { expect } from '@playwright/test';
 import { fillFields, getButton, getField, getVisibleText, pressButton, test } from '../support/browserTest';
 
@@ -56,4 +58,43 @@ test('leaving a changed form asks first', async ({ school, signInAs }) => {
   await pressButton(page, 'Cancel');
 
   await expect(getField(page, 'Title')).toHaveValue('Fractions');
+});
+
+test("a leaver's diary does not show a sibling's entries", async ({ school, signInAs }) => {
+  const leaver = await school.enrolStudent({ name: 'Lea Leaver' });
+  await school.enrolStudent({ name: 'Sid Sibling', guardianPhone: leaver.guardianPhone });
+  await school.teacher.call(createDiaryEntry, {
+    sectionId: school.section.id,
+    date: '2026-07-01',
+    title: 'Fractions',
+    body: '',
+  });
+  await school.admin.call(recordLeaving, { id: leaver.id, reason: 'Moved away' });
+  const page = await signInAs(leaver.parent, 'diary');
+  await page.getByRole('radio', { name: 'Sid Sibling' }).click();
+  await expect(getVisibleText(page, 'Fractions')).toBeVisible();
+
+  await page.getByRole('radio', { name: 'Lea Leaver' }).click();
+
+  await expect(getVisibleText(page, 'No diary entries for this week')).toBeVisible();
+});
+
+test("a teacher chooses among this year's sections and later ones that have students", async ({
+  school,
+  signInAs,
+}) => {
+  const { admin, teacher, course } = school;
+  const pastSection = await school.addSection('Class 4', 'A', 2025);
+  const nextSection = await school.addSection('Class 6', 'A', 2027);
+  const emptyNextSection = await school.addSection('Class 6', 'B', 2027);
+  for (const { id } of [pastSection, nextSection, emptyNextSection])
+    await admin.call(assignTeacher, { sectionId: id, courseId: course.id, teacherId: teacher.user.id });
+  await school.enrolStudent({ sectionId: nextSection.id });
+
+  const page = await signInAs(teacher, 'diary/new');
+
+  await expect(getField(page, 'Section').locator('option', { hasText: 'Class' })).toHaveText([
+    'Class 5 A',
+    'Class 6 A (2027)',
+  ]);
 });
