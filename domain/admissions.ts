@@ -3,6 +3,7 @@ import { endpoint } from './endpoint';
 import {
   blankable,
   changes,
+  className,
   date,
   done,
   email,
@@ -39,7 +40,7 @@ export type Application = z.infer<typeof application>;
 const note = text(2000);
 const fields = z.object({
   applicantName: text(),
-  className: text(60),
+  className,
   guardianPhone: phone,
   guardianName: blankable(text()),
   guardianEmail: blankable(email),

@@ -56,6 +56,8 @@ export const email = z
   .pipe(z.email('Enter an e-mail address'));
 /** As typed. The server reads it with the institution's country. */
 export const phone = text(32);
+/** Fee heads and events find their class by name, so repeated spaces must not make another class. */
+export const className = text(60).overwrite((name) => name.replace(/ {2,}/g, ' '));
 export const reason = text(500);
 
 /** Minor units. The cap keeps every sum an exact integer. */

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { members, staff } from './access';
 import { endpoint } from './endpoint';
-import { changes, done, id, listQuery, pageOf, queryNumber, text, year } from './fields';
+import { changes, className, done, id, listQuery, pageOf, queryNumber, text, year } from './fields';
 
 const section = z.object({
   id: z.string(),
@@ -16,7 +16,7 @@ const section = z.object({
 });
 export type Section = z.infer<typeof section>;
 
-const fields = z.object({ className: text(60), name: text(40), year });
+const fields = z.object({ className, name: text(40), year });
 const keepers = ['admin:academics', 'admin:admissions'] as const;
 
 export const listSections = endpoint({
@@ -25,7 +25,7 @@ export const listSections = endpoint({
   summary: 'Sections in class order: all for the office, those taught for faculty, their own for families',
   access: members,
   saved: true,
-  input: listQuery({ year: queryNumber, className: text(60) }),
+  input: listQuery({ year: queryNumber, className }),
   reply: pageOf(section),
 });
 

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { families } from '../access';
 import { endpoint } from '../endpoint';
-import { changes, date, done, id, listQuery, pageOf, reason, text } from '../fields';
+import { changes, className, date, done, id, listQuery, pageOf, reason, text } from '../fields';
 import { createDecimalSchema } from './decimals';
 
 export const academicAdmins = ['admin:academics'] as const;
@@ -125,7 +125,7 @@ export const createClassExams = endpoint({
   path: '/exams/batch',
   summary: 'Schedule the same exam for every section that a class has this year',
   access: academicAdmins,
-  input: fields.extend({ className: text(60), courseId: id }),
+  input: fields.extend({ className, courseId: id }),
   reply: pageOf(exam),
 });
 

@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { endpoint } from '../endpoint';
 import {
   changes,
+  className,
   date,
   done,
   listQuery,
@@ -36,7 +37,7 @@ const feeHead = z.object({
 export type FeeHead = z.infer<typeof feeHead>;
 
 const fields = z.object({
-  className: text(60),
+  className,
   name: text(80),
   amount: positiveMoney,
   dueDate: date,
@@ -54,7 +55,7 @@ export const listFeeHeads = endpoint({
   path: '/fee-heads',
   summary: 'Fee heads by year, class and due date',
   access: feeOffice,
-  input: listQuery({ className: text(60), year: queryNumber }),
+  input: listQuery({ className, year: queryNumber }),
   reply: pageOf(feeHead),
 });
 

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { endpoint } from '../endpoint';
 import {
+  className,
   date,
   id,
   listQuery,
@@ -117,7 +118,7 @@ export const generateInvoices = endpoint({
   path: '/invoices/generate',
   summary: "Bill a class's unbilled heads: an invoice for each student and due date",
   access: feeOffice,
-  input: z.object({ className: text(60), year: year.optional() }),
+  input: z.object({ className, year: year.optional() }),
   reply: invoiceRun,
 });
 

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { endpoint } from '../endpoint';
-import { date, id, listQuery, pageOf, text } from '../fields';
+import { className, date, id, listQuery, pageOf } from '../fields';
 import { student } from '../students';
 import { feeOffice } from './access';
 import { feeTotals } from './accounts';
@@ -91,7 +91,7 @@ export const listDefaulters = endpoint({
   path: '/fee-reports/defaulters',
   summary: 'Students with overdue fees, largest amount first',
   access: feeOffice,
-  input: listQuery({ className: text(60) }),
+  input: listQuery({ className }),
   reply: pageOf(defaulter).extend({ studentCount: z.number(), overdue: z.number() }),
 });
 
@@ -102,7 +102,7 @@ export const sendFeeReminders = endpoint({
   access: feeOffice,
   limit: 'send',
   input: z.object({
-    className: text(60).optional(),
+    className: className.optional(),
     studentId: id.optional(),
     channels: z
       .array(z.enum(['sms', 'email']))

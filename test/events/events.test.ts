@@ -1,8 +1,10 @@
 import * as api from '@chalkline/domain/events/events';
+import { createEvent, updateEvent } from '@chalkline/domain/events/events';
 import { getHome } from '@chalkline/domain/home';
 import { listMessages } from '@chalkline/domain/messages/messages';
 import fc from 'fast-check';
 import { expect } from 'vitest';
+import { updateUser } from '@chalkline/domain/users';
 import { test } from '../support/apiTest';
 import { createSchool } from '../support/school';
 
@@ -140,4 +142,17 @@ test('no typed text adds a property to the calendar file', async ({ school }) =>
     }),
     { numRuns: 30 },
   );
+});
+
+test('an event that names a deactivated person can still be edited', async ({
+  school: { admin, teacher },
+}) => {
+  const audience = [`user:${teacher.user.id}`];
+  const fields = { title: 'Review', start: '2026-07-10T09:00', end: '2026-07-10T10:00', venue: '', audience };
+  const { id } = await admin.call(createEvent, fields);
+  await admin.call(updateUser, { id: teacher.user.id, active: false });
+
+  const event = await admin.call(updateEvent, { id, audience: [...audience, 'staff'] });
+
+  expect(event.audienceLabel).toBe('Tina Teacher, All staff');
 });

@@ -59,3 +59,11 @@ test('a renamed class keeps its open applications', async ({ school }) => {
 
   expect((await school.admin.call(getApplication, { id })).className).toBe('Grade 5');
 });
+
+test('a class typed with repeated spaces is the same class', async ({ school }) => {
+  const section = await school.addSection('Class  5', 'B');
+  await school.enrolStudent({ sectionId: section.id });
+  await addHead(school);
+
+  expect((await school.admin.call(generateInvoices, { className: 'Class 5' })).invoiceCount).toBe(1);
+});

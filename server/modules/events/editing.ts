@@ -33,6 +33,19 @@ export function addEvent(ctx: Member, { audience, ...fields }: Checked<typeof cr
   return getVisibleEvent(ctx, id);
 }
 
+/** Checks only the new entries: a stored one may name a person or class that has since gone. */
+function mergeAudience(ctx: Member, eventId: string, audience: string[]): AudienceEntries {
+  const keptEntries = ctx.db
+    .all<AudienceEntries[number]>(
+      `SELECT value ->> 'entry' AS entry, value ->> 'label' AS label
+       FROM events e, json_each(e.audienceEntries) WHERE e.id = ?`,
+      eventId,
+    )
+    .filter(({ entry }) => audience.includes(entry));
+  const addedAudience = audience.filter((entry) => !keptEntries.some((kept) => kept.entry === entry));
+  return [...keptEntries, ...resolveAudience(ctx, addedAudience).entries];
+}
+
 export function editEvent(
   ctx: Member,
   { id, audience, ...changes }: Checked<typeof updateEvent>,
@@ -41,7 +54,7 @@ export function editEvent(
   saveChanges(ctx.db, 'events', before, {
     ...changes,
     ...parsePeriod(ctx, changes.start ?? before.start, changes.end ?? before.end),
-    audienceEntries: audience && resolveAudience(ctx, audience).entries,
+    audienceEntries: audience && mergeAudience(ctx, id, audience),
   });
   const after = getVisibleEvent(ctx, id);
   if (after.start !== before.start || after.end !== before.end || after.venue !== before.venue) {
