@@ -1,4 +1,4 @@
-import { sumField } from '@chalkline/domain/fees/rules';
+import { sumField } from '@chalkline/domain/collections';
 
 /** The fee rules restated for one student, as the oracle of the property test. */
 export class AccountModel {

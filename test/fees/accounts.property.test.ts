@@ -1,9 +1,10 @@
 import { randomUUID } from 'node:crypto';
+import { sumField } from '@chalkline/domain/collections';
 import { applyCredit, getFeeAccount, refundCredit } from '@chalkline/domain/fees/accounts';
 import { createInvoice, listInvoices, voidInvoice, waiveInvoice } from '@chalkline/domain/fees/invoices';
 import { checkPayment, createPayment, listReceipts, reversePayment } from '@chalkline/domain/fees/payments';
 import { getFeeSummary } from '@chalkline/domain/fees/reports';
-import { formatReceiptNo, sumField } from '@chalkline/domain/fees/rules';
+import { formatReceiptNo } from '@chalkline/domain/fees/rules';
 import { listWaivers, reverseWaiver } from '@chalkline/domain/fees/waivers';
 import fc from 'fast-check';
 import { expect } from 'vitest';

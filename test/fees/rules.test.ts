@@ -1,4 +1,5 @@
-import { getConcessionAmount, splitIntoInstalments, sumField } from '@chalkline/domain/fees/rules';
+import { sumField } from '@chalkline/domain/collections';
+import { getConcessionAmount, splitIntoInstalments } from '@chalkline/domain/fees/rules';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { getCheckoutAction } from '../../components/fees/checkoutLinks';
