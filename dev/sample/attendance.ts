@@ -15,7 +15,12 @@ function pickStatus(sectionLabel: string, studentIndex: number, daysAgo: number)
   return fraction > 0.955 ? 'late' : 'present';
 }
 
-export async function seedAttendance({ admin, sections, today, setDate }: SampleInstitution): Promise<void> {
+export async function seedAttendance({
+  admin,
+  sections,
+  today,
+  advanceTo,
+}: SampleInstitution): Promise<void> {
   const monday = weekStart(today);
   const holidays = [
     { name: 'Mid-term break', date: addDays(monday, -11), endDate: addDays(monday, -9) },
@@ -24,7 +29,7 @@ export async function seedAttendance({ admin, sections, today, setDate }: Sample
   for (const holiday of holidays) await admin.call(createHoliday, holiday);
 
   // Past registers are entered with today's clock, so that only today's absences send notices.
-  setDate(today, '08:40');
+  await advanceTo(today, '08:40');
   for (let daysAgo = historyDayCount; daysAgo >= 0; daysAgo--) {
     const date = addDays(today, -daysAgo);
     if (weekday(date) === 7 || holidays.some((holiday) => holiday.date <= date && date <= holiday.endDate))

@@ -124,7 +124,7 @@ async function publishSeries(
   courses: SampleCourse[],
   examSeries: ExamSeries,
 ) {
-  institution.setDate(addDays(institution.today, examSeries.dayOffset + 12));
+  await institution.advanceTo(addDays(institution.today, examSeries.dayOffset + 12));
   for (const { id, teacher, getMarks } of await scheduleSeries(institution, courses, examSeries)) {
     await teacher.call(submitMarks, { id, marks: getMarks() });
     await institution.admin.call(publishExam, { id });
@@ -153,7 +153,7 @@ async function markNoticesRead({ server, sections }: SampleInstitution) {
 }
 
 export async function seedExams(institution: SampleInstitution): Promise<void> {
-  const { sections, today, setDate } = institution;
+  const { sections, today, advanceTo } = institution;
   const courses = await seedOutcomes(institution);
   const firstCourse = getCyclicItem(courses, 0);
   const unitTestCourses = courses.filter(({ title }) => title === firstCourse.title);
@@ -169,7 +169,7 @@ export async function seedExams(institution: SampleInstitution): Promise<void> {
   await markNoticesRead(institution);
   await seedRevisionModules(institution);
 
-  setDate(today);
+  await advanceTo(today);
   await seedOpenSheets(institution, [firstCourse]);
   await scheduleSeries(institution, courses, series.termExam);
 }

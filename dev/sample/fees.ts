@@ -93,7 +93,7 @@ async function payOnline(parent: UserClient, gateway: GatewayServer, invoice: In
 }
 
 async function seedPayments(institution: SampleInstitution, gateway: GatewayServer, invoices: Invoice[]) {
-  const { admin, limitedAdmins, sections, today, setDate } = institution;
+  const { admin, limitedAdmins, sections, today, advanceTo } = institution;
   const cashiers = [admin, ...limitedAdmins.filter(({ user }) => user.duties?.includes('fees'))];
   const parentsByStudentId = new Map(
     sections.flatMap(({ students }) => students.map(({ id, parent }) => [id, parent])),
@@ -106,7 +106,7 @@ async function seedPayments(institution: SampleInstitution, gateway: GatewayServ
     .sort((left, right) => left.offset - right.offset);
 
   for (const [index, { invoice, offset }] of plannedPayments.entries()) {
-    setDate(addDays(today, offset));
+    await advanceTo(addDays(today, offset));
     const parent = parentsByStudentId.get(invoice.studentId);
     if (parent && index % 5 === 1) {
       await payOnline(parent, gateway, invoice, index % 100 === 96 ? 'failed' : 'succeeded');
@@ -125,8 +125,8 @@ async function seedPayments(institution: SampleInstitution, gateway: GatewayServ
 }
 
 export async function seedFees(institution: SampleInstitution): Promise<void> {
-  const { server, admin, sections, today, setDate } = institution;
-  setDate(addDays(today, termOffsets.first - 20));
+  const { server, admin, sections, today, advanceTo } = institution;
+  await advanceTo(addDays(today, termOffsets.first - 20));
   const invoices = [];
   for (const className of new Set(sections.map((section) => section.className))) {
     invoices.push(...(await seedClassFees(institution, className)));
@@ -142,7 +142,7 @@ export async function seedFees(institution: SampleInstitution): Promise<void> {
     await gateway.close();
   }
 
-  setDate(today);
+  await advanceTo(today);
   const { className, students } = getCyclicItem(sections, 0);
   const dueDate = addDays(today, 14);
   const { id } = await admin.call(createInvoice, {

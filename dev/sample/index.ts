@@ -20,6 +20,7 @@ import { seedLibrary } from './library';
 import { sampleLogins, samplePassword } from './logins';
 import { seedMessages } from './messages';
 import { seedPayroll } from './payroll';
+import { defaultTime } from './timeline';
 
 const featureSeeders = [
   seedAdmissions,
@@ -47,10 +48,12 @@ async function seedTrust(
   for (const definition of definitions) {
     setDate(addDays(today, -200));
     const institution = await seedInstitution(context, new UserClient(server, trustAdmin.id), definition);
-    for (const seedFeature of seeders) {
-      setDate(today);
-      await seedFeature(institution);
-    }
+    await institution.runInDateOrder(
+      seeders.map((seedFeature) => () => {
+        setDate(today);
+        return seedFeature(institution);
+      }),
+    );
   }
   const passwordHash = await hashNewPassword(samplePassword);
   for (const { email } of Object.values(sampleLogins)) storePassword(server.core, email, passwordHash);
@@ -75,7 +78,7 @@ export async function ensureSampleData(
     clock,
     settings: readSettings({ DATA_DIR: stagingDirectory, LOG_LEVEL: 'error' }),
   });
-  function setDate(date: string, time = '10:00') {
+  function setDate(date: string, time = defaultTime) {
     const epochMs = Math.min(Date.now(), Date.parse(`${date}T${time}:00${sampleTimezone.utcOffset}`));
     clock.setTime(new Date(epochMs).toISOString());
   }

@@ -9,7 +9,8 @@ import { createUser, listUsers } from '@chalkline/domain/users';
 import type { Server } from '@chalkline/server/app';
 import { UserClient } from '../apiClient';
 import type { FamilyDefinition, InstitutionDefinition } from './definitions';
-import { createFamilyNames, getCyclicItem, getSeededFraction } from './random';
+import { createFamilyNames, createStaffName, getCyclicItem, getSeededFraction } from './random';
+import { createTimeline, type Timeline } from './timeline';
 
 export interface SampleContext {
   server: Server;
@@ -29,7 +30,7 @@ export interface SampleSection extends Section {
 }
 
 /** The test logins belong to the first teacher, and to the first student of the first section. */
-export interface SampleInstitution extends SampleContext {
+export interface SampleInstitution extends SampleContext, Timeline {
   details: Institution;
   admin: UserClient;
   limitedAdmins: UserClient[];
@@ -81,7 +82,7 @@ async function seedStaff(institution: SampleInstitution, definition: Institution
   for (let index = 0; index < teacherCount; index++) {
     const { id } = await admin.call(createUser, {
       role: 'faculty',
-      name: createFamilyNames(definition.name, 'teacher', index).adultName,
+      name: createStaffName(definition.name, index),
       phone: createPhoneNumber(),
       staffNo: `T${101 + index}`,
       designation: `${getCyclicItem(definition.subjects, index).title} teacher`,
@@ -163,6 +164,7 @@ export async function seedInstitution(
 
   const institution: SampleInstitution = {
     ...context,
+    ...createTimeline(context.setDate),
     details,
     admin,
     limitedAdmins: [],

@@ -69,7 +69,7 @@ export async function seedLibrary(institution: SampleInstitution): Promise<void>
   for (const userId of [getOtherUserId(1), testUserId])
     await admin.call(createHold, { bookId: queuedBookId, userId });
 
-  setDate(today);
+  await institution.advanceTo(today);
   await admin.call(createHold, { bookId: getCyclicItem(books, bookIndexes.ready).id, userId: testUserId });
   await admin.call(reportCopyLost, {
     id: getCyclicItem(getCyclicItem(books, bookIndexes.overdue).copies, 1).id,

@@ -54,24 +54,24 @@ async function seedEvents({ admin, sections, today }: SampleInstitution) {
   });
 }
 
-async function seedThreads({ admin, teachers, sections, today, setDate }: SampleInstitution) {
+async function seedThreads({ admin, teachers, sections, today, advanceTo }: SampleInstitution) {
   const teacher = getCyclicItem(teachers, 0);
   const section = getCyclicItem(sections, 0);
   const { parent, name: childName } = getCyclicItem(section.students, 0);
 
-  setDate(addDays(today, -5), '11:15');
+  await advanceTo(addDays(today, -5), '11:15');
   const circular = await admin.call(sendMessage, {
     audience: ['all'],
     subject: 'New pick-up arrangements',
     body: 'From Monday, cars enter by Gate 2 only. Gate 1 is kept for buses and for those on foot.\n\nPlease carry your pick-up card.',
   });
 
-  setDate(addDays(today, -3), '15:40');
+  await advanceTo(addDays(today, -3), '15:40');
   const praise = await teacher.call(sendMessage, {
     audience: [`user:${parent.user.id}`],
     body: `${childName} explained a hard problem to the whole class today. I thought you would like to know.`,
   });
-  setDate(addDays(today, -3), '19:05');
+  await advanceTo(addDays(today, -3), '19:05');
   await parent.call(markMessageRead, { id: praise.id });
   const thanks = await parent.call(replyToMessage, {
     id: praise.id,
@@ -79,13 +79,13 @@ async function seedThreads({ admin, teachers, sections, today, setDate }: Sample
   });
   await teacher.call(markMessageRead, { id: thanks.id });
 
-  setDate(addDays(today, -1), '13:20');
+  await advanceTo(addDays(today, -1), '13:20');
   const outing = await teacher.call(sendMessage, {
     audience: [`section:${section.id}`],
     subject: 'Museum visit next week',
     body: 'We leave at 9 am and are back by 2 pm. Please send the signed consent slip and a packed lunch.',
   });
-  setDate(addDays(today, -1), '17:45');
+  await advanceTo(addDays(today, -1), '17:45');
   for (const student of section.students) {
     if (student.parent !== parent && getSeededFraction(student.name, 'read') > 0.7) continue;
     for (const { id } of [circular, outing]) await student.parent.call(markMessageRead, { id });
@@ -95,7 +95,7 @@ async function seedThreads({ admin, teachers, sections, today, setDate }: Sample
     body: 'Do you need a parent to come along? I am free.',
   });
 
-  setDate(today, '08:05');
+  await advanceTo(today, '08:05');
   await admin.call(sendMessage, {
     audience: ['staff'],
     subject: 'Fire drill tomorrow',

@@ -48,19 +48,21 @@ async function seedSalaries(institution: SampleInstitution) {
     );
 }
 
-async function seedApprovedLeave(institution: SampleInstitution) {
-  const { admin, teachers, setDate } = institution;
+/** Leave that was requested and approved in the month at `monthOffset`. */
+async function seedApprovedLeave(institution: SampleInstitution, monthOffset: number) {
+  const { admin, teachers, advanceTo } = institution;
   async function addLeave(applicant: UserClient, paid: boolean, leave: Input<typeof createLeaveRequest>) {
-    setDate(addDays(leave.startDate, -4));
+    await advanceTo(addDays(leave.startDate, -4));
     const { id } = await applicant.call(createLeaveRequest, leave);
     await admin.call(approveLeaveRequest, { id, paid });
   }
-  const lastMonth = getMonth(institution, -1);
+  const month = getMonth(institution, monthOffset);
   const firstTeacher = getCyclicItem(teachers, 0);
-  await addLeave(firstTeacher, true, { startDate: `${getMonth(institution, -2)}-12`, reason: 'Fever' });
+  if (monthOffset === -2) await addLeave(firstTeacher, true, { startDate: `${month}-12`, reason: 'Fever' });
+  if (monthOffset !== -1) return;
   await addLeave(firstTeacher, false, {
-    startDate: `${lastMonth}-09`,
-    endDate: `${lastMonth}-10`,
+    startDate: `${month}-09`,
+    endDate: `${month}-10`,
     reason: "My brother's wedding in Nagpur",
   });
   await addLeave(getCyclicItem(teachers, 1), false, {
@@ -70,11 +72,12 @@ async function seedApprovedLeave(institution: SampleInstitution) {
   });
 }
 
-async function seedPaidRuns(institution: SampleInstitution) {
-  const { admin, setDate } = institution;
+async function seedPaidMonths(institution: SampleInstitution) {
+  const { admin, advanceTo } = institution;
   for (let monthOffset = -paidMonthCount; monthOffset < 0; monthOffset++) {
     const month = getMonth(institution, monthOffset);
-    setDate(`${month}-28`);
+    await seedApprovedLeave(institution, monthOffset);
+    await advanceTo(`${month}-28`);
     const { id } = await admin.call(createPayrollRun, { month });
     await admin.call(approvePayrollRun, { id });
     await admin.call(payPayrollRun, { id, paymentReference: `NEFT ${month.replace('-', '')}28` });
@@ -128,10 +131,9 @@ export async function seedPayroll(institution: SampleInstitution): Promise<void>
   await seedSalaries(institution);
   if (isSchool)
     await setSalary(institution, await addSupportStaff(institution, 'Ganesh More', 'Bus driver'), 16_000);
-  await seedApprovedLeave(institution);
-  await seedPaidRuns(institution);
+  await seedPaidMonths(institution);
 
-  setDate(today);
+  await institution.advanceTo(today);
   await seedUpcomingLeave(institution);
   // The college has no draft, so that its administrator can try a run from the start.
   if (isSchool) await seedDraft(institution);

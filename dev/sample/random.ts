@@ -26,6 +26,12 @@ const surnames =
   `Banerjee Bhosale Chavan Das Deshmukh D'Souza Fernandes Gaikwad Gill Gupta Iyer Jadhav Joshi Kamble Khan Kulkarni
   Mehta Menon Nair Naik Patel Patil Pillai Rao Reddy Shaikh Shetty Singh Thakur Verma`.split(/\s+/);
 
+/** Steps through both name lists, so that a small staff has no two people of one name. */
+export function createStaffName(institutionName: string, staffIndex: number): string {
+  const nameIndex = Math.floor(getSeededFraction(institutionName) * 1000) + staffIndex * 7;
+  return `${getCyclicItem(adultNames, nameIndex)} ${getCyclicItem(surnames, nameIndex)}`;
+}
+
 export function createFamilyNames(...seedParts: (string | number)[]): {
   childName: string;
   adultName: string;
