@@ -12,7 +12,7 @@ import { themedStyles } from '@/contexts/appearance';
 import { navigationRef, openScreen } from '@/hooks/useNav';
 import { useProfile } from '@/hooks/useProfile';
 import type { TabName } from './screen';
-import { getShortcuts } from './screens';
+import { getShortcutGroups } from './shortcuts';
 
 export interface TabItem {
   name: TabName;
@@ -62,9 +62,9 @@ function openShortcut(name: string, homeStack?: StackState) {
 export function SideBar({ tabs, homeStack }: { tabs: TabItem[]; homeStack?: StackState }) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const shortcuts = getShortcuts(useProfile().user);
+  const groups = getShortcutGroups(useProfile().user);
   const activeShortcut = tabs[0]?.focused
-    ? shortcuts.find(({ name }) => name === homeStack?.routes[1]?.name)
+    ? groups.flatMap(({ shortcuts }) => shortcuts).find(({ name }) => name === homeStack?.routes[1]?.name)
     : undefined;
   return (
     <View
@@ -91,15 +91,23 @@ export function SideBar({ tabs, homeStack }: { tabs: TabItem[]; homeStack?: Stac
             />
           ))}
         </View>
-        <View style={styles.divider} />
-        {shortcuts.map(({ name, title, topic }) => (
-          <SideBarItem
-            key={name}
-            label={title}
-            {...topic}
-            highlighted={name === activeShortcut?.name}
-            onPress={() => openShortcut(name, homeStack)}
-          />
+        {groups.map(({ heading, shortcuts }, index) => (
+          <View key={index} role="group" aria-label={heading} style={styles.group}>
+            {heading ? (
+              <Text variant="caption" weight="semibold" muted style={styles.heading}>
+                {heading}
+              </Text>
+            ) : null}
+            {shortcuts.map(({ name, title, topic }) => (
+              <SideBarItem
+                key={name}
+                label={title}
+                {...topic}
+                highlighted={name === activeShortcut?.name}
+                onPress={() => openShortcut(name, homeStack)}
+              />
+            ))}
+          </View>
         ))}
       </ScrollView>
     </View>
@@ -121,5 +129,6 @@ const useStyles = themedStyles((colors) => ({
   },
   highlightedItem: { backgroundColor: tint(colors.fill.primary) },
   itemLabel: { flex: 1 },
-  divider: { height: 1, marginVertical: 8, backgroundColor: colors.border },
+  group: { marginTop: 6, paddingTop: 6, borderTopWidth: 1, borderColor: colors.border },
+  heading: { paddingHorizontal: 12, paddingVertical: 4 },
 }));

@@ -5,7 +5,7 @@ import { getAttendancePart } from '@/components/attendance/home';
 import { UnsentRegisters } from '@/components/attendance/UnsentRegisters';
 import { getExamsPart } from '@/components/exams/home';
 import { getFeesPart } from '@/components/fees/home';
-import { getDiaryPart, getOfficePart } from '@/components/home/coreParts';
+import { getDiaryPart, getOfficePart, getStaffPart } from '@/components/home/coreParts';
 import { FirstSteps } from '@/components/home/FirstSteps';
 import { Greeting } from '@/components/home/Greeting';
 import { Shortcuts } from '@/components/home/Shortcuts';
@@ -36,7 +36,11 @@ const homeParts = [
   getMessagesPart,
   getPayrollPart,
   getLibraryPart,
+  getStaffPart,
 ];
+
+/** Home shows a 2×2 grid, filled in the order of `homeParts`. */
+const maxStatCount = 4;
 
 function HomeContent({ home }: { home: Home }) {
   const profile = useProfile();
@@ -55,7 +59,7 @@ function HomeContent({ home }: { home: Home }) {
       ) : (
         home.lessons && <TodayLessons lessons={home.lessons} />
       )}
-      <StatGrid stats={stats} gradient={home.headcount !== undefined} />
+      <StatGrid stats={stats.slice(0, maxStatCount)} gradient={home.headcount !== undefined} />
       {tasks.length > 0 && (
         <Section title="To do">
           <RowGroup>

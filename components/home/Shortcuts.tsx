@@ -1,8 +1,9 @@
 import { StyleSheet, useWindowDimensions } from 'react-native';
+import { radius } from '@/constants/theme';
 import { useWide } from '@/contexts/appearance';
 import { openScreen } from '@/hooks/useNav';
 import { useProfile } from '@/hooks/useProfile';
-import { getShortcuts } from '@/navigators/screens';
+import { getShortcutGroups } from '@/navigators/shortcuts';
 import { Card } from '../ui/Card';
 import { IconCircle } from '../ui/Icon';
 import { Grid, Section } from '../ui/Layout';
@@ -10,21 +11,31 @@ import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
 
 export function Shortcuts() {
-  const { user } = useProfile();
+  const groups = getShortcutGroups(useProfile().user);
   const wide = useWide();
   const phoneColumnCount = useWindowDimensions().fontScale > 1.2 ? 2 : 3;
+  const sideBySide = wide && groups.length > 1;
   return (
     <Section title="Shortcuts">
-      <Grid columnCount={wide ? 6 : phoneColumnCount} gap={8}>
-        {getShortcuts(user).map(({ name, title, topic }) => (
-          <Touchable key={name} label={title} onPress={() => openScreen(name)} style={styles.fill}>
-            <Card style={[styles.fill, styles.tile]}>
-              <IconCircle {...topic} />
-              <Text variant="caption" weight="semibold" align="center">
-                {title}
+      <Grid columnCount={sideBySide ? 2 : 1}>
+        {groups.map(({ heading, shortcuts }, index) => (
+          <Card key={index} style={styles.group}>
+            {heading ? (
+              <Text role="heading" aria-level={3} weight="semibold" muted style={styles.heading}>
+                {heading}
               </Text>
-            </Card>
-          </Touchable>
+            ) : null}
+            <Grid columnCount={wide && !sideBySide ? 6 : phoneColumnCount} gap={0}>
+              {shortcuts.map(({ name, title, topic }) => (
+                <Touchable key={name} label={title} onPress={() => openScreen(name)} style={styles.tile}>
+                  <IconCircle {...topic} />
+                  <Text variant="caption" weight="semibold" align="center">
+                    {title}
+                  </Text>
+                </Touchable>
+              ))}
+            </Grid>
+          </Card>
         ))}
       </Grid>
     </Section>
@@ -32,6 +43,7 @@ export function Shortcuts() {
 }
 
 const styles = StyleSheet.create({
-  fill: { flexGrow: 1 },
-  tile: { alignItems: 'center', gap: 8, paddingHorizontal: 4, paddingVertical: 12 },
+  group: { flexGrow: 1, gap: 0, padding: 6 },
+  heading: { paddingHorizontal: 10, paddingTop: 6 },
+  tile: { alignItems: 'center', gap: 6, paddingVertical: 10, borderRadius: radius.control },
 });

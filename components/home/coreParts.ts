@@ -13,28 +13,27 @@ export const getDiaryPart: HomePart = ({ home: { newDiary }, nav }) => ({
   ],
 });
 
+export const getStaffPart: HomePart = ({ home: { headcount }, profile, nav }) => ({
+  stats: [
+    headcount && {
+      label: 'Staff',
+      value: headcount.staff,
+      topic: topics.people,
+      onPress: profile.can({ access: ['admin:unlimited'] }) ? () => nav.go('People') : undefined,
+    },
+  ],
+});
+
 export const getOfficePart: HomePart = ({ home: { headcount, openApplications = 0 }, profile, nav }) => {
   if (!headcount) return {};
   const isTrust = profile.institution === null;
   return {
     stats: [
-      isTrust && {
-        label: 'Institutions',
-        value: headcount.institutions,
-        topic: topics.institutions,
-        onPress: () => nav.go('Institutions'),
-      },
       {
-        label: 'Students',
+        label: isTrust ? `Students in ${counted(headcount.institutions, 'institution')}` : 'Students',
         value: headcount.students,
         topic: topics.students,
-        onPress: isTrust ? undefined : () => nav.go('Students'),
-      },
-      {
-        label: 'Staff',
-        value: headcount.staff,
-        topic: topics.people,
-        onPress: profile.can({ access: ['admin:unlimited'] }) ? () => nav.go('People') : undefined,
+        onPress: () => nav.go(isTrust ? 'Institutions' : 'Students'),
       },
     ],
     tasks: [

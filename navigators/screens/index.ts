@@ -1,5 +1,4 @@
 import { allows, type Holder } from '@chalkline/domain/access';
-import { topics, type Topic } from '@/constants/topics';
 import { tabIcons, type ScreenDefinition, type TabName } from '../screen';
 import { attendanceScreens } from './attendance';
 import { examsScreens } from './exams';
@@ -50,13 +49,4 @@ export function getTabs(user: Holder): { name: TabName; screens: RegisteredScree
   return (Object.keys(tabIcons) as TabName[])
     .filter((tabName) => allowedScreens.some(({ name }) => name === tabName))
     .map((name) => ({ name, screens: allowedScreens.filter(({ tab }) => tab === name) }));
-}
-
-export function getShortcuts(user: Holder): { name: string; title: string; topic: Topic }[] {
-  const allowedScreens = getAllowedScreens(user);
-  return Object.entries(topics).flatMap(([topicName, topic]) =>
-    allowedScreens
-      .filter(({ shortcut }) => shortcut === topicName)
-      .map(({ name, title }) => ({ name, title, topic })),
-  );
 }
