@@ -21,6 +21,8 @@ import { useAll, type Read } from '@/hooks/useRead';
 
 type OwnerOption = Option & { owner: TimetableOwner };
 
+const ownerLabels: Record<TimetableOwner, string> = { section: 'Section', teacher: 'Teacher' };
+
 const viewOptions = [
   { value: 'week', label: 'Week' },
   { value: 'day', label: 'Day' },
@@ -53,7 +55,7 @@ function useOwnerOptions(): Read<OwnerOption[]> {
 }
 
 export default function TimetableScreen() {
-  const { family, can } = useProfile();
+  const { user, can } = useProfile();
   const institution = useInstitution();
   const wide = useWide();
   const ownerOptions = useOwnerOptions();
@@ -89,8 +91,8 @@ export default function TimetableScreen() {
       }
     >
       <ChildSwitcher />
-      <Grid columnCount={wide ? 3 : 1}>
-        {!family && (
+      <Grid columnCount={wide ? 2 : 1}>
+        {user.role === 'faculty' && (
           <Select
             hideLabel
             label="Timetable of"
@@ -98,6 +100,21 @@ export default function TimetableScreen() {
             value={selected?.value}
             onChange={setSelectedId}
           />
+        )}
+        {user.role === 'admin' && (
+          <Grid columnCount={2}>
+            {Object.entries(ownerLabels).map(([pickerOwner, label]) => (
+              <Select
+                key={pickerOwner}
+                hideLabel
+                label={label}
+                placeholder={`${label}…`}
+                options={ownerOptions.data?.filter((option) => option.owner === pickerOwner) ?? []}
+                value={selected?.value}
+                onChange={setSelectedId}
+              />
+            ))}
+          </Grid>
         )}
         <Segments label="View" options={viewOptions} value={view} onChange={setView} />
       </Grid>

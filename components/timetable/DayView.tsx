@@ -9,6 +9,7 @@ import { Segments } from '../ui/Choices';
 import { Stack } from '../ui/Layout';
 import { EmptyState } from '../ui/States';
 import { LessonRow } from './LessonRow';
+import { getSlotTone } from './slots';
 import type { TimetableViewProps } from './WeekGrid';
 
 const dayOptions = schoolDays.map((day) => ({ value: day, label: dayName(day).slice(0, 3) }));
@@ -29,6 +30,7 @@ export function DayView({ slots, owner, onEdit }: TimetableViewProps) {
             <LessonRow
               slot={slot}
               owner={owner}
+              tone={getSlotTone(slot, slots)}
               trailing={
                 onEdit && (
                   <IconButton

@@ -3,27 +3,23 @@ import { StyleSheet, View } from 'react-native';
 import { weekday } from '@chalkline/domain/dates';
 import type { Slot } from '@chalkline/domain/timetable';
 import { dotted } from '@chalkline/domain/words';
-import { tint } from '@/constants/theme';
+import { tint, type Tone } from '@/constants/theme';
 import { useColors } from '@/contexts/appearance';
 import { useClock, useInstitution } from '@/hooks/useProfile';
 import { Row, Stack } from '../ui/Layout';
 import { Text } from '../ui/Text';
-import {
-  findBellTime,
-  formatPeriodStart,
-  getCourseTone,
-  getSlotDetails,
-  getSlotTitle,
-  type TimetableOwner,
-} from './slots';
+import { findBellTime, formatPeriodStart, getSlotDetails, getSlotTitle, type TimetableOwner } from './slots';
 
 export function LessonRow({
   slot,
   owner,
+  tone,
   trailing,
 }: {
   slot: Slot;
   owner: TimetableOwner;
+  /** Without a tone, only the lesson in progress has a coloured edge. */
+  tone?: Tone;
   trailing?: ReactNode;
 }) {
   const colors = useColors();
@@ -32,9 +28,10 @@ export function LessonRow({
   const bellTime = findBellTime(institution, slot.period);
   const inProgress =
     bellTime !== undefined && slot.day === weekday(today) && bellTime.start <= time && time < bellTime.end;
+  const edgeTone = tone ?? (inProgress && 'primary');
   return (
     <Row gap={10} style={[styles.row, inProgress && { backgroundColor: tint(colors.fill.primary) }]}>
-      <View style={[styles.edge, { backgroundColor: colors.fill[getCourseTone(slot.courseTitle)] }]} />
+      <View style={[styles.edge, { backgroundColor: edgeTone ? colors.fill[edgeTone] : colors.border }]} />
       <View style={styles.period}>
         <Text weight="bold" tone={inProgress ? 'primary' : undefined}>
           {inProgress ? 'Now' : `P${slot.period}`}

@@ -1,4 +1,5 @@
-import { ScrollView, View } from 'react-native';
+import { useRef, useState } from 'react';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { dayName, weekday } from '@chalkline/domain/dates';
 import { schoolDays, type Slot } from '@chalkline/domain/timetable';
 import { radius, tint } from '@/constants/theme';
@@ -12,9 +13,9 @@ import { Touchable } from '../ui/Touchable';
 import {
   findSlotsAt,
   formatPeriodStart,
-  getCourseTone,
   getSlotDetails,
   getSlotTitle,
+  getSlotTone,
   listPeriods,
   type TimetableOwner,
 } from './slots';
@@ -27,10 +28,14 @@ export interface TimetableViewProps {
 }
 
 const defaultPeriodCount = 8;
+const cellGap = 6;
+const baseDayWidth = 132;
+const baseHeaderHeight = 20;
+const baseRowHeight = 56;
 
-function SlotCell({ slot, owner, onEdit }: Omit<TimetableViewProps, 'slots'> & { slot: Slot }) {
+function SlotCell({ slot, slots, owner, onEdit }: TimetableViewProps & { slot: Slot }) {
   const styles = useStyles();
-  const tone = getCourseTone(slot.courseTitle);
+  const tone = getSlotTone(slot, slots);
   const style = [styles.slot, { backgroundColor: tint(useColors().fill[tone]) }];
   const content = (
     <>
@@ -42,13 +47,20 @@ function SlotCell({ slot, owner, onEdit }: Omit<TimetableViewProps, 'slots'> & {
       </Text>
     </>
   );
-  if (!onEdit) return <View style={style}>{content}</View>;
+  const description = `${getSlotTitle(slot)}, ${dayName(slot.day)} period ${slot.period}`;
+  if (!onEdit)
+    return (
+      <View
+        accessible
+        role="group"
+        aria-label={[description, ...getSlotDetails(slot, owner)].join(', ')}
+        style={style}
+      >
+        {content}
+      </View>
+    );
   return (
-    <Touchable
-      label={`Edit ${getSlotTitle(slot)}, ${dayName(slot.day)} period ${slot.period}`}
-      onPress={() => onEdit(slot)}
-      style={style}
-    >
+    <Touchable label={`Edit ${description}`} onPress={() => onEdit(slot)} style={style}>
       {content}
     </Touchable>
   );
@@ -59,38 +71,69 @@ export function WeekGrid({ slots, owner, onEdit }: TimetableViewProps) {
   const institution = useInstitution();
   const currentDay = weekday(useClock().today);
   const periods = listPeriods(slots, onEdit ? institution.bellTimes.length || defaultPeriodCount : 0);
+  const { fontScale } = useWindowDimensions();
+  const dayWidth = baseDayWidth * fontScale;
+  const dayStyle = { width: dayWidth, flexGrow: 1 };
+  const headerStyle = { height: baseHeaderHeight * fontScale };
+  const scrollViewRef = useRef<ScrollView>(null);
+  // The period column is outside the scroll view, so it copies each row's measured height.
+  const [heightsByPeriod, setHeightsByPeriod] = useState<Record<number, number>>({});
+
+  function scrollToCurrentDay() {
+    const dayIndex = Math.max(0, schoolDays.indexOf(currentDay));
+    scrollViewRef.current?.scrollTo({ x: dayIndex * (dayWidth + cellGap), animated: false });
+  }
+
   return (
     <Card style={styles.card}>
-      <ScrollView horizontal tabIndex={0} contentContainerStyle={styles.scrollContent}>
-        <Stack gap={6} style={styles.grid}>
-          <Row gap={6}>
-            <View style={styles.periodColumn} />
+      <Stack gap={cellGap} style={styles.periodColumn}>
+        <View style={headerStyle} />
+        {periods.map((period) => (
+          <View key={period} style={[styles.periodCell, { height: heightsByPeriod[period] }]}>
+            <Text weight="bold">{`P${period}`}</Text>
+            <Text variant="caption" muted>
+              {formatPeriodStart(institution, period)}
+            </Text>
+          </View>
+        ))}
+      </Stack>
+      <ScrollView
+        ref={scrollViewRef}
+        horizontal
+        tabIndex={0}
+        onLayout={scrollToCurrentDay}
+        contentContainerStyle={styles.scrollContent}
+      >
+        <Stack gap={cellGap} style={styles.grid}>
+          <Row gap={cellGap} style={headerStyle}>
             {schoolDays.map((day) => (
               <Text
                 key={day}
                 weight="bold"
                 align="center"
                 tone={day === currentDay ? 'primary' : undefined}
-                style={styles.dayColumn}
+                style={dayStyle}
               >
                 {day === currentDay ? `${dayName(day)} · today` : dayName(day)}
               </Text>
             ))}
           </Row>
           {periods.map((period) => (
-            <Row key={period} gap={6} align="stretch">
-              <View style={styles.periodColumn}>
-                <Text weight="bold">{`P${period}`}</Text>
-                <Text variant="caption" muted>
-                  {formatPeriodStart(institution, period)}
-                </Text>
-              </View>
+            <Row
+              key={period}
+              gap={cellGap}
+              align="stretch"
+              style={{ minHeight: baseRowHeight * fontScale }}
+              onLayout={({ nativeEvent: { layout } }) =>
+                setHeightsByPeriod((heights) => ({ ...heights, [period]: layout.height }))
+              }
+            >
               {schoolDays.map((day) => {
                 const cellSlots = findSlotsAt(slots, day, period);
                 return (
-                  <Stack key={day} gap={4} style={styles.dayColumn}>
+                  <Stack key={day} gap={4} style={dayStyle}>
                     {cellSlots.map((slot) => (
-                      <SlotCell key={slot.id} slot={slot} owner={owner} onEdit={onEdit} />
+                      <SlotCell key={slot.id} slot={slot} slots={slots} owner={owner} onEdit={onEdit} />
                     ))}
                     {cellSlots.length === 0 && onEdit && (
                       <Touchable
@@ -114,15 +157,14 @@ export function WeekGrid({ slots, owner, onEdit }: TimetableViewProps) {
 }
 
 const useStyles = themedStyles((colors) => ({
-  card: { padding: 0, overflow: 'hidden' },
+  card: { flexDirection: 'row', gap: 0, padding: 0, overflow: 'hidden' },
   scrollContent: { flexGrow: 1 },
-  grid: { flexGrow: 1, padding: 12 },
-  periodColumn: { width: 60, justifyContent: 'center' },
-  dayColumn: { width: 136, flexGrow: 1 },
+  grid: { flexGrow: 1, padding: 12, paddingLeft: 0 },
+  periodColumn: { padding: 12, paddingRight: 8 },
+  periodCell: { justifyContent: 'center' },
   slot: { flexGrow: 1, padding: 8, borderRadius: radius.badge },
   emptyCell: {
     flexGrow: 1,
-    minHeight: 56,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: radius.badge,

@@ -6,12 +6,23 @@ import type { Tone } from '@/constants/theme';
 /** Whose timetable is shown. A slot then names the other party. */
 export type TimetableOwner = 'section' | 'teacher';
 
-const courseTones: Tone[] = ['primary', 'secondary', 'success', 'warning', 'info', 'pink', 'danger'];
+const courseTones: Tone[] = [
+  'primary',
+  'success',
+  'warning',
+  'secondary',
+  'pink',
+  'info',
+  'danger',
+  'neutral',
+];
 
-/** A stable colour for a course on every screen. */
-export function getCourseTone(courseTitle: string): Tone {
-  const hash = [...courseTitle].reduce((sum, character) => (sum * 31 + character.charCodeAt(0)) % 9973, 0);
-  return courseTones[hash % courseTones.length] ?? 'primary';
+const getToneKey = ({ courseTitle, sectionLabel }: Slot) => `${courseTitle} ${sectionLabel}`;
+
+/** Each course and section among `slots` has its own tone, until `courseTones` runs out. */
+export function getSlotTone(slot: Slot, slots: Slot[]): Tone {
+  const index = [...new Set(slots.map(getToneKey))].sort().indexOf(getToneKey(slot));
+  return courseTones[index % courseTones.length] ?? 'primary';
 }
 
 export const getSlotTitle = ({ courseTitle, group }: Slot) =>
