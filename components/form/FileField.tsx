@@ -2,6 +2,7 @@ import { Platform } from 'react-native';
 import { fileNameOf, uploadFile } from '@chalkline/domain/files';
 import { pickDocument, pickPhoto, takePhoto, type PickedFile } from '@/services/files/pick';
 import { attachmentTopic } from '../files/Attachments';
+import { ImagePreview } from '../files/ImagePreview';
 import { Button, IconButton } from '../ui/Button';
 import { RowGroup } from '../ui/Card';
 import { Labeled, type LabelProps } from '../ui/Input';
@@ -36,6 +37,7 @@ export function FileField({
 
   return (
     <Labeled {...labelProps} error={error}>
+      {imagesOnly && files.map((file, index) => <ImagePreview key={index} file={file} />)}
       {files.length > 0 && (
         <RowGroup>
           {files.map((file, index) => (

@@ -2,6 +2,7 @@ import { FormikProvider, type FormikContextType } from 'formik';
 import { createContext, useState, type PropsWithChildren, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Endpoint, Reply } from '@chalkline/domain/endpoint';
+import { RevealErrorContext } from '@/contexts/scrolling';
 import { useLeaveGuard } from '@/hooks/useLeaveGuard';
 import { confirmDiscard, couldNotSave, reasonOf } from '@/services/feedback';
 import { Banner } from '../ui/Banner';
@@ -9,14 +10,19 @@ import { Button, type ButtonProps } from '../ui/Button';
 import { Screen, type ScreenProps } from '../ui/Screen';
 import { Sheet } from '../ui/Sheet';
 import { useForm, type FormController, type FormOptions } from './useForm';
+import { useRevealFirstError } from './useRevealFirstError';
 
 export const SubmitContext = createContext<(() => void) | undefined>(undefined);
 
 /** Connects the fields inside it to `form`. FormScreen and FormSheet include it. */
 export function Form({ form, submitDisabled, children }: PropsWithChildren<SubmitProps>) {
+  const formik = form.formik as FormikContextType<object>;
+  const revealError = useRevealFirstError(formik.submitCount, formik.isSubmitting);
   return (
-    <FormikProvider value={form.formik as FormikContextType<object>}>
-      <SubmitContext value={submitDisabled ? undefined : form.submit}>{children}</SubmitContext>
+    <FormikProvider value={formik}>
+      <SubmitContext value={submitDisabled ? undefined : form.submit}>
+        <RevealErrorContext value={revealError}>{children}</RevealErrorContext>
+      </SubmitContext>
     </FormikProvider>
   );
 }

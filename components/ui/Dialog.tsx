@@ -1,8 +1,9 @@
-import type { PropsWithChildren, ReactNode } from 'react';
+import { useRef, type PropsWithChildren, type ReactNode } from 'react';
 import { KeyboardAvoidingView, Modal, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { deskWidth, gutter, radius } from '@/constants/theme';
 import { NarrowLayout, themedStyles } from '@/contexts/appearance';
+import { ScrollViewContext } from '@/contexts/scrolling';
 import { ButtonRow, IconButton } from './Button';
 import { Row } from './Layout';
 import { SwipeDismiss } from './SwipeDismiss';
@@ -29,6 +30,7 @@ export function Dialog({
   const styles = useStyles();
   const wide = useWindowDimensions().width >= deskWidth;
   const insets = useSafeAreaInsets();
+  const scrollViewRef = useRef<ScrollView>(null);
   const header = (
     <Row style={styles.header}>
       <Text variant="title" role="heading" style={styles.fill}>
@@ -67,11 +69,12 @@ export function Dialog({
           <NarrowLayout>
             {scrollable ? (
               <ScrollView
+                ref={scrollViewRef}
                 tabIndex={0}
                 keyboardShouldPersistTaps="handled"
                 contentContainerStyle={styles.content}
               >
-                {children}
+                <ScrollViewContext value={scrollViewRef}>{children}</ScrollViewContext>
               </ScrollView>
             ) : (
               <View style={styles.fill}>{children}</View>

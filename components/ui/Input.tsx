@@ -1,9 +1,10 @@
-import { useState, type PropsWithChildren, type ReactNode, type Ref } from 'react';
-import { TextInput, type TextInputProps } from 'react-native';
+import { use, useEffect, useRef, useState, type PropsWithChildren, type ReactNode, type Ref } from 'react';
+import { TextInput, View, type TextInputProps } from 'react-native';
 import { radius } from '@/constants/theme';
 import { themedStyles, useColors } from '@/contexts/appearance';
+import { RevealErrorContext } from '@/contexts/scrolling';
 import { Icon, type IconName } from './Icon';
-import { Row, Stack } from './Layout';
+import { Row } from './Layout';
 import { fontStyles, Text } from './Text';
 import { Touchable } from './Touchable';
 
@@ -25,8 +26,14 @@ export function Labeled({
   error,
   children,
 }: PropsWithChildren<LabelProps>) {
+  const styles = useInputStyles();
+  const viewRef = useRef<View>(null);
+  const revealError = use(RevealErrorContext);
+  useEffect(() => {
+    if (error && viewRef.current) revealError?.(viewRef.current);
+  }, [error, revealError]);
   return (
-    <Stack gap={6}>
+    <View ref={viewRef} style={styles.labeled}>
       {!hideLabel && (
         <Text weight="semibold">
           {label}
@@ -44,7 +51,7 @@ export function Labeled({
           {hint}
         </Text>
       ) : null}
-    </Stack>
+    </View>
   );
 }
 
@@ -160,6 +167,7 @@ export function PickerButton({
 }
 
 export const useInputStyles = themedStyles((colors) => ({
+  labeled: { gap: 6 },
   frame: {
     minHeight: 48,
     paddingLeft: 12,

@@ -1,10 +1,11 @@
-import { use, useState, type PropsWithChildren, type ReactNode } from 'react';
+import { use, useRef, useState, type PropsWithChildren, type ReactNode } from 'react';
 import { KeyboardAvoidingView, RefreshControl, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { isFamily } from '@chalkline/domain/access';
 import { gutter, touchSize } from '@/constants/theme';
 import { themedStyles } from '@/contexts/appearance';
 import { ScreenContext } from '@/contexts/screen';
+import { ScrollViewContext } from '@/contexts/scrolling';
 import { ProfileContext } from '@/hooks/useProfile';
 import type { Read } from '@/hooks/useRead';
 import { reloadReads } from '@/services/api/queries';
@@ -82,6 +83,7 @@ export function Screen({
 }: PropsWithChildren<ScreenProps>) {
   const styles = useStyles();
   const pullToRefresh = usePullToRefresh();
+  const scrollViewRef = useRef<ScrollView>(null);
   const [exportSources, setExportSources] = useState<ExportSource[]>([]);
   const user = use(ProfileContext)?.user;
   const content = (
@@ -96,12 +98,13 @@ export function Screen({
       <ConnectionBanner />
       {scrollable ? (
         <ScrollView
+          ref={scrollViewRef}
           tabIndex={0}
           keyboardShouldPersistTaps="handled"
           refreshControl={<RefreshControl {...pullToRefresh} />}
           contentContainerStyle={[widthStyle, contentStyles.padded]}
         >
-          {content}
+          <ScrollViewContext value={scrollViewRef}>{content}</ScrollViewContext>
         </ScrollView>
       ) : (
         <View style={[widthStyle, styles.fill]}>{content}</View>
