@@ -55,6 +55,19 @@ export const listInstitutions = endpoint({
   reply: pageOf(institution),
 });
 
+const namedCode = z.object({ code: z.string(), name: z.string() });
+
+export const getLocaleOptions = endpoint({
+  method: 'GET',
+  path: '/locale-options',
+  summary: 'The countries, currencies and time zones that an institution can have',
+  access: ['trustAdmin', 'admin:unlimited'],
+  reply: z.object({
+    countries: z.array(namedCode.extend({ currency: z.string(), timezones: z.array(z.string()) })),
+    currencies: z.array(namedCode),
+  }),
+});
+
 export const createInstitution = endpoint({
   method: 'POST',
   path: '/institutions',

@@ -7,6 +7,7 @@ import { useClock } from '@/hooks/useProfile';
 import { DateField, MoneyField, TextField } from '../form/fields';
 import { EndpointSheet, SheetButton } from '../form/Form';
 import { describeStudent } from '../students/studentLayout';
+import { PhoneRow } from '../people/PhoneNumber';
 import { Button, ButtonRow } from '../ui/Button';
 import { DetailRow, SummaryCard } from '../ui/Details';
 import { Grid, Section } from '../ui/Layout';
@@ -47,7 +48,7 @@ export function CounterAccount({ account, paymentPanel }: { account: FeeAccount;
     <>
       <Grid columnCount={wide ? 2 : 1} gap={16}>
         <SummaryCard title={student.name} subtitle={describeStudent(student)}>
-          <DetailRow label="Guardian phone" value={student.guardianPhone} />
+          <PhoneRow label="Guardian phone" value={student.guardianPhone} />
           <DuesRows account={account} />
           <ButtonRow>
             <Button

@@ -1,5 +1,5 @@
 import { NumberField, SegmentsField, TextField } from '../form/fields';
-import { Grid } from '../ui/Layout';
+import { LocaleFields } from './LocaleFields';
 
 const typeOptions = [
   { value: 'school', label: 'School' },
@@ -17,35 +17,13 @@ export function InstitutionFields() {
         optional
         hint="Printed on receipts, payslips and report cards."
       />
-      <Grid columnCount={2}>
-        <TextField
-          name="country"
-          label="Country code"
-          hint="Such as IN."
-          autoCapitalize="characters"
-          maxLength={2}
-        />
-        <TextField
-          name="currency"
-          label="Currency code"
-          hint="Such as INR."
-          autoCapitalize="characters"
-          maxLength={3}
-        />
-        <TextField
-          name="timezone"
-          label="Time zone"
-          hint="Such as Asia/Kolkata."
-          autoCapitalize="none"
-          autoCorrect={false}
-        />
-        <NumberField
-          name="currentYear"
-          label="Current year"
-          hint="When this academic year began."
-          inputMode="numeric"
-        />
-      </Grid>
+      <LocaleFields />
+      <NumberField
+        name="currentYear"
+        label="Current year"
+        hint="When this academic year began."
+        inputMode="numeric"
+      />
     </>
   );
 }

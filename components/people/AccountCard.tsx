@@ -4,6 +4,7 @@ import type { User } from '@chalkline/domain/users';
 import { capitalised } from '@chalkline/domain/words';
 import type { BadgeProps } from '../ui/Badge';
 import { DetailRow, SummaryCard } from '../ui/Details';
+import { PhoneRow } from './PhoneNumber';
 
 export const deactivatedBadge: BadgeProps = { label: 'Deactivated', tone: 'neutral', icon: 'ban' };
 
@@ -22,7 +23,7 @@ export function AccountCard({
   return (
     <SummaryCard title={user.name} subtitle={subtitle} badge={user.active ? roleBadge : deactivatedBadge}>
       <DetailRow label="E-mail" value={user.email} />
-      <DetailRow label="Phone" value={user.phone} />
+      <PhoneRow label="Phone" value={user.phone} />
       <DetailRow label="Designation" value={user.designation} />
       <DetailRow label="Staff number" value={user.staffNo} />
       <DetailRow label="Duties" value={formatDuties(user)} />

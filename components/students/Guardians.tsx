@@ -3,6 +3,7 @@ import { linkGuardian, unlinkGuardian, type Guardian, type StudentRecord } from 
 import { updateUser } from '@chalkline/domain/users';
 import { dotted } from '@chalkline/domain/words';
 import { useNav } from '@/hooks/useNav';
+import { usePhoneFormatter } from '@/hooks/usePhoneFormatter';
 import { useProfile } from '@/hooks/useProfile';
 import { ActionButton } from '../form/ActionButton';
 import { EmailField, PhoneField, TextField } from '../form/fields';
@@ -48,8 +49,9 @@ function GuardianCard({
 }) {
   const { can } = useProfile();
   const nav = useNav();
+  const formatPhone = usePhoneFormatter();
   return (
-    <SummaryCard title={name} subtitle={dotted(phone, email)}>
+    <SummaryCard title={name} subtitle={dotted(formatPhone(phone), email)}>
       {can(linkGuardian) && <InviteStatus userId={userId} />}
       <Row wrap>
         {phone ? (

@@ -1,5 +1,6 @@
 import type { Student } from '@chalkline/domain/students';
 import { dotted } from '@chalkline/domain/words';
+import { createPhoneColumn } from '../people/PhoneNumber';
 import type { ListRowProps } from '../ui/ListRow';
 import type { Column } from '../ui/Table';
 
@@ -19,5 +20,5 @@ export const studentColumns: Column<Student>[] = [
   { title: 'Admission no', getValue: (student) => student.admissionNo },
   { title: 'Section', getValue: (student) => student.sectionLabel ?? 'Left' },
   { title: 'Date of birth', format: 'date', getValue: (student) => student.dob },
-  { title: 'Guardian phone', flex: 1.2, getValue: (student) => student.guardianPhone },
+  createPhoneColumn({ title: 'Guardian phone', flex: 1.2, getValue: (student) => student.guardianPhone }),
 ];

@@ -8,6 +8,7 @@ import {
 import { formatShortDate } from '@chalkline/domain/dates';
 import { dotted } from '@chalkline/domain/words';
 import { applicationBadges } from '@/components/admissions/applicationBadges';
+import { createPhoneColumn } from '@/components/people/PhoneNumber';
 import { Chips, type Option } from '@/components/ui/Choices';
 import { List } from '@/components/ui/List';
 import { Screen } from '@/components/ui/Screen';
@@ -22,7 +23,7 @@ const columns: Column<Application>[] = [
   { title: 'Applicant', flex: 1.6, getValue: (application) => application.applicantName },
   { title: 'Class', getValue: (application) => application.className },
   { title: 'Guardian', flex: 1.4, getValue: (application) => application.guardianName },
-  { title: 'Phone', flex: 1.2, getValue: (application) => application.guardianPhone },
+  createPhoneColumn({ title: 'Phone', flex: 1.2, getValue: (application) => application.guardianPhone }),
   { title: 'Applied', format: 'date', getValue: (application) => application.appliedOn },
   createStatusColumn(({ status }) => applicationBadges[status]),
 ];

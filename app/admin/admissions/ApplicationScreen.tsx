@@ -10,6 +10,7 @@ import { EndpointSheet, SheetButton } from '@/components/form/Form';
 import { ReasonButton } from '@/components/form/ReasonButton';
 import { InviteStatus } from '@/components/people/InviteStatus';
 import { Guardians } from '@/components/students/Guardians';
+import { PhoneRow } from '@/components/people/PhoneNumber';
 import { Banner } from '@/components/ui/Banner';
 import { Button, ButtonRow } from '@/components/ui/Button';
 import { DetailRow, SummaryCard } from '@/components/ui/Details';
@@ -134,7 +135,7 @@ export default function ApplicationScreen({ id }: { id: string }) {
             <DetailRow label="Admission number" value={application.admissionNo} emphasized />
             <DetailRow label="Applied on" value={formatDate(application.appliedOn)} />
             <DetailRow label="Guardian" value={application.guardianName} />
-            <DetailRow label="Phone" value={application.guardianPhone} />
+            <PhoneRow label="Phone" value={application.guardianPhone} />
             <DetailRow label="E-mail" value={application.guardianEmail} />
             <Attachments urls={application.documents} />
             {application.note ? (

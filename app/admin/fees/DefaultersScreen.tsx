@@ -6,6 +6,7 @@ import { studentIdentityColumns } from '@/components/fees/layouts';
 import { ReminderSheet } from '@/components/fees/ReminderSheet';
 import { SheetButton } from '@/components/form/Form';
 import { ClassFilter } from '@/components/form/recordFilters';
+import { createPhoneColumn } from '@/components/people/PhoneNumber';
 import { IconButton } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { DetailRow } from '@/components/ui/Details';
@@ -19,7 +20,7 @@ import { usePaged } from '@/hooks/useRead';
 
 const columns: Column<Defaulter>[] = [
   ...studentIdentityColumns,
-  { title: 'Guardian phone', flex: 1.4, getValue: ({ guardianPhone }) => guardianPhone },
+  createPhoneColumn({ title: 'Guardian phone', flex: 1.4, getValue: ({ guardianPhone }) => guardianPhone }),
   { title: 'Due since', format: 'date', getValue: ({ oldestDueDate }) => oldestDueDate },
   { title: 'Reminded', format: 'date', getValue: ({ remindedOn }) => remindedOn },
   { title: 'Overdue', format: 'money', getValue: ({ overdue }) => overdue },

@@ -4,6 +4,7 @@ import { listUsers, type User } from '@chalkline/domain/users';
 import { dotted } from '@chalkline/domain/words';
 import { deactivatedBadge } from '@/components/people/AccountCard';
 import { AccountSheet } from '@/components/people/AccountSheet';
+import { createPhoneColumn } from '@/components/people/PhoneNumber';
 import { Chips } from '@/components/ui/Choices';
 import { List } from '@/components/ui/List';
 import { Screen } from '@/components/ui/Screen';
@@ -11,6 +12,7 @@ import { SearchBox } from '@/components/ui/SearchBox';
 import type { Column } from '@/components/ui/Table';
 import { topics } from '@/constants/topics';
 import { useNav } from '@/hooks/useNav';
+import { usePhoneFormatter } from '@/hooks/usePhoneFormatter';
 import { usePaged } from '@/hooks/useRead';
 
 const roleOptions = [
@@ -23,12 +25,13 @@ const columns: Column<User>[] = [
   { title: 'Name', flex: 3, getValue: (user) => user.name },
   { title: 'Role', flex: 3, getValue: (user) => dotted(roleNames[user.role], user.designation) },
   { title: 'E-mail', flex: 4, getValue: (user) => user.email },
-  { title: 'Phone', flex: 2.4, getValue: (user) => user.phone },
+  createPhoneColumn({ title: 'Phone', flex: 2.4, getValue: (user) => user.phone }),
   { title: 'Status', flex: 1.6, getValue: (user) => (user.active ? 'Active' : 'Deactivated') },
 ];
 
 export default function PeopleScreen() {
   const nav = useNav();
+  const formatPhone = usePhoneFormatter();
   const [role, setRole] = useState<(typeof roleOptions)[number]['value']>('staff');
   const [query, setQuery] = useState('');
   const [creating, setCreating] = useState(false);
@@ -53,7 +56,7 @@ export default function PeopleScreen() {
         getRow={(user) => ({
           title: user.name,
           avatarName: user.name,
-          subtitle: dotted(user.designation ?? roleNames[user.role], user.phone ?? user.email),
+          subtitle: dotted(user.designation ?? roleNames[user.role], formatPhone(user.phone) ?? user.email),
           badge: !user.active && deactivatedBadge,
         })}
         onItemPress={({ id }) => nav.go('Person', { id })}

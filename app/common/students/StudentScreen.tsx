@@ -18,6 +18,7 @@ import { SectionHistory } from '@/components/students/SectionHistory';
 import { StudentActions } from '@/components/students/StudentActions';
 import { describeStudent } from '@/components/students/studentLayout';
 import { StudentModules } from '@/components/training/StudentModules';
+import { PhoneRow } from '@/components/people/PhoneNumber';
 import { Chips } from '@/components/ui/Choices';
 import { DetailRow, SummaryCard } from '@/components/ui/Details';
 import { Screen } from '@/components/ui/Screen';
@@ -61,7 +62,7 @@ export default function StudentScreen({ id, tab }: { id: string; tab?: string })
             <SummaryCard title={student.name} subtitle={describeStudent(student)}>
               <DetailRow label="Date of birth" value={student.dob && formatDate(student.dob)} />
               <DetailRow label="E-mail" value={student.email} />
-              <DetailRow label="Phone" value={student.phone} />
+              <PhoneRow label="Phone" value={student.phone} />
             </SummaryCard>
             {allowedTabs.length > 1 && (
               <Chips

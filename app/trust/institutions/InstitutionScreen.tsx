@@ -13,11 +13,13 @@ import { Loaded } from '@/components/ui/States';
 import { Table } from '@/components/ui/Table';
 import { topics } from '@/constants/topics';
 import { useNav } from '@/hooks/useNav';
+import { usePhoneFormatter } from '@/hooks/usePhoneFormatter';
 import { useProfile } from '@/hooks/useProfile';
 import { useAll, useRead } from '@/hooks/useRead';
 
 function Administrators({ institutionId }: { institutionId: string }) {
   const nav = useNav();
+  const formatPhone = usePhoneFormatter();
   const { services } = useProfile();
   const read = useAll(listUsers, { institutionId });
   return (
@@ -48,7 +50,7 @@ function Administrators({ institutionId }: { institutionId: string }) {
             getRow={(user) => ({
               title: user.name,
               avatarName: user.name,
-              subtitle: dotted(formatDuties(user), user.email ?? user.phone),
+              subtitle: dotted(formatDuties(user), user.email ?? formatPhone(user.phone)),
               badge: !user.active && deactivatedBadge,
             })}
             onItemPress={({ id }) => nav.go('Person', { id })}

@@ -12,6 +12,7 @@ import { holdFile, isImage } from '../files/holding';
 import { addAccount } from '../users/accounts';
 import { invite } from '../users/invites';
 import { assertYearIsEditable } from './currentYear';
+import { buildLocaleOptions } from './localeOptions';
 import { institutionById, institutionColumns, institutionInScope } from './records';
 
 const currencies = new Set(Intl.supportedValuesOf('currency'));
@@ -49,6 +50,8 @@ export const institutionRoutes = [
       orderBy: ['name', 'id'],
     }),
   ),
+
+  route(api.getLocaleOptions, buildLocaleOptions),
 
   route(api.createInstitution, (ctx, { admin, ...details }) => {
     checkLocale(details);

@@ -27,6 +27,7 @@ export const accountExamples = [
   defineExample('PUT /me', users, () => ({ pushToken: 'device-1', notifications: { sms: false } })),
 
   defineExample('GET /institutions', ['trustAdmin']),
+  defineExample('GET /locale-options', ['admin', 'trustAdmin']),
   defineExample('POST /institutions', ['trustAdmin'], () => ({
     name: 'Hill College',
     type: 'college',

@@ -1,0 +1,19 @@
+import { getAllCountries } from 'countries-and-timezones';
+import currencyByCountry from 'country-to-currency';
+import { isSupportedCountry } from 'libphonenumber-js';
+
+const compareNames = (first: { name: string }, second: { name: string }) =>
+  first.name.localeCompare(second.name, 'en');
+
+export function buildLocaleOptions() {
+  const currencyNames = new Intl.DisplayNames('en', { type: 'currency' });
+  return {
+    countries: Object.values(getAllCountries())
+      .filter(({ id }) => isSupportedCountry(id))
+      .map(({ id, name, timezones }) => ({ code: id, name, currency: currencyByCountry[id], timezones }))
+      .sort(compareNames),
+    currencies: Intl.supportedValuesOf('currency')
+      .map((code) => ({ code, name: currencyNames.of(code) ?? code }))
+      .sort(compareNames),
+  };
+}
