@@ -110,6 +110,18 @@ test("the roster is the section's members on the exam's date", async ({ school }
   expect(await getRoster('2026-07-01')).toMatchObject([{ id: joiner.id }]);
 });
 
+test("a student who is marked and then moves on the exam's date keeps the mark", async ({ school }) => {
+  const otherSection = await school.addSection('Class 5', 'B');
+  const student = await school.enrolStudent();
+  const { id } = await addExam(school, { date: '2026-07-01' });
+  await school.teacher.call(saveMarks, { id, marks: [createMark(student, 40)] });
+  await school.admin.call(moveStudent, { id: student.id, sectionId: otherSection.id });
+
+  await school.teacher.call(submitMarks, { id });
+
+  expect((await school.teacher.call(getMarkSheet, { id })).marks).toMatchObject([{ score: 40 }]);
+});
+
 test('submitting fixes the roster', async ({ school }) => {
   const student = await school.enrolStudent();
   const { id } = await addExam(school);

@@ -2,7 +2,7 @@ import type { Exam } from '@chalkline/domain/exams/exams';
 import type { RosterStudent } from '@chalkline/domain/exams/marks';
 import type { Core, Scoped } from '../../context';
 import { invalid } from '../../http/errors';
-import { rosterOn } from '../students/membership';
+import { memberOn } from '../students/membership';
 import { getStudentInScope } from '../students/scope';
 
 export function getRoster(ctx: Core, exam: Exam): RosterStudent[] {
@@ -12,7 +12,16 @@ export function getRoster(ctx: Core, exam: Exam): RosterStudent[] {
      WHERE r.examId = ? ORDER BY u.name, s.id`,
     exam.id,
   );
-  return fixedRoster.length > 0 ? fixedRoster : rosterOn(ctx, exam.sectionId, exam.date);
+  if (fixedRoster.length > 0) return fixedRoster;
+  // A student who was marked and then moved or left on the exam's date keeps their marks.
+  return ctx.db.all<RosterStudent>(
+    `SELECT DISTINCT s.id, u.name, s.admissionNo
+     FROM memberships m JOIN students s ON s.id = m.studentId JOIN users u ON u.id = s.userId
+     WHERE m.sectionId = @sectionId AND (${memberOn('@date')}
+       OR m.endsOn = @date AND s.id IN (SELECT studentId FROM marks WHERE examId = @id))
+     ORDER BY u.name, s.id`,
+    { id: exam.id, sectionId: exam.sectionId, date: exam.date },
+  );
 }
 
 /** With null, the roster follows the section's membership again. */

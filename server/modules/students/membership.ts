@@ -1,19 +1,9 @@
-import type { Student } from '@chalkline/domain/students';
-import type { Core, Scoped } from '../../context';
+import type { Scoped } from '../../context';
 import { refillAfterPlacement } from '../outcomes/refill';
 
 /** A SQL condition: `memberships m` covers the date that the expression gives. */
 export const memberOn = (date: string) =>
   `(m.startsOn IS NULL OR m.startsOn <= ${date}) AND (m.endsOn IS NULL OR m.endsOn > ${date})`;
-
-/** Everyone in a section on a date, by name. */
-export const rosterOn = ({ db }: Core, sectionId: string, date: string) =>
-  db.all<Pick<Student, 'id' | 'name' | 'admissionNo'>>(
-    `SELECT s.id, u.name, s.admissionNo
-     FROM memberships m JOIN students s ON s.id = m.studentId JOIN users u ON u.id = s.userId
-     WHERE m.sectionId = @sectionId AND ${memberOn('@date')} ORDER BY u.name, s.id`,
-    { sectionId, date },
-  );
 
 export interface Placement {
   studentId: string;
