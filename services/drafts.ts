@@ -7,6 +7,7 @@ import type { Endpoint } from '@chalkline/domain/endpoint';
 import { uploadAndRequest } from './api/client';
 import { isRefusal, statusOf } from './api/http';
 import { reloadReads } from './api/queries';
+import { confirm } from './feedback';
 import { discardCopy, keepCopy } from './files/device';
 import { pickedFilesIn, replacePickedFiles } from './files/pick';
 import { currentUserId } from './session';
@@ -62,6 +63,16 @@ export async function discardDraft({ key, userId, input }: Draft): Promise<void>
       .filter((file) => !stillHeld.includes(file.key))
       .map(discardCopy),
   );
+}
+
+export async function confirmAndDiscard(draft: Draft) {
+  const question = {
+    title: 'Discard this draft?',
+    message: 'It has not been sent.',
+    action: 'Discard',
+    destructive: true,
+  };
+  if (await confirm(question)) await discardDraft(draft);
 }
 
 const postDraft = ({ key, kind, userId, input }: NewDraft) =>

@@ -1,22 +1,11 @@
 import { useNav } from '@/hooks/useNav';
-import { discardDraft, useDrafts, type Draft } from '@/services/drafts';
-import { confirm } from '@/services/feedback';
+import { confirmAndDiscard, useDrafts } from '@/services/drafts';
 import { Badge } from '../ui/Badge';
 import { Banner } from '../ui/Banner';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
 import { Row } from '../ui/Layout';
 import { Text } from '../ui/Text';
-
-export async function confirmAndDiscard(draft: Draft) {
-  const question = {
-    title: 'Discard this draft?',
-    message: 'It has not been sent.',
-    action: 'Discard',
-    destructive: true,
-  };
-  if (await confirm(question)) await discardDraft(draft);
-}
 
 export function DiaryDrafts() {
   const nav = useNav();

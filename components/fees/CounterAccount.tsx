@@ -9,13 +9,14 @@ import { EndpointSheet, SheetButton } from '../form/Form';
 import { describeStudent } from '../students/studentLayout';
 import { PhoneRow } from '../people/PhoneNumber';
 import { Button, ButtonRow } from '../ui/Button';
-import { DetailRow, SummaryCard } from '../ui/Details';
+import { SummaryCard } from '../ui/Details';
 import { Grid, Section } from '../ui/Layout';
 import { Table } from '../ui/Table';
 import { Text } from '../ui/Text';
 import { CreditButtons } from './CreditButtons';
-import { useInvoiceLayout, useReceiptLayout } from './layouts';
+import { useInvoiceLayout } from './layouts';
 import { PendingOrders } from './PendingOrders';
+import { ReceiptsSection } from './ReceiptsSection';
 import { StudentConcessions } from './StudentConcessions';
 import { DuesRows } from './StudentDues';
 
@@ -43,7 +44,6 @@ export function CounterAccount({ account, paymentPanel }: { account: FeeAccount;
   const nav = useNav();
   const wide = useWide();
   const invoiceLayout = useInvoiceLayout();
-  const receiptLayout = useReceiptLayout();
   return (
     <>
       <Grid columnCount={wide ? 2 : 1} gap={16}>
@@ -82,13 +82,7 @@ export function CounterAccount({ account, paymentPanel }: { account: FeeAccount;
           <Text muted>No invoices yet</Text>
         )}
       </Section>
-      <Section title="Receipts">
-        {receipts.length > 0 ? (
-          <Table items={receipts} {...receiptLayout} />
-        ) : (
-          <Text muted>No payments yet</Text>
-        )}
-      </Section>
+      <ReceiptsSection receipts={receipts} />
       <StudentConcessions studentId={student.id} />
     </>
   );

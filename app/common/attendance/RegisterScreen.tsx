@@ -11,7 +11,6 @@ import { getDraftKey, getDraftStatuses, type StatusesById } from '@/components/a
 import { RosterRow } from '@/components/attendance/RosterRow';
 import { StatusCounters } from '@/components/attendance/StatusCounters';
 import { useRegister } from '@/components/attendance/useRegisters';
-import { confirmAndDiscard } from '@/components/diary/DiaryDrafts';
 import { DeleteButton } from '@/components/form/ActionButton';
 import { FormScreen } from '@/components/form/Form';
 import { useForm } from '@/components/form/useForm';
@@ -25,7 +24,7 @@ import { Text } from '@/components/ui/Text';
 import { topics } from '@/constants/topics';
 import { useNav } from '@/hooks/useNav';
 import { useClock, useProfile } from '@/hooks/useProfile';
-import { sendOrQueueDraft, useDrafts } from '@/services/drafts';
+import { confirmAndDiscard, sendOrQueueDraft, useDrafts } from '@/services/drafts';
 import { toast } from '@/services/feedback';
 
 const noChanges: StatusesById = {};

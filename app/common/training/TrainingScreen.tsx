@@ -1,12 +1,11 @@
 import { useState } from 'react';
 import { listModules, type TrainingModule } from '@chalkline/domain/training/modules';
 import { SectionFilter } from '@/components/form/recordFilters';
-import { ChildSwitcher } from '@/components/students/ChildSwitcher';
+import { ChildScreen } from '@/components/students/ChildScreen';
 import { getCompletionPercent, getStaffModuleRow } from '@/components/training/moduleStatus';
 import { StudentModules } from '@/components/training/StudentModules';
 import { List } from '@/components/ui/List';
 import { Screen } from '@/components/ui/Screen';
-import { EmptyState } from '@/components/ui/States';
 import type { Column } from '@/components/ui/Table';
 import { topics } from '@/constants/topics';
 import { useNav } from '@/hooks/useNav';
@@ -45,16 +44,9 @@ function StaffTraining() {
 }
 
 export default function TrainingScreen() {
-  const { family, student } = useProfile();
+  const { family } = useProfile();
   if (!family) return <StaffTraining />;
   return (
-    <Screen narrow>
-      <ChildSwitcher />
-      {student ? (
-        <StudentModules studentId={student.id} />
-      ) : (
-        <EmptyState topic={topics.training} message="No child is linked to this account" />
-      )}
-    </Screen>
+    <ChildScreen topic={topics.training}>{(childId) => <StudentModules studentId={childId} />}</ChildScreen>
   );
 }

@@ -2,18 +2,15 @@ import { getFeeAccount, type FeeAccount } from '@chalkline/domain/fees/accounts'
 import { AccountTotals } from '@/components/fees/AccountTotals';
 import { AmountDueCard } from '@/components/fees/AmountDueCard';
 import { InvoiceCard } from '@/components/fees/InvoiceCard';
-import { useReceiptLayout } from '@/components/fees/layouts';
 import { PendingOrders } from '@/components/fees/PendingOrders';
-import { ChildSwitcher } from '@/components/students/ChildSwitcher';
+import { ReceiptsSection } from '@/components/fees/ReceiptsSection';
+import { ChildScreen } from '@/components/students/ChildScreen';
 import { useLinkedChild } from '@/components/students/useLinkedChild';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Section } from '@/components/ui/Layout';
-import { Screen } from '@/components/ui/Screen';
 import { EmptyState, Loaded } from '@/components/ui/States';
-import { Table } from '@/components/ui/Table';
-import { Text } from '@/components/ui/Text';
 import { topics } from '@/constants/topics';
 import { useNav } from '@/hooks/useNav';
 import { useMoney, useProfile } from '@/hooks/useProfile';
@@ -23,7 +20,6 @@ function AccountDetails({ account }: { account: FeeAccount }) {
   const { student, credit, invoices, receipts, pendingOrders } = account;
   const nav = useNav();
   const formatAmount = useMoney();
-  const receiptLayout = useReceiptLayout();
   if (invoices.length + receipts.length === 0)
     return <EmptyState topic={topics.fees} message="No invoices yet" />;
   return (
@@ -54,13 +50,7 @@ function AccountDetails({ account }: { account: FeeAccount }) {
           <InvoiceCard key={invoice.id} invoice={invoice} />
         ))}
       </Section>
-      <Section title="Receipts">
-        {receipts.length > 0 ? (
-          <Table items={receipts} {...receiptLayout} />
-        ) : (
-          <Text muted>No payments yet</Text>
-        )}
-      </Section>
+      <ReceiptsSection receipts={receipts} />
     </>
   );
 }
@@ -72,16 +62,13 @@ export default function FeesScreen({ studentId }: { studentId?: string }) {
   useLinkedChild(studentId);
 
   return (
-    <Screen narrow>
-      <ChildSwitcher />
-      {student ? (
+    <ChildScreen topic={topics.fees}>
+      {(childId) => (
         <>
-          <AmountDueCard studentId={student.id} account={read.data} />
+          <AmountDueCard studentId={childId} account={read.data} />
           <Loaded read={read}>{(account) => <AccountDetails account={account} />}</Loaded>
         </>
-      ) : (
-        <EmptyState topic={topics.fees} message="No child is linked to this account. Ask the office." />
       )}
-    </Screen>
+    </ChildScreen>
   );
 }

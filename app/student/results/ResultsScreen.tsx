@@ -1,9 +1,7 @@
 import { useState } from 'react';
 import { StudentResults } from '@/components/results/StudentResults';
-import { ChildSwitcher } from '@/components/students/ChildSwitcher';
+import { ChildScreen } from '@/components/students/ChildScreen';
 import { useLinkedChild } from '@/components/students/useLinkedChild';
-import { Screen } from '@/components/ui/Screen';
-import { EmptyState } from '@/components/ui/States';
 import { topics } from '@/constants/topics';
 import { useProfile } from '@/hooks/useProfile';
 
@@ -18,13 +16,8 @@ export default function ResultsScreen({ sectionId }: { sectionId?: string }) {
   useLinkedChild(linkedChildId);
 
   return (
-    <Screen narrow>
-      <ChildSwitcher />
-      {student ? (
-        <StudentResults key={student.id} studentId={student.id} />
-      ) : (
-        <EmptyState topic={topics.results} message="No child is linked to this account" />
-      )}
-    </Screen>
+    <ChildScreen topic={topics.results}>
+      {(childId) => <StudentResults key={childId} studentId={childId} />}
+    </ChildScreen>
   );
 }
