@@ -53,7 +53,7 @@ async function queueDraft({ input, ...draft }: NewDraft) {
   await show(draft.userId);
 }
 
-export async function discardDraft({ key, userId, input }: Draft): Promise<void> {
+async function discardDraft({ key, userId, input }: Draft): Promise<void> {
   await AsyncStorage.removeItem(prefixOf(userId) + key);
   const stillHeld = (await show(userId))
     .flatMap((draft) => pickedFilesIn(draft.input))
