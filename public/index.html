@@ -1,9 +1,9 @@
 <!doctype html>
-<html lang="en">
+<html lang="%LANG_ISO_CODE%">
   <head>
     <meta charset="utf-8" />
     <meta name="viewport" content="width=device-width, initial-scale=1" />
-    <title>Chalkline</title>
+    <title>%WEB_TITLE%</title>
     <!-- Shown before any script has loaded, so the colours repeat those of constants/theme.ts. -->
     <style>
       html,
@@ -49,8 +49,7 @@
         }
       }
     </style>
-  <meta name="theme-color" content="#2563eb">
-<link rel="icon" href="/app/favicon.ico"/></head>
+  </head>
   <body>
     <div id="root">
       <div id="splash" role="status">
@@ -58,6 +57,5 @@
         <noscript><p>Turn on JavaScript in your browser to continue.</p></noscript>
       </div>
     </div>
-  <script src="/app/_expo/static/js/web/__expo-metro-runtime-ed4c1cfa6193d76fc294130e42bd1916.js" defer></script><script src="/app/_expo/static/js/web/__common-8c0bc941224c1e628a9b98f2641195ba.js" defer></script><script src="/app/_expo/static/js/web/index-a23fcb3692eb31cb3af9b529893a829b.js" defer></script>
-</body>
+  </body>
 </html>

@@ -1,1 +1,0 @@
-../../public/index.html
