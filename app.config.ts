@@ -1,4 +1,5 @@
 import type { ExpoConfig } from 'expo/config';
+import { AndroidConfig, withAndroidManifest } from 'expo/config-plugins';
 
 const blue = '#2563eb';
 const appId = process.env.APP_ID ?? 'org.chalkline.app';
@@ -26,12 +27,21 @@ export function chalklineConfig(root: string): ExpoConfig {
     ios: {
       bundleIdentifier: appId,
       supportsTablet: true,
+      config: { usesNonExemptEncryption: false },
+      // The share sheet's "Save Image" needs this text.
+      infoPlist: {
+        NSPhotoLibraryAddUsageDescription: 'Chalkline saves the picture that you chose to your photos.',
+      },
       googleServicesFile: getFirebaseFile('GoogleService-Info.plist'),
     },
     android: {
       package: appId,
       googleServicesFile: getFirebaseFile('google-services.json'),
       allowBackup: false,
+      blockedPermissions: [
+        'android.permission.SYSTEM_ALERT_WINDOW',
+        'android.permission.READ_EXTERNAL_STORAGE',
+      ],
       adaptiveIcon: { foregroundImage: image('mark'), backgroundColor: blue },
     },
     web: { favicon: image('logo'), output: 'single', themeColor: blue },
@@ -57,4 +67,12 @@ export function chalklineConfig(root: string): ExpoConfig {
   };
 }
 
-export default chalklineConfig('.');
+export default withAndroidManifest(chalklineConfig('.'), (config) => {
+  // Otherwise the CAMERA permission hides the app from devices without an autofocus camera.
+  config.modResults.manifest['uses-feature'] = ['camera', 'camera.autofocus'].map((feature) => ({
+    $: { 'android:name': `android.hardware.${feature}`, 'android:required': 'false' },
+  }));
+  // The app is in English, so a right-to-left system language must not mirror it.
+  AndroidConfig.Manifest.getMainApplicationOrThrow(config.modResults).$['android:supportsRtl'] = 'false';
+  return config;
+});

@@ -2,7 +2,8 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useEffect, useState } from 'react';
-import { Platform } from 'react-native';
+import { Keyboard, Platform } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { enableScreens } from 'react-native-screens';
 import { useOpenedPush } from '@/components/push/useOpenedPush';
 import { useColors, useWide } from '@/contexts/appearance';
@@ -20,6 +21,7 @@ const Tabs = createBottomTabNavigator();
 const Stack = createNativeStackNavigator();
 
 const prefetchDelayMs = 1500;
+const screenListeners = Platform.OS === 'web' ? undefined : { blur: () => Keyboard.dismiss() };
 const homeState = { routes: [{ name: 'HomeTab' }] };
 
 /** `startAtHome` ignores the current URL. Remount the navigator when the user's grants change. */
@@ -30,6 +32,10 @@ export function AppNavigator({ startAtHome }: { startAtHome: boolean }) {
   const [{ tabs, linking }] = useState(() => ({ tabs: getTabs(user), linking: createLinking(user) }));
   const [ready, setReady] = useState(false);
   useOpenedPush(ready);
+
+  // The header covers the top inset, and the tab bar the inset of its own edge.
+  const { left, right, bottom } = useSafeAreaInsets();
+  const sceneStyle = { paddingRight: right, ...(wide ? { paddingBottom: bottom } : { paddingLeft: left }) };
 
   useEffect(() => {
     if (Platform.OS !== 'web') return undefined;
@@ -51,12 +57,16 @@ export function AppNavigator({ startAtHome }: { startAtHome: boolean }) {
     >
       <Tabs.Navigator
         tabBar={(props) => <TabBar {...props} />}
-        screenOptions={{ headerShown: false, tabBarPosition: wide ? 'left' : 'bottom' }}
+        screenOptions={{ headerShown: false, sceneStyle, tabBarPosition: wide ? 'left' : 'bottom' }}
       >
         {tabs.map((tab) => (
           <Tabs.Screen key={tab.name} name={`${tab.name}Tab`}>
             {() => (
-              <Stack.Navigator initialRouteName={tab.name} screenOptions={{ headerShown: false }}>
+              <Stack.Navigator
+                initialRouteName={tab.name}
+                screenListeners={screenListeners}
+                screenOptions={{ headerShown: false }}
+              >
                 {tab.screens.map((screen) => (
                   <Stack.Screen key={screen.name} name={screen.name} options={{ title: screen.title }}>
                     {() => <ScreenHost screen={screen} />}

@@ -24,8 +24,11 @@ export const reasonOf = (error: unknown) => (error instanceof Error ? error.mess
 export const toastSaveFailure = (error: unknown) =>
   toastFailure([couldNotSave, reasonOf(error)].join('\n').trim());
 
+export const cancelConfirmation = () => useFeedback.getState().question?.answer(false);
+
 /** Resolves to whether the user chose to go ahead. */
 export function confirm(question: Question): Promise<boolean> {
+  cancelConfirmation();
   return new Promise((resolve) => {
     const answer = (goAhead: boolean) => {
       useFeedback.setState({ question: undefined });

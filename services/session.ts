@@ -5,6 +5,7 @@ import { refresh, type SignIn } from '@chalkline/domain/auth';
 import type { Endpoint } from '@chalkline/domain/endpoint';
 import { ApiError, callOf, send, statusOf } from './api/http';
 import { queryClient } from './api/queries';
+import { cancelConfirmation } from './feedback';
 import { openSavedReads, wipeSavedReads } from './savedReads';
 import { loadTokens, signInHeaders, storeTokens, type Tokens } from './tokens';
 
@@ -71,6 +72,7 @@ export async function endSession({ keepStoredTokens = false } = {}): Promise<voi
     AsyncStorage.removeItem(profileKey),
     wipeSavedReads(),
   ]);
+  cancelConfirmation();
   useSession.setState({ profile: null });
   queryClient.clear();
 }

@@ -22,7 +22,11 @@ export function AuthLayout({
       <ScrollView
         bounces={false}
         keyboardShouldPersistTaps="handled"
-        contentContainerStyle={[styles.content, { paddingTop: insets.top + 120 }, wide && styles.wideContent]}
+        contentContainerStyle={[
+          styles.content,
+          { paddingTop: insets.top + 120, paddingLeft: insets.left, paddingRight: insets.right },
+          wide && styles.wideContent,
+        ]}
       >
         <Stack
           gap={16}

@@ -11,7 +11,7 @@ import { getCheckoutAction } from './checkoutLinks';
 export interface GatewayPageProps {
   paymentId: string;
   checkoutUrl: string;
-  /** The gateway has sent the payer back. That says nothing about the result. */
+  /** The gateway has sent the payer back, or its page is gone. That says nothing about the result. */
   onReturn(): void;
 }
 
@@ -44,6 +44,9 @@ export function GatewayPage({ paymentId, checkoutUrl, onReturn }: GatewayPagePro
       onLoadStart={({ nativeEvent }) =>
         getCheckoutAction(nativeEvent.url, paymentId).type === 'return' && onReturn()
       }
+      // A phone that is short of memory ends the page's process while a payment app is open.
+      onRenderProcessGone={onReturn}
+      onContentProcessDidTerminate={onReturn}
       setSupportMultipleWindows={false}
       startInLoadingState
       renderLoading={() => (

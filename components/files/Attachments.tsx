@@ -1,13 +1,13 @@
 import { fileNameOf } from '@chalkline/domain/files';
 import type { Topic } from '@/constants/topics';
 import { download } from '@/services/api/client';
-import { offerFile } from '@/services/files/device';
+import { openFile } from '@/services/files/device';
 import { Button } from '../ui/Button';
 import { Row } from '../ui/Layout';
 
 export const attachmentTopic: Topic = { icon: 'document-attach', tone: 'neutral' };
 
-const openAttachment = async (url: string) => offerFile(fileNameOf(url), await download(url));
+const openAttachment = async (url: string) => openFile(fileNameOf(url), await download(url));
 
 export function Attachments({ urls }: { urls: string[] }) {
   if (urls.length === 0) return null;

@@ -6,7 +6,7 @@ import { useInstitution } from '@/hooks/useProfile';
 import { IconButton } from '../ui/Button';
 import { Chip, Segments, Toggle, type Option, type ToggleProps } from '../ui/Choices';
 import { DateInput, type DateInputProps } from '../ui/DateInput';
-import { Input, Labeled, type InputProps, type LabelProps } from '../ui/Input';
+import { decimalInputMode, Input, Labeled, type InputProps, type LabelProps } from '../ui/Input';
 import { Row } from '../ui/Layout';
 import { Select, type SelectProps } from '../ui/Select';
 import { SubmitContext } from './Form';
@@ -103,7 +103,7 @@ function NumericField({ name, parseText, formatValue, ...props }: NumericFieldPr
   const text = toValue(typedText) === value ? typedText : storedText;
   return (
     <Input
-      inputMode="decimal"
+      inputMode={decimalInputMode}
       onSubmitEditing={submit}
       {...props}
       value={text}

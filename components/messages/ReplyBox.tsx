@@ -30,6 +30,7 @@ export function ReplyBox({ messageId, recipientName, onSent }: ReplyBoxProps) {
           <Form form={form}>
             <TextField
               multiline
+              scrollEnabled
               hideLabel
               name="body"
               label="Reply"

@@ -3,7 +3,7 @@ import { navigationRef, openScreen } from '@/hooks/useNav';
 import { useProfile } from '@/hooks/useProfile';
 import { tabIcons } from '@/navigators/screen';
 import { switchProfile } from '@/services/api/auth';
-import { confirm, toastFailure } from '@/services/feedback';
+import { cancelConfirmation, confirm, toastFailure } from '@/services/feedback';
 import { usePushState } from '@/services/push/subscription';
 
 const clearOpenedPush = () => usePushState.setState({ openedPush: undefined });
@@ -39,6 +39,8 @@ export function useOpenedPush(navigatorReady: boolean): void {
     }
     clearOpenedPush();
     const { messageId } = openedPush.data;
-    if (messageId && isOwnProfile) openScreen('Message', { id: messageId });
+    if (!messageId || !isOwnProfile) return;
+    cancelConfirmation();
+    openScreen('Message', { id: messageId });
   }, [navigatorReady, openedPush, recipientId, isOwnProfile, user.id]);
 }

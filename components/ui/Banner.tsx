@@ -1,5 +1,5 @@
-import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { useEffect, type ReactNode } from 'react';
+import { AccessibilityInfo, Platform, StyleSheet } from 'react-native';
 import { radius, tint, type Tone } from '@/constants/theme';
 import { useColors } from '@/contexts/appearance';
 import { Icon, type IconName } from './Icon';
@@ -22,6 +22,11 @@ const iconsByTone: Partial<Record<Tone, IconName>> = {
 
 export function Banner({ tone, message, detail, icon, action }: BannerProps) {
   const colors = useColors();
+  // VoiceOver has no live regions.
+  useEffect(() => {
+    if (Platform.OS === 'ios' && tone === 'danger')
+      AccessibilityInfo.announceForAccessibility([message, detail].join('. '));
+  }, [tone, message, detail]);
   return (
     <Row
       role={tone === 'danger' ? 'alert' : 'status'}

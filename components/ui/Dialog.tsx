@@ -1,11 +1,12 @@
 import { useRef, type PropsWithChildren, type ReactNode } from 'react';
-import { KeyboardAvoidingView, Modal, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { KeyboardAvoidingView, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { deskWidth, gutter, radius } from '@/constants/theme';
 import { NarrowLayout, themedStyles } from '@/contexts/appearance';
 import { ScrollViewContext } from '@/contexts/scrolling';
 import { ButtonRow, IconButton } from './Button';
 import { Row } from './Layout';
+import { ModalWindow } from './ModalWindow';
 import { SwipeDismiss } from './SwipeDismiss';
 import { Text } from './Text';
 
@@ -40,16 +41,10 @@ export function Dialog({
     </Row>
   );
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={title}
-      supportedOrientations={['portrait', 'landscape']}
-      onRequestClose={onClose}
-    >
+    <ModalWindow label={title} onRequestClose={onClose}>
       <KeyboardAvoidingView
         behavior="padding"
+        onAccessibilityEscape={onClose}
         style={[styles.scrim, wide && styles.centered, { paddingTop: insets.top }]}
       >
         <View
@@ -62,7 +57,9 @@ export function Dialog({
           onDismiss={onClose}
           style={[
             styles.panel,
-            wide ? styles.widePanel : { paddingBottom: insets.bottom },
+            wide
+              ? styles.widePanel
+              : { paddingBottom: insets.bottom, paddingLeft: insets.left, paddingRight: insets.right },
             !scrollable && styles.fill,
           ]}
         >
@@ -88,7 +85,7 @@ export function Dialog({
         </SwipeDismiss>
       </KeyboardAvoidingView>
       {overlay}
-    </Modal>
+    </ModalWindow>
   );
 }
 

@@ -1,5 +1,5 @@
 import { use, useEffect, useRef, useState, type PropsWithChildren, type ReactNode, type Ref } from 'react';
-import { TextInput, View, type TextInputProps } from 'react-native';
+import { Platform, TextInput, View, type TextInputProps } from 'react-native';
 import { radius } from '@/constants/theme';
 import { themedStyles, useColors } from '@/contexts/appearance';
 import { RevealErrorContext } from '@/contexts/scrolling';
@@ -71,6 +71,10 @@ export function InputFrame({
   );
 }
 
+/** The iOS decimal keypad has no point in a region that writes a decimal comma. */
+export const decimalInputMode =
+  Platform.OS === 'ios' && (0.5).toLocaleString() !== '0.5' ? 'text' : 'decimal';
+
 export interface InputProps extends LabelProps, TextInputProps {
   ref?: Ref<TextInput>;
   icon?: IconName;
@@ -115,6 +119,8 @@ export function Input({
         aria-invalid={!!error}
         placeholderTextColor={colors.muted}
         maxFontSizeMultiplier={2}
+        // iOS keeps the caret of a multiline input above the keyboard only if the input itself does not scroll.
+        scrollEnabled={!props.multiline}
         {...props}
         onFocus={(event) => {
           setFocused(true);

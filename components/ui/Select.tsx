@@ -11,6 +11,9 @@ export interface SelectProps<Value> extends LabelProps, ChoiceProps<Value> {
   placeholder?: string;
 }
 
+// Android's picker pads its own text.
+const androidStyle = { marginLeft: -12, marginRight: -4, backgroundColor: 'transparent' };
+
 /** The platform's picker. To allow "none" or "all", include an option for it. */
 export function Select<Value extends string | number>({
   options,
@@ -22,25 +25,28 @@ export function Select<Value extends string | number>({
   const styles = useInputStyles();
   const colors = useColors();
   const [focused, setFocused] = useState(false);
-  const [sheetOpen, setSheetOpen] = useState(false);
+  // Set while the iOS sheet is open. Its wheel reports every row that it stops on, so only Done commits.
+  const [wheelKey, setWheelKey] = useState<string>();
   const selected = options.find((option) => option.value === value);
+  const selectedKey = selected ? String(selected.value) : placeholder;
 
   function handleValueChange(key: string) {
     const option = options.find((candidate) => String(candidate.value) === key);
-    if (option) onChange(option.value);
+    setWheelKey(undefined);
+    if (option && option !== selected) onChange(option.value);
   }
 
   const picker = (
     <Picker
       accessibilityLabel={labelProps.label}
       prompt={labelProps.label}
-      selectedValue={selected ? String(selected.value) : placeholder}
-      onValueChange={handleValueChange}
+      selectedValue={wheelKey ?? selectedKey}
+      onValueChange={(key) => (Platform.OS === 'ios' ? setWheelKey(key) : handleValueChange(key))}
       onFocus={() => setFocused(true)}
       onBlur={() => setFocused(false)}
       dropdownIconColor={colors.muted}
       itemStyle={{ color: colors.text }}
-      style={Platform.OS !== 'ios' && styles.control}
+      style={Platform.OS !== 'ios' && [styles.control, Platform.OS === 'android' && androidStyle]}
     >
       {(selected ? options : [{ value: placeholder, label: placeholder }, ...options]).map((option) => (
         <Picker.Item key={option.value} value={String(option.value)} label={option.label} />
@@ -56,7 +62,6 @@ export function Select<Value extends string | number>({
     );
   }
   // The iOS picker is an inline wheel, too tall for a form, so it opens in a sheet.
-  const closeSheet = () => setSheetOpen(false);
   return (
     <>
       <PickerButton
@@ -64,13 +69,13 @@ export function Select<Value extends string | number>({
         text={selected?.label}
         placeholder={placeholder}
         icon="chevron-down"
-        onPress={() => setSheetOpen(true)}
+        onPress={() => setWheelKey(selectedKey)}
       />
-      {sheetOpen && (
+      {wheelKey !== undefined && (
         <Sheet
           title={labelProps.label}
-          onClose={closeSheet}
-          footer={<Button label="Done" onPress={closeSheet} />}
+          onClose={() => setWheelKey(undefined)}
+          footer={<Button label="Done" onPress={() => handleValueChange(wheelKey)} />}
         >
           {picker}
         </Sheet>

@@ -16,3 +16,5 @@ export const offerFile: typeof phone.offerFile = async (name, content) => {
   Object.assign(document.createElement('a'), { href, download: name }).click();
   setTimeout(() => URL.revokeObjectURL(href), 60_000);
 };
+
+export const openFile: typeof phone.openFile = offerFile;

@@ -1,6 +1,7 @@
 import * as DocumentPicker from 'expo-document-picker';
 import * as ImagePicker from 'expo-image-picker';
 import { newKey } from '@/utils/keys';
+import { compressPhoto } from './photo';
 
 /** A file on this device that has not been uploaded yet. */
 export interface PickedFile {
@@ -15,22 +16,18 @@ export async function pickDocument(type?: string[]): Promise<PickedFile | undefi
   return asset && { key: newKey(), uri: asset.uri, name: asset.name, size: asset.size ?? 0 };
 }
 
-// A page of homework reads well at this quality, and goes through on a poor signal.
-const photoOptions = { quality: 0.6 };
-
-function photoOf({ assets }: ImagePicker.ImagePickerResult): PickedFile | undefined {
-  const asset = assets?.[0];
-  return (
-    asset && { key: newKey(), uri: asset.uri, name: asset.fileName ?? 'Photo.jpg', size: asset.fileSize ?? 0 }
-  );
+async function preparePhoto({ assets }: ImagePicker.ImagePickerResult): Promise<PickedFile | undefined> {
+  if (!assets?.[0]) return undefined;
+  const { uri, fileName, fileSize = 0 } = assets[0];
+  return compressPhoto({ key: newKey(), uri, name: fileName ?? 'Photo.jpg', size: fileSize });
 }
 
-export const pickPhoto = async () => photoOf(await ImagePicker.launchImageLibraryAsync(photoOptions));
+export const pickPhoto = async () => preparePhoto(await ImagePicker.launchImageLibraryAsync());
 
 export async function takePhoto(): Promise<PickedFile | undefined> {
   const { granted } = await ImagePicker.requestCameraPermissionsAsync();
   if (!granted) throw new Error('The camera is turned off for Chalkline. Choose a photo or a file instead.');
-  return photoOf(await ImagePicker.launchCameraAsync(photoOptions));
+  return preparePhoto(await ImagePicker.launchCameraAsync());
 }
 
 const isPicked = (value: unknown): value is PickedFile =>

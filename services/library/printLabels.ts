@@ -9,9 +9,6 @@ const quietZoneModules = 10;
 const moduleWidthMm = 0.34;
 
 const css = html`<style>
-  @page {
-    margin: 0;
-  }
   section {
     display: grid;
     grid-template-columns: repeat(3, 63.5mm);

@@ -10,7 +10,7 @@ export interface PrintedDocument {
   title: string;
   /** Each starts a new sheet, under the institution's heading. */
   pages: Html[];
-  /** Leaves the heading out, as a sheet of labels must. */
+  /** Leaves out the heading and the page margins, as a sheet of labels must. */
   bare?: boolean;
   css?: Html;
 }
@@ -18,10 +18,6 @@ export interface PrintedDocument {
 const { text, muted, inputBorder, page, solid, ink } = palettes.light;
 
 const baseCss = html`<style>
-  @page {
-    size: A4;
-    margin: 14mm;
-  }
   body {
     margin: 0;
     font:
@@ -100,16 +96,23 @@ export async function printDocument(institution: Institution, { title, pages, ba
       <div class="muted">${address}</div>
     </div>
   </header>`;
+  const marginMm = bare ? 0 : 14;
   const document = html`<!doctype html>
     <html lang="en">
       <head>
         <meta charset="utf-8" />
         <title>${title}</title>
+        <style>
+          @page {
+            size: A4;
+            margin: ${marginMm}mm;
+          }
+        </style>
         ${baseCss}${css}
       </head>
       <body>
         ${pages.map((content) => html`<section>${!bare && heading}${content}</section>`)}
       </body>
     </html>`;
-  await outputPdf(title, document.markup);
+  await outputPdf(title, document.markup, marginMm);
 }

@@ -20,12 +20,10 @@ import { useNav } from '@/hooks/useNav';
 import { useProfile } from '@/hooks/useProfile';
 import { useRead } from '@/hooks/useRead';
 import { download } from '@/services/api/client';
-import { offerFile } from '@/services/files/device';
+import { openFile } from '@/services/files/device';
 
 async function offerCalendarFile({ id, title }: CalendarEvent) {
-  // A file name holds 255 bytes, and a character may take four.
-  const baseName = [...title].slice(0, 60).join('');
-  await offerFile(`${baseName}.ics`, await download(toRequest(downloadEventCalendar, { id }).url));
+  await openFile(`${title}.ics`, await download(toRequest(downloadEventCalendar, { id }).url));
 }
 
 export default function EventScreen({ id }: { id: string }) {

@@ -1,5 +1,6 @@
 import { memo, useEffect, useRef, useState } from 'react';
 import { Platform, TextInput, View, type FocusEvent, type TextInputKeyPressEvent } from 'react-native';
+import { decimalInputMode } from '@/components/ui/Input';
 import { fontStyles, Text } from '@/components/ui/Text';
 import { radius, tint } from '@/constants/theme';
 import { themedStyles } from '@/contexts/appearance';
@@ -67,7 +68,7 @@ export const MarkCell = memo(function MarkCell({
         aria-label={label}
         aria-invalid={!!error}
         value={cell.text}
-        inputMode="decimal"
+        inputMode={decimalInputMode}
         enterKeyHint="next"
         autoComplete="off"
         autoCorrect={false}

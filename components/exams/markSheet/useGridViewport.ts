@@ -1,5 +1,6 @@
 import { startTransition, useEffect, useEffectEvent, useRef, useState } from 'react';
 import {
+  Platform,
   type LayoutChangeEvent,
   type NativeScrollEvent,
   type NativeSyntheticEvent,
@@ -111,7 +112,11 @@ export function useGridViewport(size: GridSize, cellFocus: CellFocus) {
     name: 'width' | 'height' | 'summaryHeight',
     { nativeEvent: { layout } }: LayoutChangeEvent,
   ) {
+    const hasShrunk = name === 'height' && layout.height < viewport.current.height;
     viewport.current[name] = name === 'width' ? layout.width : layout.height;
+    // The keyboard opens after a cell takes the focus, and may cover it.
+    const activeKey = cellFocus.getActiveKey();
+    if (hasShrunk && activeKey && Platform.OS !== 'web') cellFocus.setActiveKey(activeKey);
     // A transition, so that the overscan rows do not delay the first paint or keystroke.
     startTransition(mountRowsAroundViewport);
   }
