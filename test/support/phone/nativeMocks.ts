@@ -1,5 +1,4 @@
 // Replaces only the modules that need a device. Everything else, the server included, is real.
-import 'react-native-gesture-handler/jestSetup';
 
 jest.mock('@react-native-async-storage/async-storage', () =>
   jest.requireActual('@react-native-async-storage/async-storage/jest/async-storage-mock'),
@@ -11,15 +10,37 @@ jest.mock(
   'react-native-safe-area-context',
   () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
 );
-jest.mock('react-native-worklets', () => jest.requireActual('react-native-worklets/src/mock'));
-jest.mock('react-native-reanimated', () => jest.requireActual('react-native-reanimated/mock'));
+
+// The packages' own mocks load several hundred modules for each test file.
+jest.mock('react-native-reanimated', () => ({
+  View: 'View',
+  SlideInDown: { duration: jest.fn() },
+  useAnimatedStyle: (getStyle) => getStyle(),
+  useSharedValue: (value) => ({ get: () => value }),
+}));
+jest.mock('react-native-gesture-handler', () => {
+  const gesture = {
+    runOnJS: () => gesture,
+    onUpdate: () => gesture,
+    onEnd: () => gesture,
+  };
+  return {
+    Gesture: { Pan: () => gesture },
+    GestureDetector: 'View',
+    GestureHandlerRootView: 'View',
+  };
+});
 
 jest.mock('expo-constants', () => ({
   ...jest.requireActual('expo-constants'),
   __esModule: true,
   default: {
     executionEnvironment: 'bare',
-    expoConfig: { scheme: 'chalkline', version: '1.0.0', extra: { serverUrl: process.env.TEST_SERVER_URL } },
+    expoConfig: {
+      scheme: 'chalkline',
+      version: '1.0.0',
+      extra: { serverUrl: process.env.TEST_SERVER_URL },
+    },
   },
 }));
 
@@ -45,4 +66,28 @@ jest.mock('@react-native-community/datetimepicker', () => ({
   DateTimePickerAndroid: { open: jest.fn() },
 }));
 
-jest.mock('expo-crypto', () => ({ getRandomBytes: jest.requireActual('node:crypto').randomBytes }));
+jest.mock('react-native-webview', () => ({ WebView: 'WebView' }));
+jest.mock('expo-camera', () => ({
+  CameraView: 'CameraView',
+  Camera: {
+    requestCameraPermissionsAsync: jest.fn(async () => ({ granted: true })),
+  },
+}));
+jest.mock('expo-print', () => ({ printToFileAsync: jest.fn() }));
+jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
+jest.mock('expo-intent-launcher', () => ({
+  startActivityAsync: jest.fn(async () => ({})),
+}));
+jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
+jest.mock('expo-image-picker', () => ({
+  launchImageLibraryAsync: jest.fn(),
+  requestCameraPermissionsAsync: jest.fn(),
+}));
+jest.mock('expo-image-manipulator', () => ({
+  ImageManipulator: { manipulate: jest.fn() },
+  SaveFormat: { JPEG: 'jpeg', PNG: 'png' },
+}));
+
+jest.mock('expo-crypto', () => ({
+  getRandomBytes: jest.requireActual('node:crypto').randomBytes,
+}));

@@ -1,4 +1,5 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { getItemAsync } from 'expo-secure-store';
 import { Platform } from 'react-native';
 import { getRegister, listOwnRegisters } from '@chalkline/domain/attendance/registers';
 import { addDays } from '@chalkline/domain/dates';
@@ -6,15 +7,53 @@ import { listDiary } from '@chalkline/domain/diary';
 import { listSections } from '@chalkline/domain/sections';
 import { openScreen } from '@/hooks/useNav';
 import { request } from '@/services/api/client';
+import { sampleLogins } from '../../dev/sample/logins';
 import {
   fillField,
   launchAndSignIn,
+  launchApp,
   openTab,
   pressButton,
   relaunchApp,
   setNetworkConnected,
+  submitSignIn,
   waitUntilIdle,
 } from '../support/phone/phoneTest';
+
+const readStoredTokens = async () => JSON.parse(await getItemAsync('chalkline.tokens'));
+
+test('signing in stores both tokens in the secure store', async () => {
+  launchApp();
+
+  await submitSignIn('parent');
+
+  await screen.findByText('Shortcuts');
+  expect(await readStoredTokens()).toEqual({
+    accessToken: expect.any(String),
+    refreshToken: expect.any(String),
+  });
+});
+
+test('signing out removes the tokens from the secure store', async () => {
+  await launchAndSignIn('parent', 'Profile');
+
+  await pressButton('Sign out');
+  await screen.findByText('Sign out?');
+  await pressButton('Sign out');
+
+  await screen.findByText('Welcome to Chalkline');
+  expect(await readStoredTokens()).toBeNull();
+});
+
+test('signing in with the server unreachable shows the save error and keeps the form', async () => {
+  setNetworkConnected(false);
+  launchApp();
+
+  await submitSignIn('parent');
+
+  expect(await screen.findByText('Could not save, try again')).toBeOnTheScreen();
+  expect(screen.getByLabelText('E-mail address')).toHaveDisplayValue(sampleLogins.parent.email);
+});
 
 test('the saved timetable opens after a cold start with no connection', async () => {
   await launchAndSignIn('parent');
