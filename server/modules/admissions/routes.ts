@@ -46,6 +46,8 @@ export const admissionRoutes = [
       where: [
         'institutionId = @scope',
         query.status && 'status = @status',
+        // The first word rules out most rows, at less cost than the subquery.
+        query.q && `instr(searchKey, @words ->> 0)`,
         query.q && 'NOT EXISTS (SELECT 1 FROM json_each(@words) WHERE NOT instr(searchKey, value))',
       ],
       orderBy: ['a.id'],
