@@ -25,12 +25,7 @@ function createProject(platform) {
         {
           presets: ['babel-preset-expo'],
           plugins: ['@babel/plugin-transform-dynamic-import'],
-          caller: {
-            name: 'metro',
-            bundler: 'metro',
-            engine: 'hermes',
-            platform,
-          },
+          caller: { name: 'metro', bundler: 'metro', engine: 'hermes', platform },
         },
       ],
     },

@@ -19,16 +19,8 @@ jest.mock('react-native-reanimated', () => ({
   useSharedValue: (value) => ({ get: () => value }),
 }));
 jest.mock('react-native-gesture-handler', () => {
-  const gesture = {
-    runOnJS: () => gesture,
-    onUpdate: () => gesture,
-    onEnd: () => gesture,
-  };
-  return {
-    Gesture: { Pan: () => gesture },
-    GestureDetector: 'View',
-    GestureHandlerRootView: 'View',
-  };
+  const gesture = { runOnJS: () => gesture, onUpdate: () => gesture, onEnd: () => gesture };
+  return { Gesture: { Pan: () => gesture }, GestureDetector: 'View', GestureHandlerRootView: 'View' };
 });
 
 jest.mock('expo-constants', () => ({
@@ -36,11 +28,7 @@ jest.mock('expo-constants', () => ({
   __esModule: true,
   default: {
     executionEnvironment: 'bare',
-    expoConfig: {
-      scheme: 'chalkline',
-      version: '1.0.0',
-      extra: { serverUrl: process.env.TEST_SERVER_URL },
-    },
+    expoConfig: { scheme: 'chalkline', version: '1.0.0', extra: { serverUrl: process.env.TEST_SERVER_URL } },
   },
 }));
 
@@ -69,15 +57,11 @@ jest.mock('@react-native-community/datetimepicker', () => ({
 jest.mock('react-native-webview', () => ({ WebView: 'WebView' }));
 jest.mock('expo-camera', () => ({
   CameraView: 'CameraView',
-  Camera: {
-    requestCameraPermissionsAsync: jest.fn(async () => ({ granted: true })),
-  },
+  Camera: { requestCameraPermissionsAsync: jest.fn(async () => ({ granted: true })) },
 }));
 jest.mock('expo-print', () => ({ printToFileAsync: jest.fn() }));
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
-jest.mock('expo-intent-launcher', () => ({
-  startActivityAsync: jest.fn(async () => ({})),
-}));
+jest.mock('expo-intent-launcher', () => ({ startActivityAsync: jest.fn(async () => ({})) }));
 jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
 jest.mock('expo-image-picker', () => ({
   launchImageLibraryAsync: jest.fn(),
@@ -88,6 +72,4 @@ jest.mock('expo-image-manipulator', () => ({
   SaveFormat: { JPEG: 'jpeg', PNG: 'png' },
 }));
 
-jest.mock('expo-crypto', () => ({
-  getRandomBytes: jest.requireActual('node:crypto').randomBytes,
-}));
+jest.mock('expo-crypto', () => ({ getRandomBytes: jest.requireActual('node:crypto').randomBytes }));

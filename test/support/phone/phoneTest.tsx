@@ -34,10 +34,7 @@ globalThis.fetch = async (url, init) => {
   if (!networkConnected) throw new TypeError('Network request failed');
   if (!(init?.body instanceof FormData)) return nodeFetch(url, init);
   const { body, boundary } = await convertFormDataAsync(init.body);
-  const headers = {
-    ...init.headers,
-    'content-type': `multipart/form-data; boundary=${boundary}`,
-  };
+  const headers = { ...init.headers, 'content-type': `multipart/form-data; boundary=${boundary}` };
   return nodeFetch(url, { ...init, body, headers });
 };
 
@@ -51,9 +48,7 @@ beforeEach(() => {
   // Responses from a real server arrive outside act().
   globalThis.IS_REACT_ACT_ENVIRONMENT = false;
   networkConnected = true;
-  Dimensions.set({
-    window: { width: 360, height: 740, scale: 2, fontScale: 1 },
-  });
+  Dimensions.set({ window: { width: 360, height: 740, scale: 2, fontScale: 1 } });
 });
 
 afterEach(async () => {
@@ -118,8 +113,6 @@ const signInsByLogin = {};
 /** Calls the server outside the app's session. */
 export const callEndpointAs: EndpointCaller = async (login, endpoint, input) => {
   signInsByLogin[login] ??= await send(callOf(loginEndpoint, getCredentials(login)));
-  const headers = {
-    authorization: `Bearer ${signInsByLogin[login].accessToken}`,
-  };
+  const headers = { authorization: `Bearer ${signInsByLogin[login].accessToken}` };
   return send({ ...callOf(endpoint, input), headers });
 };

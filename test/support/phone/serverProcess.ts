@@ -4,9 +4,7 @@ import path from 'node:path';
 import { startDevServer } from '../../../dev/server';
 
 const temporaryDirectory = mkdtempSync(path.join(tmpdir(), 'chalkline-phone-'));
-const server = await startDevServer({
-  dataDirectory: path.join(temporaryDirectory, 'data'),
-});
+const server = await startDevServer({ dataDirectory: path.join(temporaryDirectory, 'data') });
 
 process.once('disconnect', async () => {
   await server.close();
