@@ -1,3 +1,4 @@
+import { constants as zlibConstants } from 'node:zlib';
 import compress from '@fastify/compress';
 import cookie from '@fastify/cookie';
 import jwt from '@fastify/jwt';
@@ -43,7 +44,14 @@ export async function buildServer(parts: Parts, webRoot?: string) {
   await app.register(jwt, { secret, verify: { ignoreExpiration: true } });
   await app.register(cookie, { hook: false });
   await app.register(rateLimit, { global: false });
-  await app.register(compress, { encodings: ['gzip'], threshold: 32 * 1024, globalDecompression: false });
+  await app.register(compress, {
+    encodings: ['gzip'],
+    threshold: 32 * 1024,
+    // Up to this size, a stream costs more than the compression does.
+    syncThreshold: 256 * 1024,
+    zlibOptions: { level: zlibConstants.Z_BEST_SPEED },
+    globalDecompression: false,
+  });
   await app.register(swagger, {
     openapi: {
       openapi: '3.1.0',

@@ -1,7 +1,9 @@
+import { randomInt } from 'node:crypto';
 import Database from 'better-sqlite3';
 import { monotonicFactory } from 'ulid';
 
-const nextUlid = monotonicFactory();
+// `randomInt` draws on a buffer, where the default generator calls the system for each character.
+const nextUlid = monotonicFactory(() => randomInt(256) / 256);
 /** Ids sort in the order they were made. */
 export const newId = () => nextUlid();
 
@@ -43,13 +45,16 @@ export class Db {
   readonly connection: Database.Database;
   private readonly statements = new Map<string, { statement: Database.Statement; read?: Decode }>();
   private readonly atomically: Database.Transaction<(work: () => unknown) => unknown>;
-  /** Set while another connection holds the write lock. A write would block the thread, so await this first. */
+  /**
+   * Set while another connection holds the write lock, when a write would block the thread.
+   * Routes and jobs start after it. Code that writes after any other `await` must await this last.
+   */
   externalWrite?: Promise<unknown>;
 
   constructor(file: string, { readonly = false } = {}) {
     this.connection = new Database(file, { readonly, timeout: 60_000 });
     if (!readonly) this.connection.pragma('journal_mode = WAL');
-    for (const pragma of ['synchronous = FULL', 'foreign_keys = ON']) {
+    for (const pragma of ['synchronous = FULL', 'foreign_keys = ON', 'temp_store = MEMORY']) {
       this.connection.pragma(pragma);
     }
     this.atomically = this.connection.transaction((work) => work());
@@ -123,6 +128,11 @@ export class Db {
   /** Nests as a savepoint. The work must not be async. */
   transaction<Result>(work: () => Result): Result {
     return this.atomically.immediate(work) as Result;
+  }
+
+  /** Gives the reads of `work` one view of the data, and takes the file's read lock once for all of them. */
+  readSnapshot<Result>(work: () => Result): Result {
+    return this.atomically.deferred(work) as Result;
   }
 
   close(): void {

@@ -37,6 +37,12 @@ function schemaOf(endpoint: Endpoint): FastifySchema {
   };
 }
 
+/** Compiles at first use, so that start-up does not pay for every route. */
+function compileLazily(schema: z.ZodType) {
+  let compiledSchema: z.ZodType | undefined;
+  return () => (compiledSchema ??= z.compile(schema));
+}
+
 function check(schema: z.ZodType, data: unknown) {
   const result = schema.safeParse(data ?? {});
   if (result.success) return { value: result.data };
@@ -93,16 +99,14 @@ function acceptEmptyJsonBody(api: FastifyInstance): void {
 export function registerRoutes(api: FastifyInstance, core: Core, routes: Route[]): void {
   acceptEmptyJsonBody(api);
   api.decorateRequest('signedIn', null);
-  api.setValidatorCompiler<z.ZodType>(
-    ({ schema }) =>
-      (data) =>
-        check(schema, data),
-  );
-  api.setSerializerCompiler<z.ZodType>(
-    ({ schema }) =>
-      (data) =>
-        JSON.stringify(schema.parse(data)),
-  );
+  api.setValidatorCompiler<z.ZodType>(({ schema }) => {
+    const getSchema = compileLazily(schema);
+    return (data) => check(getSchema(), data);
+  });
+  api.setSerializerCompiler<z.ZodType>(({ schema }) => {
+    const getSchema = compileLazily(schema);
+    return (data) => JSON.stringify(getSchema().parse(data));
+  });
   api.addHook('onRoute', ({ method, url, config }) => {
     if (!config?.endpoint?.access.length)
       throw new Error(`${String(method)} ${url} does not say who may call it.`);

@@ -32,13 +32,15 @@ export function asyncRoute<E extends Endpoint>(endpoint: E, handle: Handler<E, P
   return { endpoint, handle: handle as Route['handle'] };
 }
 
-/** Unless it is a GET, the handler runs in one transaction and honours `Idempotency-Key`. */
+/** The handler runs in one transaction. Unless it is a GET, it may write, and honours `Idempotency-Key`. */
 export function route<E extends Endpoint>(endpoint: E, handler: Handler<E, Reply<E>>): Route {
   const handle = handler as Route['handle'];
-  if (endpoint.method === 'GET') return { endpoint, handle };
   return {
     endpoint,
-    handle: (ctx, input, exchange) => commitOnce(ctx, exchange.request, () => handle(ctx, input, exchange)),
+    handle(ctx, input, exchange) {
+      const work = () => handle(ctx, input, exchange);
+      return endpoint.method === 'GET' ? ctx.db.readSnapshot(work) : commitOnce(ctx, exchange.request, work);
+    },
   };
 }
 

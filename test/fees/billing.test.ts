@@ -18,6 +18,7 @@ import { createConcession, listWaivers } from '@chalkline/domain/fees/waivers';
 import { moveStudent } from '@chalkline/domain/students';
 import { issueOneOffInvoice } from '@chalkline/server/modules/fees/issuing';
 import { getStudentBalance } from '@chalkline/server/modules/fees/ledger';
+import * as voiding from '@chalkline/server/modules/fees/voiding';
 import { scopedTo } from '@chalkline/server/modules/institutions/records';
 import { admitStudent } from '@chalkline/server/modules/students/admit';
 import { placeStudents } from '@chalkline/server/modules/students/membership';
@@ -27,6 +28,18 @@ import { addHead, createDebtor, toPaise } from './support';
 
 const generate = ({ admin }, input = {}) => admin.call(generateInvoices, { className: 'Class 5', ...input });
 const getInvoices = async ({ admin }, filter = {}) => (await admin.call(listInvoices, filter)).items;
+
+function admitStudents(server, school, length: number) {
+  const ctx = scopedTo(server.core, school.institution.id);
+  return server.db.transaction(() => {
+    const students = Array.from({ length }, () => admitStudent(ctx, { name: 'Sam Student', dob: null }));
+    placeStudents(
+      ctx,
+      students.map(({ id }) => ({ studentId: id, sectionId: school.section.id, from: null })),
+    );
+    return students;
+  });
+}
 
 test('generation makes one invoice for each student and due date', async ({ school }) => {
   const student = await school.enrolStudent();
@@ -51,14 +64,7 @@ test('a second run bills only new heads and new students', async ({ school }) =>
 });
 
 test('concurrent runs over a class of several batches bill each student once', async ({ server, school }) => {
-  const ctx = scopedTo(server.core, school.institution.id);
-  server.db.transaction(() => {
-    const students = Array.from({ length: 250 }, () => admitStudent(ctx, { name: 'Sam Student', dob: null }));
-    placeStudents(
-      ctx,
-      students.map(({ id }) => ({ studentId: id, sectionId: school.section.id, from: null })),
-    );
-  });
+  admitStudents(server, school, 250);
   await addHead(school);
   const [first, second] = await Promise.all([generate(school), generate(school)]);
   expect(first.invoiceCount + second.invoiceCount).toBe(250);
@@ -216,6 +222,34 @@ test('voiding a run keeps the invoices that have a payment', async ({ school }) 
     keptCount: 1,
   });
   expect(await getInvoices(school, { runId: id })).toMatchObject([{ studentId: payer.id }]);
+});
+
+test('voiding a run of several batches keeps an invoice that is paid meanwhile', async ({
+  server,
+  school,
+}) => {
+  const payer = admitStudents(server, school, 450).at(-1);
+  await addHead(school);
+  const run = await generate(school);
+  const ctx = scopedTo(server.core, school.institution.id);
+  const plan = voiding.planRunVoiding(ctx, run.id);
+  await school.admin.call(createPayment, { studentId: payer.id, amount: 100, method: 'cash' });
+
+  const counts = await voiding.voidInvoiceRun(ctx, run, plan, 'Wrong class');
+
+  expect(counts).toEqual({ voidedCount: 449, keptCount: 1 });
+  expect(await getInvoices(school, { runId: run.id })).toMatchObject([{ studentId: payer.id, paid: 100 }]);
+});
+
+test('repeating the voiding of a run with its Idempotency-Key gives the same reply', async ({ school }) => {
+  await school.enrolStudent();
+  await addHead(school);
+  const { id } = await generate(school);
+  const voidWithKey = () =>
+    school.admin.call(voidInvoiceRun, { id, reason: 'Wrong class' }, { headers: { 'idempotency-key': 'k' } });
+  await voidWithKey();
+
+  expect(await voidWithKey()).toEqual({ voidedCount: 1, keptCount: 0 });
 });
 
 test('an invoice with a pending payment cannot be voided', async ({ school, debtor }) => {

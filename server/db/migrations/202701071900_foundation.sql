@@ -13,7 +13,7 @@ CREATE TABLE institutions (
   logoUrl TEXT,
   bellTimes TEXT NOT NULL DEFAULT '[]',
   version INTEGER NOT NULL DEFAULT 1
-) STRICT;
+) STRICT, WITHOUT ROWID;
 
 -- Numbers that run in order in an institution and are never reused.
 CREATE TABLE counters (
@@ -45,6 +45,7 @@ CREATE TABLE users (
 CREATE INDEX usersByRole ON users (institutionId, role, name, id);
 CREATE INDEX usersByName ON users (institutionId, name, id);
 CREATE INDEX staffByName ON users (institutionId, name, id) WHERE role IN ('faculty', 'admin');
+CREATE INDEX activeStaff ON users (institutionId, role, active) WHERE role IN ('faculty', 'admin') AND active;
 CREATE INDEX usersByEmail ON users (email) WHERE email IS NOT NULL;
 CREATE INDEX usersByPhone ON users (phone) WHERE phone IS NOT NULL;
 CREATE UNIQUE INDEX usersByStaffNo ON users (institutionId, staffNo) WHERE staffNo IS NOT NULL;
@@ -54,6 +55,7 @@ CREATE TABLE passwords (email TEXT PRIMARY KEY, hash TEXT NOT NULL) STRICT;
 
 CREATE TABLE passwordLinks (hash TEXT PRIMARY KEY, email TEXT NOT NULL, expiresAt TEXT NOT NULL) STRICT;
 CREATE INDEX passwordLinksByEmail ON passwordLinks (email);
+CREATE INDEX passwordLinksByExpiry ON passwordLinks (expiresAt);
 
 -- `contact` is what the code proves: the phone itself, or the address it was mailed to.
 CREATE TABLE signInCodes (
@@ -76,7 +78,7 @@ CREATE TABLE sessions (
   pushToken TEXT UNIQUE,
   startedAt TEXT NOT NULL,
   lastUsedAt TEXT NOT NULL
-) STRICT;
+) STRICT, WITHOUT ROWID;
 CREATE INDEX sessionsByContact ON sessions (contact);
 CREATE INDEX sessionsByUser ON sessions (userId);
 CREATE INDEX sessionsByAge ON sessions (lastUsedAt);
@@ -164,7 +166,7 @@ CREATE TABLE sections (
   studentCount INTEGER NOT NULL DEFAULT 0,
   version INTEGER NOT NULL DEFAULT 1,
   UNIQUE (institutionId, year, className, name)
-) STRICT;
+) STRICT, WITHOUT ROWID;
 
 CREATE TABLE courses (
   id TEXT PRIMARY KEY,
@@ -173,7 +175,7 @@ CREATE TABLE courses (
   title TEXT NOT NULL COLLATE NOCASE,
   version INTEGER NOT NULL DEFAULT 1,
   UNIQUE (institutionId, code)
-) STRICT;
+) STRICT, WITHOUT ROWID;
 
 CREATE TABLE courseUnits (
   courseId TEXT NOT NULL REFERENCES courses (id) ON DELETE CASCADE,
@@ -192,7 +194,7 @@ CREATE TABLE students (
   version INTEGER NOT NULL DEFAULT 1,
   UNIQUE (institutionId, admissionNo)
 ) STRICT;
-CREATE INDEX studentsBySection ON students (sectionId);
+CREATE INDEX studentsBySection ON students (sectionId, id, userId);
 CREATE TRIGGER countNewStudent AFTER INSERT ON students BEGIN
   UPDATE sections SET studentCount = studentCount + 1 WHERE id = new.sectionId;
 END;
@@ -220,7 +222,7 @@ CREATE TABLE guardians (
   userId TEXT NOT NULL REFERENCES users (id),
   UNIQUE (userId, studentId)
 ) STRICT;
-CREATE INDEX guardiansByStudent ON guardians (studentId);
+CREATE INDEX guardiansByStudent ON guardians (studentId, id, userId);
 
 CREATE TABLE applications (
   id TEXT PRIMARY KEY,
@@ -242,7 +244,7 @@ CREATE TABLE applications (
   CHECK ((status = 'enrolled') = (studentId IS NOT NULL))
 ) STRICT;
 CREATE INDEX applicationsByStatus ON applications (institutionId, status, id);
-CREATE INDEX applicationsByAge ON applications (institutionId, id);
+CREATE INDEX applicationsByAge ON applications (institutionId, id, searchKey);
 CREATE INDEX applicationsByPhone ON applications (guardianPhone);
 
 CREATE TABLE timetableSlots (

@@ -37,7 +37,8 @@ CREATE TABLE mailboxes (
 -- A row for the sender and for each recipient.
 CREATE TABLE mailboxEntries (
   messageKey INTEGER NOT NULL REFERENCES messages (key),
-  userKey INTEGER NOT NULL REFERENCES mailboxes (userKey),
+  -- Not a foreign key: the trigger below creates the mailbox, and SQLite would scan this table each time.
+  userKey INTEGER NOT NULL,
   broadcast INTEGER NOT NULL CHECK (broadcast IN (0, 1)),
   received INTEGER NOT NULL CHECK (received IN (0, 1)),
   -- 1 for the last message of a conversation, which is the one that the inbox lists.
@@ -84,7 +85,7 @@ CREATE TABLE events (
   version INTEGER NOT NULL DEFAULT 1,
   description TEXT NOT NULL DEFAULT ''
 ) STRICT;
-CREATE INDEX eventsByEnd ON events (institutionId, "end", start);
+CREATE INDEX eventsByStart ON events (institutionId, start, id, "end");
 
 CREATE TABLE eventAttendees (
   eventId TEXT NOT NULL REFERENCES events (id) ON DELETE CASCADE,

@@ -7,7 +7,7 @@ CREATE TABLE outcomes (
   target REAL NOT NULL CHECK (target BETWEEN 0 AND 100),
   version INTEGER NOT NULL DEFAULT 1,
   UNIQUE (courseId, code)
-) STRICT;
+) STRICT, WITHOUT ROWID;
 CREATE INDEX outcomesByInstitution ON outcomes (institutionId, courseId, id);
 
 -- A corrected sheet is a further exam whose revisesId names the one it replaces.
@@ -186,7 +186,7 @@ CREATE TABLE studentsBelowTarget (
   courseId TEXT NOT NULL,
   studentId TEXT NOT NULL,
   outcomes TEXT NOT NULL,
-  PRIMARY KEY (sectionId, courseId, studentId),
+  PRIMARY KEY (sectionId, studentId, courseId),
   FOREIGN KEY (sectionId, courseId) REFERENCES classAttainment (sectionId, courseId) ON DELETE CASCADE
 ) STRICT, WITHOUT ROWID;
 

@@ -14,11 +14,9 @@ import { buildAssignedCondition } from '../training/records';
 /** For `sections c` and `students s`: the FROM and WHERE clauses of the rows behind each reason. */
 const sourcesByReason: Record<AttentionReason, string> = {
   attendance: `attendanceTotals t WHERE t.year = c.year AND t.studentId = s.id AND ${lowAttendanceSql}`,
-  outcomes: `classAttainment a
-    CROSS JOIN studentsBelowTarget b ON b.sectionId = a.sectionId AND b.courseId = a.courseId AND b.studentId = s.id
-    CROSS JOIN courses course ON course.id = a.courseId
+  outcomes: `studentsBelowTarget b CROSS JOIN courses course ON course.id = b.courseId
     CROSS JOIN json_each(b.outcomes) below CROSS JOIN outcomes o ON o.id = below.value ->> 'outcomeId'
-    WHERE a.sectionId = c.id`,
+    WHERE b.sectionId = c.id AND b.studentId = s.id`,
   // With ORDER BY, SQLite merges two index ranges, which is cheaper than a lookup for each module.
   modules: `(SELECT id FROM modules m WHERE m.sectionId = c.id AND m.dueDate < @today AND ${buildAssignedCondition('s.id')}
     EXCEPT SELECT moduleId FROM moduleCompletions WHERE studentId = s.id ORDER BY 1 LIMIT -1) overdue

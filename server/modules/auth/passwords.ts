@@ -29,6 +29,7 @@ export async function provePassword(core: Core, email: string, password: string)
   const stored = storedHash(core, email);
   const against = stored ?? (await (decoy ??= hash(randomUUID())));
   const matches = await inTurn(() => verify(against, password.normalize('NFKC')));
+  await core.db.externalWrite;
   if (!matches || stored !== storedHash(core, email)) throw unauthorized('Wrong e-mail address or password.');
   forgivePasswordAttempts(core, email);
 }

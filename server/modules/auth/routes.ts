@@ -76,6 +76,7 @@ export const authRoutes = [
   asyncRoute(api.setPassword, async (core, { token, password }, exchange) => {
     addressOfLink(core, token);
     const hash = await hashNewPassword(password);
+    await core.db.externalWrite;
     return core.db.transaction(() => {
       // Looked up again: the link may have been used while the hash was being made.
       const email = addressOfLink(core, token);
@@ -89,6 +90,7 @@ export const authRoutes = [
     if (!email) throw conflict('This account has no e-mail address, so it has no password.');
     await provePassword(ctx, email, currentPassword);
     const hash = await hashNewPassword(password);
+    await ctx.db.externalWrite;
     ctx.db.transaction(() => storePassword(ctx, email, hash, ctx.session.id));
     return ok;
   }),

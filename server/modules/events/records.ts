@@ -46,11 +46,11 @@ function buildEventColumns({ user }: Member, omitAttendees = false): string {
     WHERE eventId = e.id ${user.role === 'admin' ? '' : 'AND userId = @me'}) AS "attendees:json"`;
 }
 
-const addLocalTimes = <Row extends SummaryRow>({ institution }: Member, row: Row) => ({
-  ...row,
-  localStart: localTime(row.start, institution.timezone),
-  localEnd: localTime(row.end, institution.timezone),
-});
+const addLocalTimes = <Row extends SummaryRow>({ institution }: Member, row: Row) =>
+  Object.assign(row, {
+    localStart: localTime(row.start, institution.timezone),
+    localEnd: localTime(row.end, institution.timezone),
+  });
 
 const toEvent = (ctx: Member, row: EventRow): CalendarEvent => ({
   ...addLocalTimes(ctx, row),

@@ -14,8 +14,8 @@ export const examSummaryColumns = `e.id, e.name, e.date,
 const componentsColumn = `(
   SELECT json_group_array(json_object('name', c.name, 'maxMarks', c.maxMarks, 'outcomeWeights', json((
     SELECT json_group_object(outcomeId, weight) FROM outcomeWeights WHERE examId = c.examId AND position = c.position
-  ))) ORDER BY c.position)
-  FROM examComponents c WHERE c.examId = e.id)`;
+  ))))
+  FROM (SELECT * FROM examComponents WHERE examId = e.id ORDER BY position) c)`;
 
 /** For `exams e`. A family gets no notes, because they may quote marks. */
 export function getExamColumns({ user }: Scoped): string {

@@ -53,5 +53,6 @@ export async function ensureCheckoutUrl(ctx: Member, { orderId, paymentId }: Ord
         'The payment service is not answering. Nothing was charged.',
       );
     });
+  await ctx.db.externalWrite;
   ctx.db.update('gatewayOrders', orderId, { checkoutUrl });
 }

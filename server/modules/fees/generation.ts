@@ -2,6 +2,7 @@ import { setImmediate } from 'node:timers/promises';
 import { sumField } from '@chalkline/domain/collections';
 import type { InvoiceRun, RunSummary } from '@chalkline/domain/fees/invoices';
 import type { Scoped } from '../../context';
+import { yieldBetweenWrites } from '../../db/batches';
 import { newId } from '../../db/db';
 import { found } from '../../http/errors';
 import { today } from '../../time';
@@ -72,7 +73,7 @@ export async function completeInvoiceRun(ctx: Scoped, id: string): Promise<Invoi
   if (run.complete) return run;
   for (const members of getMemberBatches(ctx, run)) {
     ctx.db.transaction(() => issueBatch(ctx, run, planInvoices(ctx, run, members)));
-    await setImmediate();
+    await yieldBetweenWrites(ctx.db);
   }
   ctx.db.update('invoiceRuns', id, { complete: true });
   return getRunInScope(ctx, id);

@@ -25,7 +25,7 @@ import {
 } from './invoiceRecords';
 import { issueOneOffInvoice } from './issuing';
 import { getScopeCondition, getScopeParams } from './scope';
-import { voidInvoice, voidInvoiceRun } from './voiding';
+import { planRunVoiding, voidInvoice, voidInvoiceRun } from './voiding';
 
 const conditionsByView: Record<api.InvoiceView, string> = {
   open: isOpenSql,
@@ -98,5 +98,9 @@ export const invoiceRoutes = [
     }),
   ),
 
-  route(api.voidInvoiceRun, (ctx, { id, reason }) => voidInvoiceRun(ctx, getRunInScope(ctx, id), reason)),
+  asyncRoute(api.voidInvoiceRun, (ctx, { id, reason }, { request }) => {
+    const run = getRunInScope(ctx, id);
+    const plan = commitOnce(ctx, request, () => planRunVoiding(ctx, id));
+    return voidInvoiceRun(ctx, run, plan, reason);
+  }),
 ];

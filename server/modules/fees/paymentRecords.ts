@@ -19,10 +19,10 @@ export const paymentColumns = `p.id, p.invoiceId, p.studentId, p.amount, p.gatew
 export type PaymentRecord = Payment & { receiptId: string | null };
 export type PaymentRow = Omit<PaymentRecord, 'localTime'>;
 
-export const addLocalTime = <Row extends { at: string }>({ institution }: Scoped, row: Row) => ({
-  ...row,
-  localTime: localTime(row.at, institution.timezone),
-});
+export const addLocalTime = <Row extends { at: string }>({ institution }: Scoped, row: Row) =>
+  Object.assign(row, {
+    localTime: localTime(row.at, institution.timezone),
+  });
 
 export function getVisiblePayment(ctx: Member, id: string): PaymentRecord {
   const row = ctx.db.get<PaymentRow>(

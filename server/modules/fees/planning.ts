@@ -4,11 +4,12 @@ import type { RunSummary } from '@chalkline/domain/fees/invoices';
 import { getConcessionAmount, splitIntoInstalments } from '@chalkline/domain/fees/rules';
 import type { Concession } from '@chalkline/domain/fees/waivers';
 import type { Scoped } from '../../context';
+import { splitIntoBatches } from '../../db/batches';
 import { nameKey } from '../../db/search';
 import { classMembersSql, feeHeadColumns } from './heads';
 import type { InvoiceDraft } from './issuing';
 
-const studentsPerBatch = 100;
+const studentsPerBatch = 50;
 
 export type ClassYear = Pick<RunSummary, 'className' | 'year'>;
 
@@ -68,9 +69,7 @@ export function getMemberBatches(
      FROM (${classMembersSql}) s ORDER BY s.id`,
     { scope: institution.id, className, year },
   );
-  return Array.from({ length: Math.ceil(members.length / studentsPerBatch) }, (_, index) =>
-    members.slice(index * studentsPerBatch, (index + 1) * studentsPerBatch),
-  );
+  return splitIntoBatches(members, studentsPerBatch);
 }
 
 /** The invoices that a run would issue now to one batch of `members`. The preview and the run both use it. */

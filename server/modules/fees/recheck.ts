@@ -27,6 +27,7 @@ async function recheckOrder(core: Core, { id, checkoutUrl }: OrderRecord) {
       .catch((err: unknown) => core.log.warn({ err, orderId: id }, 'cancelOrder failed'));
     await syncOrder(core, id);
   }
+  await core.db.externalWrite;
   const order = found(findOrder(core, id), 'Payment');
   const delayMs = getNextCheckDelay(order, core.clock.now() - Date.parse(order.createdAt), state);
   core.db.update('gatewayOrders', id, { nextCheckAt: delayMs === undefined ? null : instant(core, delayMs) });

@@ -1,6 +1,6 @@
-import { setImmediate } from 'node:timers/promises';
 import { formatMoney } from '@chalkline/domain/money';
 import type { Core, Scoped } from '../../context';
+import { yieldBetweenWrites } from '../../db/batches';
 import { scopedTo } from '../institutions/records';
 import { sendNotice, type Notice } from '../messages/notices';
 import { familyUserIds } from '../students/scope';
@@ -58,6 +58,6 @@ export async function sendQueuedReminders(core: Core): Promise<void> {
     );
     if (reminders.length === 0) return;
     core.db.transaction(() => reminders.forEach((reminder) => sendReminder(core, reminder)));
-    await setImmediate();
+    await yieldBetweenWrites(core.db);
   }
 }

@@ -63,6 +63,7 @@ export async function syncOrder(core: Core, orderId: string): Promise<OrderState
   const state = await requireGateway(core)
     .getOrderState(orderId)
     .catch((err: unknown) => void core.log.warn({ err, orderId }, 'getOrderState failed'));
+  await core.db.externalWrite;
   if (state) core.db.transaction(() => applyOrderState(core, orderId, state));
   return state;
 }

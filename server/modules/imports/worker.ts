@@ -31,8 +31,8 @@ async function withContext<Result>(
 ) {
   const db = new Db(dataPaths(dataDirectory).database);
   try {
-    // Otherwise a large commit writes every statement's journal, and its own pages repeatedly, to disk.
-    for (const pragma of ['temp_store = MEMORY', 'cache_size = -48000']) db.connection.pragma(pragma);
+    // Otherwise a large commit writes its pages to disk repeatedly.
+    db.connection.pragma('cache_size = -48000');
     // An import sends nothing and signs nobody in, so its context has no senders, tokens or session.
     const core = { db, clock: { now: () => now }, settings: { DATA_DIR: dataDirectory } } as Core;
     const { id, name, role, duties, active } = userById(core, stored.actorId);

@@ -20,10 +20,10 @@ const holdColumns = `h.id, h.bookId, b.title, h.userId, u.name AS borrowerName, 
   iif(h.status = 'waiting',
     (SELECT count(*) FROM holds WHERE bookId = h.bookId AND status = 'waiting' AND id <= h.id), NULL) AS position`;
 
-const toHold = ({ institution }: Scoped, row: HoldRow): Hold => ({
-  ...row,
-  expiresAtLocal: row.expiresAt && localTime(row.expiresAt, institution.timezone),
-});
+const toHold = ({ institution }: Scoped, row: HoldRow): Hold =>
+  Object.assign(row, {
+    expiresAtLocal: row.expiresAt && localTime(row.expiresAt, institution.timezone),
+  });
 
 export function getVisibleHold(ctx: Member, id: string): Hold {
   const row = found(

@@ -30,7 +30,7 @@ const matchesBorrower = `l.userId IN (
 function toLoan(ctx: Scoped, row: LoanRow): Loan {
   const daysLate = countDaysLate(row.dueAt, row.returnedAt ?? today(ctx));
   const fine = row.returnedAt ? row.fine : calculateFine(daysLate, row.listedValue, ctx.institution.currency);
-  return { ...row, daysLate, fine };
+  return Object.assign(row, { daysLate, fine });
 }
 
 /** A loan of the institution, or 404. */

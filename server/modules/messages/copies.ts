@@ -27,8 +27,8 @@ export function scheduleCopies(core: Core, messageKey: number, channels: Channel
   for (const channel of channels) {
     if (!core[channel]) continue;
     core.db.run('INSERT INTO pendingCopies (messageKey, channel) VALUES (?, ?)', messageKey, channel);
+    core.wakeOutbox();
   }
-  core.wakeOutbox();
 }
 
 export function cancelCopies(core: Core, message: { id: string; key: number }): void {

@@ -41,12 +41,11 @@ export interface MessageRow extends Omit<
 
 type RecordRow = MessageRow & Pick<MessageRecord, 'readBy'>;
 
-const toMessage = <Row extends MessageRow>(ctx: Member, row: Row) => ({
-  ...row,
-  ...describeAudience(ctx, row.audienceEntries),
-  senderName: row.senderName ?? ctx.institution.name,
-  localSentAt: localTime(row.sentAt, ctx.institution.timezone),
-});
+const toMessage = <Row extends MessageRow>(ctx: Member, row: Row) =>
+  Object.assign(row, describeAudience(ctx, row.audienceEntries), {
+    senderName: row.senderName ?? ctx.institution.name,
+    localSentAt: localTime(row.sentAt, ctx.institution.timezone),
+  });
 
 export const toMessagePage = <Row extends MessageRow>(ctx: Member, { items, next }: Page<Row>) => ({
   items: items.map((row) => toMessage(ctx, row)),

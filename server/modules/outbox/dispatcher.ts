@@ -1,6 +1,6 @@
-import { setImmediate as nextTurn } from 'node:timers/promises';
 import { SendFailure } from '../../adapters/senders';
 import type { Core } from '../../context';
+import { yieldBetweenWrites } from '../../db/batches';
 import { days, hours, instant, minutes } from '../../time';
 import { codeWording } from '../auth/codes';
 import { resetWording } from '../auth/links';
@@ -78,8 +78,7 @@ export function createDispatcher(core: Core) {
   }
 
   async function drain(channel: Channel, purpose: Purpose) {
-    for (await nextTurn(); !stopped; await nextTurn()) {
-      await db.externalWrite;
+    for (await yieldBetweenWrites(db); !stopped; await yieldBetweenWrites(db)) {
       saveOutcomes();
       const batch = db.all<Queued>(
         `SELECT * FROM outbox WHERE status = 'waiting' AND channel = ? AND purpose = ? AND dueAt <= ?
@@ -96,7 +95,7 @@ export function createDispatcher(core: Core) {
   }
 
   async function drainPendingCopies() {
-    do await nextTurn();
+    do await yieldBetweenWrites(db);
     while (!stopped && enqueuePendingCopies(core));
   }
 

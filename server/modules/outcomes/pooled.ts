@@ -7,10 +7,10 @@ import { page } from '../../http/paging';
 import { taughtClassesSql } from '../exams/listing';
 import { visibleSection } from '../sections/scope';
 
-const addPercentReached = <Row extends { studentCount: number; reached: number }>(row: Row) => ({
-  ...row,
-  percentReached: computePercentReached(row),
-});
+const addPercentReached = <Row extends { studentCount: number; reached: number }>(row: Row) =>
+  Object.assign(row, {
+    percentReached: computePercentReached(row),
+  });
 
 const pooledColumns = `total(a.classCount) AS classCount, total(a.flaggedClassCount) AS flaggedClassCount,
   total(a.studentCount) AS studentCount, total(a.reached) AS reached`;

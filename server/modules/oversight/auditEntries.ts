@@ -16,13 +16,11 @@ const auditColumns = `CAST(a.id AS TEXT) AS id, a.at, a.action, a.subject, a.rea
 
 function buildEntry(ctx: Scoped, row: AuditRow) {
   const changes = listChanges(ctx, row);
-  return {
-    ...row,
-    ...describeAction(row.action),
+  return Object.assign(row, describeAction(row.action), {
     localAt: localTime(row.at, ctx.institution.timezone),
     summary: summarizeChanges(changes),
     changes,
-  };
+  });
 }
 
 export function searchAuditTrail(ctx: Scoped, query: Checked<typeof listAuditEntries>): Page<AuditEntry> {

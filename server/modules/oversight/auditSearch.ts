@@ -1,6 +1,6 @@
-import { setImmediate as yieldToEventLoop } from 'node:timers/promises';
 import type { AuditTopic } from '@chalkline/domain/oversight/audit';
 import type { Core } from '../../context';
+import { yieldBetweenWrites } from '../../db/batches';
 import { indexedWords, matchEveryWord } from '../../db/search';
 import { describeAction } from './auditActions';
 import { rosterActions, type RecordedChange } from './auditChanges';
@@ -36,8 +36,7 @@ function indexNextBatch({ db }: Core): number {
 export async function indexAuditTrail(core: Core, maxBatchCount = 40): Promise<void> {
   for (let batchCount = 0; batchCount < maxBatchCount; batchCount++) {
     if (indexNextBatch(core) < batchSize) return;
-    await yieldToEventLoop();
-    await core.db.externalWrite;
+    await yieldBetweenWrites(core.db);
   }
 }
 

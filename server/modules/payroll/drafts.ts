@@ -66,7 +66,7 @@ function writePayslip(
   payslip: ReturnType<typeof buildPayslip>,
   stored?: StoredPayslip,
 ): boolean {
-  if (isDeepStrictEqual({ ...stored, ...payslip }, stored)) return false;
+  if (stored && isDeepStrictEqual({ ...stored, ...payslip }, stored)) return false;
   const { lines, ...fields } = payslip;
   const id = stored?.id ?? newId();
   if (stored) {
@@ -75,14 +75,12 @@ function writePayslip(
   } else {
     db.insert('payslips', { ...fields, id, runId, institutionId: institution.id });
   }
-  db.run(
-    `INSERT INTO payslipLines (payslipId, position, kind, source, name, amount, correctedMonth)
-     SELECT ?, key, value ->> 'kind', value ->> 'source', value ->> 'name', value ->> 'amount',
-       value ->> 'correctedMonth'
-     FROM json_each(?)`,
-    id,
-    JSON.stringify(lines),
-  );
+  for (const [position, { kind, source, name, amount, correctedMonth }] of lines.entries()) {
+    db.run(
+      'INSERT INTO payslipLines (payslipId, position, kind, source, name, amount, correctedMonth) VALUES (?, ?, ?, ?, ?, ?, ?)',
+      [id, position, kind, source, name, amount, correctedMonth],
+    );
+  }
   return true;
 }
 

@@ -8,8 +8,8 @@ import { found } from '../../http/errors';
 import { hasRole } from '../users/search';
 
 const selectSalaryLines = (kind: 'allowance' | 'deduction') =>
-  `(SELECT json_group_array(json_object('name', l.name, 'amount', l.amount) ORDER BY l.position)
-    FROM salaryLines l WHERE l.userId = u.id AND l.kind = '${kind}')`;
+  `(SELECT json_group_array(json_object('name', l.name, 'amount', l.amount))
+    FROM (SELECT * FROM salaryLines WHERE userId = u.id AND kind = '${kind}' ORDER BY position) l)`;
 
 /** Selects a StaffSalary from `users u` and `salaryStructures s`. */
 export const salaryColumns = `u.id AS userId, u.name, u.staffNo, u.designation, u.active AS "active:bool",
@@ -43,8 +43,8 @@ export const payslipTables = 'payslips p CROSS JOIN payrollRuns r ON r.id = p.ru
 /** Selects a StoredPayslip from `payslipTables`. */
 export const payslipColumns = `p.*, r.status, r.paidOn,
   (SELECT json_group_array(json_object('kind', l.kind, 'source', l.source, 'name', l.name, 'amount', l.amount,
-                                       'correctedMonth', l.correctedMonth) ORDER BY l.position)
-   FROM payslipLines l WHERE l.payslipId = p.id) AS "lines:json"`;
+                                       'correctedMonth', l.correctedMonth))
+   FROM (SELECT * FROM payslipLines WHERE payslipId = p.id ORDER BY position) l) AS "lines:json"`;
 
 /** Approved leave that overlaps `range`, of `userId` or else of the whole institution. */
 export function listApprovedLeave(

@@ -15,9 +15,9 @@ const resultSource = `examStudents r CROSS JOIN exams e ON e.id = r.examId AND e
 
 const resultColumns = `e.id AS examId, e.name, e.date, e.courseId, e.revisesId IS NOT NULL AS "corrected:bool",
   (SELECT title FROM courses WHERE id = e.courseId) AS courseTitle,
-  (SELECT json_group_array(json_object('component', c.name, 'score', m.score, 'maxMarks', c.maxMarks) ORDER BY c.position)
-   FROM examComponents c CROSS JOIN marks m USING (examId, position)
-   WHERE c.examId = e.id AND m.studentId = r.studentId) AS "marks:json"`;
+  (SELECT json_group_array(json_object('component', name, 'score', score, 'maxMarks', maxMarks))
+   FROM (SELECT c.name, m.score, c.maxMarks FROM examComponents c CROSS JOIN marks m USING (examId, position)
+         WHERE c.examId = e.id AND m.studentId = r.studentId ORDER BY c.position)) AS "marks:json"`;
 
 export function listResultsOfStudent({ db }: Core, query: Checked<typeof listResults>) {
   const { items, next } = page<ResultRow>(db, query, {
@@ -33,10 +33,9 @@ export function listResultsOfStudent({ db }: Core, query: Checked<typeof listRes
   });
   const addMarkFields = (result: ResultRow) => ({
     ...result,
-    marks: result.marks.map(({ component, score, maxMarks }, position) => ({
-      ...toMark(result.examId, query.id, { position, name: component }, score),
-      maxMarks,
-    })),
+    marks: result.marks.map(({ component, score, maxMarks }, position) =>
+      Object.assign(toMark(result.examId, query.id, { position, name: component }, score), { maxMarks }),
+    ),
   });
   return { items: items.map(addMarkFields), next };
 }

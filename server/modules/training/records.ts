@@ -16,7 +16,10 @@ export const buildAssignedCondition = (studentIdsSql: string) =>
 /** SQL for the students of `modules m` who have not completed it. */
 export const pendingStudentsSql = `SELECT c.studentId FROM cohortStudents c
   WHERE c.sectionId = m.sectionId AND ${buildAssignedCondition('c.studentId')}
-    AND NOT EXISTS (SELECT 1 FROM moduleCompletions WHERE moduleId = m.id AND studentId = c.studentId)`;
+  EXCEPT SELECT studentId FROM moduleCompletions WHERE moduleId = m.id`;
+
+/** With ORDER BY, SQLite merges two index ranges, which is cheaper than a lookup for each student. */
+const pendingCountSql = `(SELECT count(*) FROM (${pendingStudentsSql} ORDER BY 1 LIMIT -1))`;
 
 const buildOwnStudentsSql = (ctx: Member) => `SELECT id FROM students s WHERE ${maySeeStudent(ctx)}`;
 
@@ -28,7 +31,7 @@ function getModuleColumns(ctx: Member): string {
     (SELECT name FROM users WHERE id = m.authorId) AS authorName,
     (SELECT code || ' · ' || text FROM outcomes WHERE id = m.outcomeId) AS outcomeLabel,
     (SELECT count(*) FROM moduleCompletions WHERE moduleId = m.id) AS completedCount,
-    (SELECT count(*) FROM (${pendingStudentsSql})) AS pendingCount,
+    ${pendingCountSql} AS pendingCount,
     (SELECT json_group_array(studentId) FROM moduleCompletions WHERE moduleId = m.id ${ownStudentsOnly}) AS "completedBy:json"`;
 }
 

@@ -1,4 +1,3 @@
-import { setImmediate } from 'node:timers/promises';
 import { dayName } from '@chalkline/domain/dates';
 import type { FeeHead } from '@chalkline/domain/fees/heads';
 import type { Section } from '@chalkline/domain/sections';
@@ -6,6 +5,7 @@ import type { Slot } from '@chalkline/domain/timetable';
 import type { CopyResult } from '@chalkline/domain/yearEnd/yearEnd';
 import { DateTime } from 'luxon';
 import type { Scoped } from '../../context';
+import { yieldBetweenWrites } from '../../db/batches';
 import { Refusal } from '../../http/errors';
 import { addFeeHead, feeHeadColumns } from '../fees/heads';
 import { addSection } from '../sections/records';
@@ -92,7 +92,7 @@ export async function copyTimetablesToNextYear(ctx: Scoped): Promise<CopyResult>
     const { copiedCount, problems } = ctx.db.transaction(() => copyTimetable(ctx, id, nextId));
     total.copiedCount += copiedCount;
     total.problems.push(...problems);
-    await setImmediate();
+    await yieldBetweenWrites(ctx.db);
   }
   return total;
 }
