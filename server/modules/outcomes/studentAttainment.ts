@@ -33,7 +33,7 @@ export function listAttainmentOfStudent(
   return outcomes.map((outcome) => {
     const outcomeComponents = components.filter(({ outcomeId }) => outcomeId === outcome.outcomeId);
     const attainment = computeStudentAttainment(outcomeComponents, student.id, outcome.target);
-    return { ...outcome, ...attainment, current: currentCourseIds.has(outcome.courseId) };
+    return Object.assign(outcome, attainment, { current: currentCourseIds.has(outcome.courseId) });
   });
 }
 
