@@ -17,9 +17,7 @@ export function CourseOutcomes({ courseId }: { courseId: string }) {
   return (
     <Section
       title="Outcomes"
-      action={
-        <Button compact variant="secondary" icon="add" label="New outcome" onPress={() => setSheet({})} />
-      }
+      action={<Button compact variant="text" icon="add" label="New outcome" onPress={() => setSheet({})} />}
     >
       {unmappedCodes.length > 0 && (
         <Banner tone="warning" message={`No exam of this year assesses ${unmappedCodes.join(', ')}`} />

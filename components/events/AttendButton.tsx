@@ -15,7 +15,7 @@ export function AttendButton({ event: { id, title, attending, localEnd } }: { ev
         key={`${id} ${attending}`}
         compact
         variant={attending ? 'text' : 'secondary'}
-        icon={attending ? undefined : 'checkmark'}
+        icon={attending ? undefined : 'add'}
         label={attending ? 'Undo' : 'Attend'}
         accessibilityLabel={attending ? `Undo attending ${title}` : `Attend ${title}`}
         endpoint={attendEvent}

@@ -69,7 +69,7 @@ export function CounterSearch({ ref, autoFocus, showPrompt, onSelect }: CounterS
         ref={ref}
         hideLabel
         label="Find a student"
-        placeholder="Name, admission no or phone"
+        placeholder="Name, admission no. or phone"
         icon="search"
         inputMode="search"
         autoCapitalize="none"

@@ -10,10 +10,15 @@ import { Grid, Section } from '../ui/Layout';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
 
+const maxColumnCount = 4;
+/** The window width that a column needs for its longest word. */
+const minWidthPerColumn = 90;
+
 export function Shortcuts() {
   const groups = getShortcutGroups(useProfile().user);
   const wide = useWide();
-  const phoneColumnCount = useWindowDimensions().fontScale > 1.2 ? 2 : 3;
+  const { width, fontScale } = useWindowDimensions();
+  const groupColumnCount = Math.min(maxColumnCount, Math.floor(width / (minWidthPerColumn * fontScale)) || 1);
   const sideBySide = wide && groups.length > 1;
   return (
     <Section title="Shortcuts">
@@ -25,7 +30,7 @@ export function Shortcuts() {
                 {heading}
               </Text>
             ) : null}
-            <Grid columnCount={wide && !sideBySide ? 6 : phoneColumnCount} gap={0}>
+            <Grid columnCount={wide && !sideBySide ? 6 : groupColumnCount} gap={0}>
               {shortcuts.map(({ name, title, topic }) => (
                 <Touchable key={name} label={title} onPress={() => openScreen(name)} style={styles.tile}>
                   <IconCircle {...topic} />

@@ -22,7 +22,7 @@ const columns: Column<Book>[] = [
 const availabilityOptions = [
   { value: undefined, label: 'All books' },
   { value: true, label: 'Available now' },
-  { value: false, label: 'All out' },
+  { value: false, label: 'None available' },
 ];
 
 export function Catalogue({ createAction }: { createAction: Action | false }) {

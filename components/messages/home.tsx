@@ -6,11 +6,10 @@ import type { HomePart } from '../home/part';
 export const getMessagesPart: HomePart = ({ home: { messages }, profile, nav }) => {
   if (!messages) return {};
   const { unreadCount, upcomingEvents } = messages;
-  const isOffice = profile.user.role === 'admin';
   const link = { topic: topics.messages, onPress: () => nav.go('Messages') };
   return {
-    stats: [!isOffice && { label: 'Unread messages', value: unreadCount, ...link }],
-    tasks: [isOffice && unreadCount > 0 && { title: counted(unreadCount, 'unread message'), ...link }],
+    stats: [profile.family && { label: 'Unread messages', value: unreadCount, ...link }],
+    tasks: [!profile.family && unreadCount > 0 && { title: counted(unreadCount, 'unread message'), ...link }],
     sections: upcomingEvents.length > 0 && <UpcomingEvents events={upcomingEvents} />,
   };
 };

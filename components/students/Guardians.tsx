@@ -1,7 +1,6 @@
 import { openURL } from 'expo-linking';
 import { linkGuardian, unlinkGuardian, type Guardian, type StudentRecord } from '@chalkline/domain/students';
 import { updateUser } from '@chalkline/domain/users';
-import { dotted } from '@chalkline/domain/words';
 import { useNav } from '@/hooks/useNav';
 import { usePhoneFormatter } from '@/hooks/usePhoneFormatter';
 import { useProfile } from '@/hooks/useProfile';
@@ -51,7 +50,7 @@ function GuardianCard({
   const nav = useNav();
   const formatPhone = usePhoneFormatter();
   return (
-    <SummaryCard title={name} subtitle={dotted(formatPhone(phone), email)}>
+    <SummaryCard title={name} subtitle={[formatPhone(phone), email].filter(Boolean).join('\n')}>
       {can(linkGuardian) && <InviteStatus userId={userId} />}
       <Row wrap>
         {phone ? (

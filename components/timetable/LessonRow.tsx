@@ -18,7 +18,7 @@ export function LessonRow({
 }: {
   slot: Slot;
   owner: TimetableOwner;
-  /** Without a tone, only the lesson in progress has a coloured edge. */
+  /** Omit for today's lessons: the edge then turns grey when the lesson ends. */
   tone?: Tone;
   trailing?: ReactNode;
 }) {
@@ -28,7 +28,8 @@ export function LessonRow({
   const bellTime = findBellTime(institution, slot.period);
   const inProgress =
     bellTime !== undefined && slot.day === weekday(today) && bellTime.start <= time && time < bellTime.end;
-  const edgeTone = tone ?? (inProgress && 'primary');
+  const ended = bellTime !== undefined && bellTime.end <= time;
+  const edgeTone = tone ?? (!ended && 'primary');
   return (
     <Row gap={10} style={[styles.row, inProgress && { backgroundColor: tint(colors.fill.primary) }]}>
       <View style={[styles.edge, { backgroundColor: edgeTone ? colors.fill[edgeTone] : colors.border }]} />

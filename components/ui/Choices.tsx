@@ -1,5 +1,5 @@
 import { ScrollView, Switch } from 'react-native';
-import { onGradient, palettes, radius, touchSize, type Colors } from '@/constants/theme';
+import { gutter, onGradient, palettes, radius, touchSize, type Colors } from '@/constants/theme';
 import { themedStyles, useColors, useWide } from '@/contexts/appearance';
 import { IconButton } from './Button';
 import { Icon } from './Icon';
@@ -87,6 +87,7 @@ export function Chips<Value>({
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"
       style={styles.chipScroller}
+      contentContainerStyle={styles.chipScrollerContent}
     >
       {chips}
     </ScrollView>
@@ -182,7 +183,9 @@ export function Toggle({ label, hint, value, disabled, onChange }: ToggleProps) 
 const thumbColors = { thumbColor: onGradient, activeThumbColor: onGradient };
 
 const useStyles = themedStyles((colors) => ({
-  chipScroller: { flexGrow: 0, flexShrink: 0 },
+  // Extends under the parent's gutter, so that chips scroll off the edge instead of being cut short of it.
+  chipScroller: { flexGrow: 0, flexShrink: 0, marginHorizontal: -gutter },
+  chipScrollerContent: { paddingHorizontal: gutter },
   chip: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -35,9 +35,11 @@ export function ListRow({
     <>
       {avatarName ? <Avatar name={avatarName} /> : topic && <IconCircle {...topic} size={40} />}
       <Stack grow gap={2}>
-        <Text weight="semibold">{title}</Text>
+        <Text weight="semibold" align="left">
+          {title}
+        </Text>
         {subtitle ? (
-          <Text variant="caption" muted numberOfLines={3}>
+          <Text variant="caption" muted align="left" numberOfLines={4}>
             {subtitle}
           </Text>
         ) : null}

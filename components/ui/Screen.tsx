@@ -46,7 +46,8 @@ function Header({
   createAction,
   exportSources,
 }: ScreenProps & { exportSources: ExportSource[] }) {
-  const actionCount = [headerActions, createAction, exportSources.length > 0].filter(Boolean).length;
+  // Both sides grow equally, which centres the title, unless the actions need more room.
+  const [actionsWidth, setActionsWidth] = useState(0);
   const styles = useStyles();
   const screen = use(ScreenContext);
   const { top } = useSafeAreaInsets();
@@ -59,16 +60,15 @@ function Header({
         {title ?? screen.title}
       </Text>
       <Row
-        gap={4}
-        style={[
-          styles.headerSide,
-          styles.headerEnd,
-          actionCount > 1 && { minWidth: actionCount * (touchSize + 4) },
-        ]}
+        style={[styles.headerSide, styles.headerEnd, actionsWidth > touchSize && { minWidth: actionsWidth }]}
       >
-        {exportSources.length > 0 && <ExportButton title={title ?? screen.title} sources={exportSources} />}
-        {headerActions}
-        {createAction && <IconButton variant="primary" {...createAction} icon={createAction.icon ?? 'add'} />}
+        <Row gap={4} onLayout={({ nativeEvent }) => setActionsWidth(nativeEvent.layout.width)}>
+          {exportSources.length > 0 && <ExportButton title={title ?? screen.title} sources={exportSources} />}
+          {headerActions}
+          {createAction && (
+            <IconButton variant="primary" {...createAction} icon={createAction.icon ?? 'add'} />
+          )}
+        </Row>
       </Row>
     </Row>
   );

@@ -18,15 +18,16 @@ export interface Stat {
 /** The longest value that fits a half-width phone tile at heading size. */
 const maxHeadingLength = 8;
 
-function StatTile({ label, value, topic, onPress, gradient }: Stat & { gradient?: boolean }) {
+interface StatTileProps extends Stat {
+  gradient?: boolean;
+  valueVariant: 'title' | 'heading';
+}
+
+function StatTile({ label, value, topic, onPress, gradient, valueVariant }: StatTileProps) {
   const color = gradient ? onGradient : undefined;
   const text = (
     <Stack gap={2}>
-      <Text
-        variant={String(value).length > maxHeadingLength ? 'title' : 'heading'}
-        color={color}
-        style={styles.value}
-      >
+      <Text variant={valueVariant} color={color} style={styles.value}>
         {value}
       </Text>
       <Text variant="caption" muted color={color}>
@@ -58,10 +59,12 @@ export function StatGrid({ stats, gradient }: { stats: Stat[]; gradient?: boolea
   const wide = useWide();
   const phoneColumnCount = useWindowDimensions().fontScale > 1.4 ? 1 : 2;
   if (stats.length === 0) return null;
+  const hasLongValue = stats.some(({ value }) => String(value).length > maxHeadingLength);
+  const valueVariant = hasLongValue ? 'title' : 'heading';
   return (
     <Grid columnCount={Math.min(stats.length, wide ? 4 : phoneColumnCount)}>
       {stats.map((stat) => (
-        <StatTile key={stat.label} {...stat} gradient={gradient} />
+        <StatTile key={stat.label} {...stat} gradient={gradient} valueVariant={valueVariant} />
       ))}
     </Grid>
   );

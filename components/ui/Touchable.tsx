@@ -1,10 +1,26 @@
-import { useState } from 'react';
-import { Pressable, StyleSheet, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
+import { useState, type KeyboardEvent } from 'react';
+import {
+  Platform,
+  Pressable,
+  StyleSheet,
+  type PressableProps,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
 
 export interface TouchableProps extends Omit<PressableProps, 'style'> {
   /** The accessible name. */
   label: string;
   style?: StyleProp<ViewStyle>;
+}
+
+const spaceActivatedRoles = new Set(['radio', 'checkbox', 'tab']);
+
+/** react-native-web activates only buttons with Space. */
+function pressOnSpace(event: KeyboardEvent<HTMLElement>) {
+  if (event.key !== ' ' || !spaceActivatedRoles.has(event.currentTarget.getAttribute('role') ?? '')) return;
+  event.preventDefault();
+  event.currentTarget.click();
 }
 
 export function Touchable({ label, style, ...props }: TouchableProps) {
@@ -15,6 +31,7 @@ export function Touchable({ label, style, ...props }: TouchableProps) {
       aria-label={label}
       onHoverIn={() => setHovered(true)}
       onHoverOut={() => setHovered(false)}
+      {...(Platform.OS === 'web' && { onKeyDown: pressOnSpace })}
       {...props}
       style={({ pressed }) => [
         style,

@@ -71,7 +71,7 @@ export default function CourseScreen({ id }: { id: string }) {
                   action={
                     <Button
                       compact
-                      variant="secondary"
+                      variant="text"
                       icon="add"
                       label="New exam"
                       onPress={() => nav.go('NewExam', { courseId: id })}

@@ -55,6 +55,7 @@ function HeadSummary({ head }: { head: FeeHead }) {
       <ButtonRow>
         <SheetButton
           variant="secondary"
+          icon="create-outline"
           label="Edit"
           renderSheet={(close) => <EditFeeHeadSheet head={head} onClose={close} />}
         />
@@ -111,7 +112,7 @@ export default function FeeHeadScreen({ id }: { id: string }) {
             header={
               <>
                 <HeadSummary head={head} />
-                <SearchBox label="Search by name or admission no" onSearch={setQuery} />
+                <SearchBox label="Search by name or admission no." onSearch={setQuery} />
               </>
             }
             columns={[

@@ -36,7 +36,7 @@ export default function InvoicesScreen({ runId, view: initialView }: { runId?: s
         }}
         header={
           <>
-            <SearchBox label="Search by name or admission no" onSearch={setQuery} />
+            <SearchBox label="Search by name or admission no." onSearch={setQuery} />
             <Chips label="Show" options={viewOptions} value={view} onChange={setView} />
           </>
         }

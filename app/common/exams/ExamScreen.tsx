@@ -103,7 +103,7 @@ function ExamDetails({ exam }: { exam: ExamDetail }) {
     <Screen narrow footer={family ? familyFooter : staffFooter}>
       <ExamCard exam={exam}>
         {exam.components.map(({ name, maxMarks }) => (
-          <DetailRow key={name} label={name} value={maxMarks} />
+          <DetailRow key={name} label={name} value={`out of ${maxMarks}`} />
         ))}
         <DetailRow
           emphasized

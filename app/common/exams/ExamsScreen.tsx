@@ -7,7 +7,7 @@ import { getExamBadge } from '@/components/exams/examBadge';
 import { CourseFilter, SectionFilter } from '@/components/form/recordFilters';
 import { ChildSwitcher } from '@/components/students/ChildSwitcher';
 import { Button } from '@/components/ui/Button';
-import { Chips } from '@/components/ui/Choices';
+import { Chips, Segments } from '@/components/ui/Choices';
 import { Grid } from '@/components/ui/Layout';
 import { List } from '@/components/ui/List';
 import { Screen } from '@/components/ui/Screen';
@@ -64,6 +64,8 @@ export default function ExamsScreen({ filter }: { filter?: string }) {
     label: 'New exam',
     onPress: () => nav.go('NewExam', { ...(sectionId && { sectionId }), ...(courseId && { courseId }) }),
   };
+  // A family already has a row of chips, for its children.
+  const FilterChoice = family ? Segments : Chips;
   const opensSheet = ({ status }: Exam) => (isOffice ? status === 'submitted' : filterName === 'toMark');
 
   return (
@@ -94,7 +96,7 @@ export default function ExamsScreen({ filter }: { filter?: string }) {
                 <CourseFilter value={courseId} onChange={setCourseId} />
               </Grid>
             )}
-            <Chips
+            <FilterChoice
               label="Show"
               options={filterNames.map((value) => ({ value, label: filters[value].label }))}
               value={filterName}

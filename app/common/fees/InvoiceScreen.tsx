@@ -41,7 +41,7 @@ function InvoiceDetails({ invoice }: { invoice: Invoice }) {
       {payable && payDisabledReason ? <Banner tone="info" message={payDisabledReason} /> : null}
       <SummaryCard
         title={studentName}
-        subtitle={`No. ${admissionNo}`}
+        subtitle={`Admission no. ${admissionNo}`}
         topic={feeTopics.invoices}
         badge={getInvoiceBadge(invoice)}
       >

@@ -38,6 +38,7 @@ function AccountActions({ user }: { user: User }) {
   return (
     <ButtonRow>
       <SheetButton
+        variant="secondary"
         icon="create-outline"
         label="Edit"
         renderSheet={(close) => <AccountSheet user={user} onClose={close} />}

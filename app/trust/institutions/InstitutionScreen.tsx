@@ -1,4 +1,4 @@
-import { getInstitution, updateInstitution } from '@chalkline/domain/institutions';
+import { getInstitution, getLocaleOptions, updateInstitution } from '@chalkline/domain/institutions';
 import { listUsers } from '@chalkline/domain/users';
 import { capitalised, dotted } from '@chalkline/domain/words';
 import { EndpointSheet, SheetButton } from '@/components/form/Form';
@@ -63,6 +63,7 @@ function Administrators({ institutionId }: { institutionId: string }) {
 
 export default function InstitutionScreen({ id }: { id: string }) {
   const read = useRead(getInstitution, { id });
+  const countries = useRead(getLocaleOptions, {}).data?.countries;
   return (
     <Screen narrow>
       <Loaded read={read}>
@@ -74,7 +75,12 @@ export default function InstitutionScreen({ id }: { id: string }) {
               subtitle={dotted(capitalised(institution.type), institution.address)}
             >
               <DetailRow label="Current year" value={institution.currentYear} />
-              <DetailRow label="Country" value={institution.country} />
+              <DetailRow
+                label="Country"
+                value={
+                  countries?.find(({ code }) => code === institution.country)?.name ?? institution.country
+                }
+              />
               <DetailRow label="Currency" value={institution.currency} />
               <DetailRow label="Time zone" value={institution.timezone} />
               <SheetButton

@@ -29,7 +29,7 @@ export const courseRoutes = [
       select: courseColumns,
       from: 'courses c',
       where: ['c.institutionId = @scope'],
-      orderBy: ['c.title', 'c.id'],
+      orderBy: ['c.title', 'c.code', 'c.id'],
       params: { scope: institution.id },
     }),
   ),
