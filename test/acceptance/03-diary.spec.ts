@@ -1,6 +1,7 @@
 import { createSlot } from '@chalkline/domain/timetable';
 import { expect } from '@playwright/test';
-import { fillFields, getButton, getVisibleText, pressButton, test } from '../support/browserTest';
+import { getButton, getField, getVisibleText, pressButton, test } from '../support/browserTest';
+import { countTaps } from '../support/countTaps';
 
 test('a diary entry that one student marks seen shows a seen count of 1', async ({ school, signInAs }) => {
   const { admin, teacher, section, course } = school;
@@ -14,10 +15,15 @@ test('a diary entry that one student marks seen shows a seen count of 1', async 
   });
 
   const teacherPage = await signInAs(teacher);
+  const getTapCount = await countTaps(teacherPage);
   await pressButton(teacherPage, 'Write diary for Class 5 A');
-  await fillFields(teacherPage, { Title: 'Fractions', Details: 'Exercise 4, all questions' });
+  await expect(getField(teacherPage, 'Title')).toBeFocused();
+  await teacherPage.keyboard.insertText('Fractions');
+  await getField(teacherPage, 'Details').click();
+  await teacherPage.keyboard.insertText('Exercise 4, all questions');
   await pressButton(teacherPage, 'Post');
   await expect(getVisibleText(teacherPage, 'Entry posted')).toBeVisible();
+  expect(getTapCount()).toBe(3);
 
   const studentPage = await signInAs(student.client);
   await pressButton(studentPage, 'New diary entries: 1');

@@ -2,6 +2,7 @@ import { expect } from '@playwright/test';
 import { test } from '../fees/feeBrowserTest';
 import { createDebtor } from '../fees/support';
 import { fillFields, getButton, getPrintedDocument, pressButton } from '../support/browserTest';
+import { countTaps } from '../support/countTaps';
 
 test('an online payment of 2000 on 5000 leaves it partial at 3000, with a receipt', async ({
   school,
@@ -9,10 +10,13 @@ test('an online payment of 2000 on 5000 leaves it partial at 3000, with a receip
 }) => {
   const { parent } = await createDebtor(school);
   const page = await signInAs(parent);
+  const getTapCount = await countTaps(page);
   await pressButton(page, 'Fee due: ₹5,000');
   await pressButton(page, 'Pay');
   await fillFields(page, { Amount: '2000' });
   await pressButton(page, 'Continue to payment');
+  await expect(getButton(page, 'Pay successfully')).toBeVisible();
+  expect(getTapCount()).toBe(3);
   await pressButton(page, 'Pay successfully');
 
   await pressButton(page, 'Download receipt');

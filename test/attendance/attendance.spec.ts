@@ -4,6 +4,7 @@ import { createSlot } from '@chalkline/domain/timetable';
 import { expect, type Page, type Route } from '@playwright/test';
 import { enrolStudents } from '../exams/fixtures';
 import { fillFields, getButton, getVisibleText, openTab, pressButton, test } from '../support/browserTest';
+import { countTaps } from '../support/countTaps';
 import { createRegisterInput, getAttendance, today } from './fixtures';
 
 const markAbsent = (page: Page, name: string) => page.getByRole('radio', { name: `${name}: Absent` }).click();
@@ -28,6 +29,7 @@ test('a class of 40 is marked offline in five taps, and the parent then sees the
     ),
   );
   await page.context().setOffline(true);
+  const getTapCount = await countTaps(page);
 
   await pressButton(page, 'Attendance for Class 5 A');
   await markAbsent(page, 'Student 01');
@@ -36,6 +38,7 @@ test('a class of 40 is marked offline in five taps, and the parent then sees the
   await pressButton(page, 'Save');
 
   await expect(getVisibleText(page, 'Waiting to send')).toBeVisible();
+  expect(getTapCount()).toBe(5);
   await page.context().setOffline(false);
   await expect(getVisibleText(page, 'Waiting to send')).toBeHidden();
   await pressButton(page, 'Attendance');

@@ -1,0 +1,109 @@
+import { createDiaryEntry } from '@chalkline/domain/diary';
+import { createSlot } from '@chalkline/domain/timetable';
+import { expect } from '@playwright/test';
+import { scanCodes } from '../library/deskActions';
+import { addBookWithCopies } from '../library/fixtures';
+import {
+  fillFields,
+  getActiveView,
+  getField,
+  getVisibleText,
+  pressButton,
+  test,
+} from '../support/browserTest';
+import { countTaps } from '../support/countTaps';
+
+test('a parent reads an entry and marks it seen in two taps', async ({ school, signInAs }) => {
+  const { parent } = await school.enrolStudent();
+  const entry = { sectionId: school.section.id, date: '2026-07-01', title: 'Fractions', body: 'Exercise 4' };
+  await school.teacher.call(createDiaryEntry, entry);
+  const page = await signInAs(parent);
+  const getTapCount = await countTaps(page);
+
+  await pressButton(page, 'New diary entries: 1');
+  await expect(getVisibleText(page, 'Exercise 4')).toBeVisible();
+  await pressButton(page, 'Mark as seen');
+
+  await expect(getVisibleText(page, 'Seen')).toBeVisible();
+  expect(getTapCount()).toBe(2);
+});
+
+test('the desk issues a book with two scans and no tap', async ({ school, signInAs }) => {
+  const { admissionNo } = await school.enrolStudent();
+  await addBookWithCopies(school, ['B1']);
+  const page = await signInAs(school.admin, 'library/desk');
+
+  await scanCodes(page, admissionNo, 'B1');
+
+  await expect(getVisibleText(page, 'On loan (1)')).toBeVisible();
+});
+
+test('the week opens on today, with the periods in view', async ({ school, signInAs }) => {
+  const { admin, teacher, section, course } = school;
+  const lesson = { sectionId: section.id, courseId: course.id, teacherId: teacher.user.id };
+  await admin.call(createSlot, { ...lesson, day: 3, period: 1 });
+
+  const page = await signInAs(teacher, 'timetable');
+
+  await expect(getVisibleText(page, 'Wednesday · today')).toBeInViewport({ ratio: 0.95 });
+  await expect(getVisibleText(page, 'P1')).toBeInViewport({ ratio: 1 });
+});
+
+test('a refused form scrolls to its first error', async ({ school, signInAs }) => {
+  const page = await signInAs(school.trustAdmin, 'institutions/new');
+  await fillFields(page, { "Administrator's phone": '9876543210' });
+  await expect(getField(page, 'Institution name')).not.toBeInViewport();
+
+  await pressButton(page, 'Create and invite');
+
+  await expect(getField(page, 'Institution name')).toBeInViewport({ ratio: 1 });
+});
+
+test('choosing a country selects its currency and its only time zone', async ({ school, signInAs }) => {
+  const page = await signInAs(school.trustAdmin, 'institutions/new');
+
+  await fillFields(page, { Country: 'Kenya' });
+
+  await expect(getField(page, 'Currency')).toHaveValue('KES');
+  await expect(getField(page, 'Time zone')).toHaveValue('Africa/Nairobi');
+});
+
+test('a saved logo is previewed', async ({ school, signInAs }) => {
+  const page = await signInAs(school.admin, 'settings');
+  const fileChooser = page.waitForEvent('filechooser');
+  await pressButton(page, 'Attach a photo');
+  await (await fileChooser).setFiles('assets/images/logo.png');
+  const preview = getActiveView(page).getByAltText('Preview');
+  await preview.waitFor({ state: 'attached' });
+  await pressButton(page, 'Save');
+  await expect(getVisibleText(page, 'Settings saved')).toBeVisible();
+
+  await page.reload();
+
+  await expect(preview).toHaveAttribute('src', /^data:image\/png/);
+});
+
+test('a phone number is shown spaced', async ({ school, signInAs }) => {
+  const { parent } = await school.enrolStudent({ guardianPhone: '+919876543210' });
+
+  const page = await signInAs(parent, 'profile');
+
+  await expect(getVisibleText(page, '+91 98765 43210')).toBeVisible();
+});
+
+test('Space selects the focused radio button', async ({ school, signInAs }) => {
+  const page = await signInAs(school.teacher, 'timetable');
+  const dayOption = page.getByRole('radio', { name: 'Day' });
+
+  await dayOption.press('Space');
+
+  await expect(dayOption).toBeChecked();
+});
+
+test('the page shows a loading message before its scripts arrive', async ({ server, page }) => {
+  await page.route('**/*.js', (route) => route.abort());
+
+  await page.goto(`${server.settings.PUBLIC_URL}/app/`);
+
+  await expect(page.getByRole('status')).toContainText('Opening Chalkline…');
+});
