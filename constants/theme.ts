@@ -86,3 +86,5 @@ export const gutter = 16;
 export const touchSize = 44;
 /** From this width the tabs become a side bar and lists become tables. */
 export const deskWidth = 900;
+/** The width of a form or of running text on a wide screen. */
+export const narrowWidth = 720;

@@ -8,16 +8,19 @@ export interface Topic {
 
 /** Shortcuts appear in this order, under these headings. */
 export const topicsByGroup = {
-  Campus: {
+  Students: {
     institutions: { icon: 'business', tone: 'primary' },
     admissions: { icon: 'person-add', tone: 'secondary' },
     students: { icon: 'school', tone: 'primary' },
     attendance: { icon: 'checkmark-done', tone: 'success' },
     holidays: { icon: 'sunny', tone: 'secondary' },
     attention: { icon: 'flag', tone: 'danger' },
-    sections: { icon: 'grid', tone: 'pink' },
-    events: { icon: 'sparkles', tone: 'pink' },
-    messages: { icon: 'chatbubbles', tone: 'primary' },
+  },
+  Office: {
+    fees: { icon: 'wallet', tone: 'success' },
+    counter: { icon: 'cash', tone: 'success' },
+    library: { icon: 'library', tone: 'warning' },
+    libraryDesk: { icon: 'barcode', tone: 'warning' },
   },
   Learning: {
     timetable: { icon: 'calendar', tone: 'primary' },
@@ -27,18 +30,17 @@ export const topicsByGroup = {
     outcomes: { icon: 'stats-chart', tone: 'secondary' },
     training: { icon: 'easel', tone: 'info' },
     curriculum: { icon: 'layers', tone: 'info' },
-    library: { icon: 'library', tone: 'warning' },
+    events: { icon: 'sparkles', tone: 'pink' },
+    messages: { icon: 'chatbubbles', tone: 'primary' },
   },
-  Office: {
-    fees: { icon: 'wallet', tone: 'success' },
-    counter: { icon: 'cash', tone: 'success' },
-    libraryDesk: { icon: 'barcode', tone: 'warning' },
+  Staff: {
+    people: { icon: 'people', tone: 'info' },
     payroll: { icon: 'card', tone: 'info' },
     payslips: { icon: 'receipt', tone: 'info' },
     leave: { icon: 'airplane', tone: 'secondary' },
   },
   Administration: {
-    people: { icon: 'people', tone: 'info' },
+    sections: { icon: 'grid', tone: 'pink' },
     imports: { icon: 'cloud-upload', tone: 'primary' },
     yearEnd: { icon: 'trending-up', tone: 'warning' },
     oversight: { icon: 'shield-checkmark', tone: 'neutral' },
@@ -48,9 +50,10 @@ export const topicsByGroup = {
 
 /** Each topic keeps one icon and colour everywhere. */
 export const topics = {
-  ...topicsByGroup.Campus,
-  ...topicsByGroup.Learning,
+  ...topicsByGroup.Students,
   ...topicsByGroup.Office,
+  ...topicsByGroup.Learning,
+  ...topicsByGroup.Staff,
   ...topicsByGroup.Administration,
 };
 

@@ -1,5 +1,5 @@
 import { CommonActions, type NavigationState, type PartialState } from '@react-navigation/native';
-import { ScrollView, View } from 'react-native';
+import { Platform, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { UnreadBadge } from '@/components/messages/UnreadBadge';
 import { Icon, type IconName } from '@/components/ui/Icon';
@@ -12,7 +12,7 @@ import { themedStyles } from '@/contexts/appearance';
 import { navigationRef, openScreen } from '@/hooks/useNav';
 import { useProfile } from '@/hooks/useProfile';
 import type { TabName } from './screen';
-import { getShortcutGroups } from './shortcuts';
+import { findParentShortcut, getShortcutGroups } from './shortcuts';
 
 export interface TabItem {
   name: TabName;
@@ -62,10 +62,9 @@ function openShortcut(name: string, homeStack?: StackState) {
 export function SideBar({ tabs, homeStack }: { tabs: TabItem[]; homeStack?: StackState }) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const groups = getShortcutGroups(useProfile().user);
-  const activeShortcut = tabs[0]?.focused
-    ? groups.flatMap(({ shortcuts }) => shortcuts).find(({ name }) => name === homeStack?.routes[1]?.name)
-    : undefined;
+  const { user } = useProfile();
+  const groups = getShortcutGroups(user);
+  const activeShortcut = tabs[0]?.focused ? findParentShortcut(user, homeStack?.routes[1]?.name) : undefined;
   return (
     <View
       role="navigation"
@@ -114,6 +113,8 @@ export function SideBar({ tabs, homeStack }: { tabs: TabItem[]; homeStack?: Stac
   );
 }
 
+const hasMouse = Platform.OS === 'web' && matchMedia('(pointer: fine)').matches;
+
 const useStyles = themedStyles((colors) => ({
   bar: { width: 232, backgroundColor: colors.card, borderRightWidth: 1, borderColor: colors.border },
   brand: { height: 56, paddingHorizontal: 20 },
@@ -122,7 +123,7 @@ const useStyles = themedStyles((colors) => ({
     flexDirection: 'row',
     alignItems: 'center',
     gap: 12,
-    minHeight: touchSize,
+    minHeight: hasMouse ? 34 : touchSize,
     paddingHorizontal: 12,
     borderRadius: radius.control,
     backgroundColor: colors.card,

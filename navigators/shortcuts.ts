@@ -24,3 +24,12 @@ export function getShortcutGroups(user: Holder): ShortcutGroup[] {
   if (allShortcuts.length <= maxUngroupedCount) return [{ shortcuts: allShortcuts }];
   return groups.filter(({ shortcuts }) => shortcuts.length > 0);
 }
+
+/** The shortcut with the longest path that contains the screen's: Fees for `fees/invoices/:id`. */
+export function findParentShortcut(user: Holder, screenName: string | undefined) {
+  const allowedScreens = getAllowedScreens(user);
+  const screen = allowedScreens.find(({ name }) => name === screenName);
+  return allowedScreens
+    .filter(({ shortcut, path }) => screen && shortcut && `${screen.path}/`.startsWith(`${path}/`))
+    .sort((first, second) => second.path.length - first.path.length)[0];
+}

@@ -54,6 +54,12 @@ export function TrendLine({
   const description = points.map((point) => `${point.label}: ${formatValue(point.value)}`).join(', ');
   const labelStyle = { ...fontStyles.regular, fontSize: 11, fill: colors.muted };
 
+  /** Above the point, or below it when the target line would cross the label. */
+  function getValueLabelY(value: number) {
+    const distanceBelowTarget = target === undefined ? 0 : getY(value) - getY(target);
+    return getY(value) + (distanceBelowTarget > 6 && distanceBelowTarget < 22 ? 18 : -10);
+  }
+
   return (
     <View
       accessible
@@ -103,7 +109,7 @@ export function TrendLine({
                   {...fontStyles.semibold}
                   fill={colors.text}
                   x={getX(index)}
-                  y={getY(point.value) - 10}
+                  y={getValueLabelY(point.value)}
                   textAnchor="middle"
                 >
                   {formatValue(point.value)}

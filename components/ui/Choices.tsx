@@ -1,5 +1,5 @@
 import { ScrollView, Switch } from 'react-native';
-import { gutter, onGradient, palettes, radius, touchSize, type Colors } from '@/constants/theme';
+import { gutter, narrowWidth, onGradient, palettes, radius, touchSize, type Colors } from '@/constants/theme';
 import { themedStyles, useColors, useWide } from '@/contexts/appearance';
 import { IconButton } from './Button';
 import { Icon } from './Icon';
@@ -182,6 +182,8 @@ export function Toggle({ label, hint, value, disabled, onChange }: ToggleProps) 
 // react-native-web colours the thumb of an active switch with its own `activeThumbColor` prop.
 const thumbColors = { thumbColor: onGradient, activeThumbColor: onGradient };
 
+const maxControlWidth = narrowWidth - 2 * gutter;
+
 const useStyles = themedStyles((colors) => ({
   // Extends under the parent's gutter, so that chips scroll off the edge instead of being cut short of it.
   chipScroller: { flexGrow: 0, flexShrink: 0, marginHorizontal: -gutter },
@@ -195,7 +197,12 @@ const useStyles = themedStyles((colors) => ({
     borderRadius: touchSize / 2,
     borderWidth: 1,
   },
-  segments: { maxWidth: 560, padding: 2, borderRadius: radius.control, backgroundColor: colors.border },
+  segments: {
+    maxWidth: maxControlWidth,
+    padding: 2,
+    borderRadius: radius.control,
+    backgroundColor: colors.border,
+  },
   segment: {
     flex: 1,
     minHeight: touchSize,
@@ -205,7 +212,7 @@ const useStyles = themedStyles((colors) => ({
   },
   selectedSegment: { backgroundColor: colors.card },
   stepper: {
-    maxWidth: 560,
+    maxWidth: maxControlWidth,
     borderRadius: radius.control,
     borderWidth: 1,
     borderColor: colors.border,

@@ -2,8 +2,8 @@ import { use, useRef, useState, type PropsWithChildren, type ReactNode } from 'r
 import { KeyboardAvoidingView, RefreshControl, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { isFamily } from '@chalkline/domain/access';
-import { gutter, touchSize } from '@/constants/theme';
-import { themedStyles } from '@/contexts/appearance';
+import { gutter, narrowWidth, touchSize } from '@/constants/theme';
+import { themedStyles, useWide } from '@/contexts/appearance';
 import { ScreenContext } from '@/contexts/screen';
 import { ScrollViewContext } from '@/contexts/scrolling';
 import { ProfileContext } from '@/hooks/useProfile';
@@ -11,7 +11,7 @@ import type { Read } from '@/hooks/useRead';
 import { reloadReads } from '@/services/api/queries';
 import { ExportButton } from '../exports/ExportButton';
 import { ExportSourcesContext, type ExportSource } from '../exports/exportSources';
-import { ButtonRow, IconButton } from './Button';
+import { Button, ButtonRow, IconButton } from './Button';
 import { ConnectionBanner } from './ConnectionBanner';
 import { Row } from './Layout';
 import { Loaded, type Action } from './States';
@@ -46,6 +46,7 @@ function Header({
   createAction,
   exportSources,
 }: ScreenProps & { exportSources: ExportSource[] }) {
+  const CreateButton = useWide() ? Button : IconButton;
   // Both sides grow equally, which centres the title, unless the actions need more room.
   const [actionsWidth, setActionsWidth] = useState(0);
   const styles = useStyles();
@@ -66,7 +67,7 @@ function Header({
           {exportSources.length > 0 && <ExportButton title={title ?? screen.title} sources={exportSources} />}
           {headerActions}
           {createAction && (
-            <IconButton variant="primary" {...createAction} icon={createAction.icon ?? 'add'} />
+            <CreateButton compact variant="primary" {...createAction} icon={createAction.icon ?? 'add'} />
           )}
         </Row>
       </Row>
@@ -138,7 +139,7 @@ export function LoadedScreen<Data>({
 
 export const contentStyles = StyleSheet.create({
   centered: { width: '100%', maxWidth: 1120, alignSelf: 'center' },
-  narrow: { maxWidth: 720 },
+  narrow: { maxWidth: narrowWidth },
   padded: { padding: gutter, gap: gutter },
 });
 
