@@ -4,13 +4,19 @@ import { deskWidth, palettes, type Colors } from '@/constants/theme';
 
 const ColorsContext = createContext(palettes.light);
 const WideContext = createContext(false);
+const LargeTextContext = createContext(false);
+
+const maxSideBySideFontScale = 1.4;
 
 export function AppearanceProvider({ children }: PropsWithChildren) {
   const colors = useColorScheme() === 'dark' ? palettes.dark : palettes.light;
-  const wide = useWindowDimensions().width >= deskWidth;
+  const { width, fontScale } = useWindowDimensions();
+  const wide = width >= deskWidth;
   return (
     <ColorsContext value={colors}>
-      <WideContext value={wide}>{children}</WideContext>
+      <WideContext value={wide}>
+        <LargeTextContext value={!wide && fontScale > maxSideBySideFontScale}>{children}</LargeTextContext>
+      </WideContext>
     </ColorsContext>
   );
 }
@@ -22,6 +28,8 @@ export function NarrowLayout({ children }: PropsWithChildren) {
 
 export const useColors = () => use(ColorsContext);
 export const useWide = () => use(WideContext);
+/** True when the system's text is too large for two texts to share a line on a phone. */
+export const useLargeText = () => use(LargeTextContext);
 
 /** A hook for a style sheet that follows the theme. */
 export function themedStyles<Styles extends StyleSheet.NamedStyles<Styles>>(

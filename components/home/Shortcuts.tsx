@@ -30,7 +30,7 @@ export function Shortcuts() {
                 {heading}
               </Text>
             ) : null}
-            <Grid columnCount={wide && !sideBySide ? 6 : groupColumnCount} gap={0}>
+            <Grid columnCount={wide && !sideBySide ? 6 : groupColumnCount} gap={0} keepColumns>
               {shortcuts.map(({ name, title, topic }) => (
                 <Touchable key={name} label={title} onPress={() => openScreen(name)} style={styles.tile}>
                   <IconCircle {...topic} />

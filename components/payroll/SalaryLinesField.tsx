@@ -1,5 +1,6 @@
 import { StyleSheet } from 'react-native';
 import { maxLineCount } from '@chalkline/domain/payroll/salaries';
+import { useLargeText } from '@/contexts/appearance';
 import { ArrayField } from '../form/ArrayField';
 import { MoneyField, TextField } from '../form/fields';
 import { Row, Stack } from '../ui/Layout';
@@ -12,6 +13,7 @@ interface SalaryLinesFieldProps {
 }
 
 export function SalaryLinesField(props: SalaryLinesFieldProps) {
+  const largeText = useLargeText();
   return (
     <ArrayField
       {...props}
@@ -19,7 +21,7 @@ export function SalaryLinesField(props: SalaryLinesFieldProps) {
       createItem={() => ({ name: '', amount: null })}
       renderItem={(itemPath, index) => (
         <Row wrap align="flex-start" style={styles.line}>
-          <Stack style={styles.name}>
+          <Stack style={[styles.name, largeText && styles.fullWidth]}>
             <TextField
               hideLabel
               name={`${itemPath}.name`}
@@ -44,5 +46,6 @@ export function SalaryLinesField(props: SalaryLinesFieldProps) {
 const styles = StyleSheet.create({
   line: { rowGap: 4 },
   name: { flexGrow: 3, flexBasis: 140 },
+  fullWidth: { flexBasis: '100%' },
   amount: { flexGrow: 1, flexBasis: 124 },
 });

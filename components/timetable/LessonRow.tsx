@@ -4,7 +4,7 @@ import { weekday } from '@chalkline/domain/dates';
 import type { Slot } from '@chalkline/domain/timetable';
 import { dotted } from '@chalkline/domain/words';
 import { tint, type Tone } from '@/constants/theme';
-import { useColors } from '@/contexts/appearance';
+import { useColors, useLargeText } from '@/contexts/appearance';
 import { useClock, useInstitution } from '@/hooks/useProfile';
 import { Row, Stack } from '../ui/Layout';
 import { Text } from '../ui/Text';
@@ -30,6 +30,8 @@ export function LessonRow({
     bellTime !== undefined && slot.day === weekday(today) && bellTime.start <= time && time < bellTime.end;
   const ended = bellTime !== undefined && bellTime.end <= time;
   const edgeTone = tone ?? (!ended && 'primary');
+  const largeText = useLargeText();
+  const actions = trailing ? <Row gap={6}>{trailing}</Row> : null;
   return (
     <Row gap={10} style={[styles.row, inProgress && { backgroundColor: tint(colors.fill.primary) }]}>
       <View style={[styles.edge, { backgroundColor: edgeTone ? colors.fill[edgeTone] : colors.border }]} />
@@ -48,8 +50,9 @@ export function LessonRow({
         <Text variant="caption" muted>
           {dotted(...getSlotDetails(slot, owner))}
         </Text>
+        {largeText && actions}
       </Stack>
-      {trailing ? <Row gap={6}>{trailing}</Row> : null}
+      {!largeText && actions}
     </Row>
   );
 }

@@ -30,6 +30,7 @@ export interface TimetableViewProps {
 const defaultPeriodCount = 8;
 const cellGap = 6;
 const baseDayWidth = 132;
+const maxDayWidth = 204;
 const baseHeaderHeight = 20;
 const baseRowHeight = 56;
 
@@ -72,7 +73,7 @@ export function WeekGrid({ slots, owner, onEdit }: TimetableViewProps) {
   const currentDay = weekday(useClock().today);
   const periods = listPeriods(slots, onEdit ? institution.bellTimes.length || defaultPeriodCount : 0);
   const { fontScale } = useWindowDimensions();
-  const dayWidth = baseDayWidth * fontScale;
+  const dayWidth = Math.min(baseDayWidth * fontScale, maxDayWidth);
   const dayStyle = { width: dayWidth, flexGrow: 1 };
   const headerStyle = { height: baseHeaderHeight * fontScale };
   const scrollViewRef = useRef<ScrollView>(null);

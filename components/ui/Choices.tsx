@@ -49,7 +49,7 @@ export function Chip({ label, selected, role, inverse, onPress }: ChipProps) {
       style={[styles.chip, surfaceColors]}
     >
       {selected && role === 'checkbox' && <Icon name="checkmark" size={16} color={color} />}
-      <Text weight="semibold" color={color}>
+      <Text weight="semibold" color={color} numberOfLines={2} style={styles.chipLabel}>
         {label}
       </Text>
     </Touchable>
@@ -197,6 +197,8 @@ const useStyles = themedStyles((colors) => ({
     borderRadius: touchSize / 2,
     borderWidth: 1,
   },
+  // Leaves part of the next chip in view after a long name.
+  chipLabel: { maxWidth: 240 },
   segments: {
     maxWidth: maxControlWidth,
     padding: 2,

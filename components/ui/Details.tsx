@@ -2,6 +2,7 @@ import type { PropsWithChildren } from 'react';
 import { StyleSheet } from 'react-native';
 import type { Tone } from '@/constants/theme';
 import type { Topic } from '@/constants/topics';
+import { useLargeText } from '@/contexts/appearance';
 import { Badge, type BadgeProps } from './Badge';
 import { Card } from './Card';
 import { Avatar, IconCircle } from './Icon';
@@ -18,15 +19,16 @@ interface DetailRowProps {
 
 /** A label and its value. Renders nothing when the value is empty. */
 export function DetailRow({ label, value, tone, emphasized }: DetailRowProps) {
+  const largeText = useLargeText();
   if (value == null || value === '') return null;
   const variant = emphasized ? 'large' : 'body';
   return (
-    <Row gap={16} align="flex-start">
+    <Row wrap={largeText} gap={0} align="flex-start" style={styles.row}>
       <Text
         variant={variant}
         muted={!emphasized}
         weight={emphasized ? 'bold' : 'regular'}
-        style={styles.label}
+        style={largeText ? styles.wrappingText : styles.label}
       >
         {label}
       </Text>
@@ -36,7 +38,7 @@ export function DetailRow({ label, value, tone, emphasized }: DetailRowProps) {
         weight={emphasized ? 'bold' : 'semibold'}
         tone={tone}
         align="right"
-        style={styles.value}
+        style={largeText ? styles.wrappingText : styles.value}
       >
         {value}
       </Text>
@@ -76,6 +78,8 @@ export function SummaryCard({
 }
 
 const styles = StyleSheet.create({
+  row: { columnGap: 16 },
+  wrappingText: { flexGrow: 1, maxWidth: '100%' },
   label: { maxWidth: '55%' },
   value: { flex: 1, minWidth: 0 },
 });

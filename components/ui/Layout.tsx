@@ -1,5 +1,6 @@
 import { Children, type PropsWithChildren, type ReactNode } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
+import { useLargeText } from '@/contexts/appearance';
 import { SheetNameContext } from '../exports/exportSources';
 import { Text } from './Text';
 
@@ -20,13 +21,16 @@ export function Row({ gap = 8, align = 'center', wrap, style, ...props }: StackP
   return <Stack {...props} gap={gap} align={align} style={[styles.row, wrap && styles.wrap, style]} />;
 }
 
-/** Equal-width cells, `columnCount` to a row. */
+/** Equal-width cells, `columnCount` to a row. With large text two columns become one, unless `keepColumns`. */
 export function Grid({
   columnCount,
   gap = 12,
+  keepColumns,
   children,
-}: PropsWithChildren<{ columnCount: number; gap?: number }>) {
-  const cellStyle = { width: `${Math.floor(10_000 / columnCount) / 100}%`, padding: gap / 2 } as const;
+}: PropsWithChildren<{ columnCount: number; gap?: number; keepColumns?: boolean }>) {
+  const stacked = useLargeText() && columnCount === 2 && !keepColumns;
+  const widthPercent = stacked ? 100 : Math.floor(10_000 / columnCount) / 100;
+  const cellStyle = { width: `${widthPercent}%`, padding: gap / 2 } as const;
   return (
     <View style={[styles.row, styles.wrap, { margin: -gap / 2 }]}>
       {Children.map(children, (child) => child && <View style={cellStyle}>{child}</View>)}
@@ -41,8 +45,8 @@ export function Section({
 }: PropsWithChildren<{ title: string; action?: ReactNode }>) {
   return (
     <Stack style={styles.section}>
-      <Row>
-        <Text variant="title" role="heading" aria-level={2} style={styles.grow}>
+      <Row wrap>
+        <Text variant="title" role="heading" aria-level={2} style={styles.sectionTitle}>
           {title}
         </Text>
         {action}
@@ -64,4 +68,5 @@ const styles = StyleSheet.create({
   wrap: { flexWrap: 'wrap' },
   grow: { flex: 1, minWidth: 0 },
   section: { marginTop: 8 },
+  sectionTitle: { flexGrow: 1, maxWidth: '100%' },
 });

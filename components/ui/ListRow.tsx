@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { gutter } from '@/constants/theme';
 import type { Topic } from '@/constants/topics';
+import { useLargeText } from '@/contexts/appearance';
 import { Badge, type BadgeProps } from './Badge';
 import { Avatar, Icon, IconCircle } from './Icon';
 import { Row, Stack } from './Layout';
@@ -31,6 +32,14 @@ export function ListRow({
   trailing,
   onPress,
 }: ListRowProps) {
+  const largeText = useLargeText();
+  const summary =
+    value || badge ? (
+      <Stack gap={4} align={largeText ? undefined : 'flex-end'} style={!largeText && styles.summary}>
+        {value ? <Text weight="bold">{value}</Text> : null}
+        {badge && <Badge {...badge} />}
+      </Stack>
+    ) : null;
   const content = (
     <>
       {avatarName ? <Avatar name={avatarName} /> : topic && <IconCircle {...topic} size={40} />}
@@ -43,13 +52,9 @@ export function ListRow({
             {subtitle}
           </Text>
         ) : null}
+        {largeText && summary}
       </Stack>
-      {value || badge ? (
-        <Stack gap={4} align="flex-end" style={styles.summary}>
-          {value ? <Text weight="bold">{value}</Text> : null}
-          {badge && <Badge {...badge} />}
-        </Stack>
-      ) : null}
+      {!largeText && summary}
       {onPress && !trailing && !badge && <Icon name="chevron-forward" size={16} />}
     </>
   );

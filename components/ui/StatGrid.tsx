@@ -1,4 +1,4 @@
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { onGradient } from '@/constants/theme';
 import type { Topic } from '@/constants/topics';
 import { useWide } from '@/contexts/appearance';
@@ -57,12 +57,11 @@ function StatTile({ label, value, topic, onPress, gradient, valueVariant }: Stat
 /** Two tiles to a row on a phone, up to four on a wide screen. */
 export function StatGrid({ stats, gradient }: { stats: Stat[]; gradient?: boolean }) {
   const wide = useWide();
-  const phoneColumnCount = useWindowDimensions().fontScale > 1.4 ? 1 : 2;
   if (stats.length === 0) return null;
   const hasLongValue = stats.some(({ value }) => String(value).length > maxHeadingLength);
   const valueVariant = hasLongValue ? 'title' : 'heading';
   return (
-    <Grid columnCount={Math.min(stats.length, wide ? 4 : phoneColumnCount)}>
+    <Grid columnCount={Math.min(stats.length, wide ? 4 : 2)}>
       {stats.map((stat) => (
         <StatTile key={stat.label} {...stat} gradient={gradient} valueVariant={valueVariant} />
       ))}

@@ -15,7 +15,7 @@ export function Text({ variant = 'body', weight, tone, muted, color, align, styl
   const colorStyles = useColorStyles();
   return (
     <NativeText
-      maxFontSizeMultiplier={2}
+      maxFontSizeMultiplier={maxScaleByVariant[variant]}
       {...props}
       style={[
         variantStyles[variant],
@@ -49,6 +49,9 @@ const alignStyles = StyleSheet.create({
   center: { textAlign: 'center' },
   right: { textAlign: 'right' },
 });
+
+// Large type grows less than body text, so that an amount still fits on one line.
+const maxScaleByVariant = { caption: 2, body: 2, large: 2, title: 1.8, heading: 1.5, figure: 1.25 };
 
 const variantStyles = StyleSheet.create({
   caption: { ...fontStyles.regular, fontSize: 12, lineHeight: 16 },

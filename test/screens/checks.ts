@@ -22,21 +22,16 @@ export async function findAxeViolations(page: Page): Promise<string[]> {
 /** The text of each element that crosses a side of the viewport outside a horizontal scroller. */
 export const findOverflowingText = (page: Page) =>
   page.evaluate(() => {
-    const isInScroller = (element: Element | null): boolean =>
-      element !== null &&
-      (['auto', 'scroll'].includes(getComputedStyle(element).overflowX) ||
-        isInScroller(element.parentElement));
-    // A header that follows a scroller, as the mark sheet's does, is moved by a transform.
-    const isTranslated = (element: Element) => element.closest('[style*="translateX"]') !== null;
+    function isInScroller(element: Element | null): boolean {
+      if (!element) return false;
+      const { overflowX, touchAction } = getComputedStyle(element);
+      // `touch-action: none` marks a scroller that code moves, such as the mark sheet's header.
+      return overflowX === 'auto' || touchAction === 'none' || isInScroller(element.parentElement);
+    }
     return [...document.querySelectorAll('main *')]
       .filter((element) => {
         const { left, right, width } = element.getBoundingClientRect();
-        return (
-          width > 0 &&
-          (left < -1 || right > innerWidth + 1) &&
-          !isInScroller(element) &&
-          !isTranslated(element)
-        );
+        return width > 0 && (left < -1 || right > innerWidth + 1) && !isInScroller(element);
       })
       .map((element) => element.textContent.slice(0, 60));
   });

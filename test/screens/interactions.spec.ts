@@ -1,3 +1,4 @@
+import path from 'node:path';
 import { createDiaryEntry } from '@chalkline/domain/diary';
 import { createSlot } from '@chalkline/domain/timetable';
 import { expect } from '@playwright/test';
@@ -100,10 +101,14 @@ test('Space selects the focused radio button', async ({ school, signInAs }) => {
   await expect(dayOption).toBeChecked();
 });
 
-test('the page shows a loading message before its scripts arrive', async ({ server, page }) => {
-  await page.route('**/*.js', (route) => route.abort());
+test.describe('the release build', () => {
+  test.use({ serverOptions: { webRoot: path.resolve('dist') } });
 
-  await page.goto(`${server.settings.PUBLIC_URL}/app/`);
+  test('shows a loading message before its scripts arrive', async ({ server, page }) => {
+    await page.route('**/*.js', (route) => route.abort());
 
-  await expect(page.getByRole('status')).toContainText('Opening Chalkline…');
+    await page.goto(`${server.settings.PUBLIC_URL}/app/`);
+
+    await expect(page.getByRole('status')).toContainText('Opening Chalkline…');
+  });
 });
