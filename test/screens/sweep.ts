@@ -1,10 +1,13 @@
 import { login as logIn } from '@chalkline/domain/auth';
 import { toRequest, type Endpoint } from '@chalkline/domain/endpoint';
 import type { Page, Request } from '@playwright/test';
+import { require as requireTypeScript } from 'tsx/cjs/api';
 import { sampleLogins, samplePassword, type SampleLogin } from '../../dev/sample/logins';
-import { screenList } from '../../navigators/screens';
 import { HttpClient } from '../support/httpClient';
 import { resolveScreenExamples } from '../support/screenExamples';
+
+// The app's package is CommonJS, whose named exports Playwright's module loader cannot import.
+const { screenList } = requireTypeScript('../../navigators/screens/index.ts', import.meta.url);
 
 export interface Visit {
   name: string;
