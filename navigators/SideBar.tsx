@@ -123,7 +123,7 @@ const useStyles = themedStyles((colors) => ({
     flexDirection: 'row',
     alignItems: 'center',
     gap: 12,
-    minHeight: hasMouse ? 34 : touchSize,
+    minHeight: hasMouse ? 32 : touchSize,
     paddingHorizontal: 12,
     borderRadius: radius.control,
     backgroundColor: colors.card,

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 import type { Topic } from '@/constants/topics';
 import { useColors } from '@/contexts/appearance';
+import { useOnline } from '@/hooks/useOnline';
 import type { Read } from '@/hooks/useRead';
 import { Banner } from './Banner';
 import { Button, type ButtonProps } from './Button';
@@ -20,6 +21,18 @@ export function LoadingState({ caption = 'Loading…' }: { caption?: string }) {
 }
 
 export function ErrorState({ error, onRetry }: { error: Error; onRetry(): unknown }) {
+  const online = useOnline();
+  if (!online) {
+    return (
+      <Banner
+        tone="neutral"
+        icon="cloud-offline"
+        message="Not available offline"
+        detail="Connect to see it."
+        action={<Button compact variant="secondary" label="Retry" onPress={onRetry} />}
+      />
+    );
+  }
   return (
     <Banner
       tone="danger"

@@ -92,6 +92,16 @@ test('a phone number is shown spaced', async ({ school, signInAs }) => {
   await expect(getVisibleText(page, '+91 98765 43210')).toBeVisible();
 });
 
+test('offline, a week that was never loaded says that it is not available', async ({ school, signInAs }) => {
+  const page = await signInAs(school.teacher, 'diary');
+  await expect(getVisibleText(page, 'No diary entries for this week')).toBeVisible();
+  await page.context().setOffline(true);
+
+  await pressButton(page, 'Previous week');
+
+  await expect(getVisibleText(page, 'Not available offline')).toBeVisible();
+});
+
 test('Space selects the focused radio button', async ({ school, signInAs }) => {
   const page = await signInAs(school.teacher, 'timetable');
   const dayOption = page.getByRole('radio', { name: 'Day' });

@@ -1,4 +1,5 @@
 import { formatMonth } from '@chalkline/domain/dates';
+import type { Reply } from '@chalkline/domain/endpoint';
 import { getDues, getFeeSummary } from '@chalkline/domain/fees/reports';
 import { counted, dotted } from '@chalkline/domain/words';
 import { useExportSheet } from '@/components/exports/exportSources';
@@ -13,12 +14,11 @@ import { topics } from '@/constants/topics';
 import { useWide } from '@/contexts/appearance';
 import { useNav } from '@/hooks/useNav';
 import { useInstitution, useMoney } from '@/hooks/useProfile';
-import { useRead } from '@/hooks/useRead';
+import { useRead, type Read } from '@/hooks/useRead';
 
-function Collections() {
+function Collections({ read }: { read: Read<Reply<typeof getFeeSummary>> }) {
   const institution = useInstitution();
   const formatAmount = useMoney();
-  const read = useRead(getFeeSummary, {});
   useExportSheet({
     name: 'All fees',
     columns: feeTotalColumns,
@@ -49,10 +49,9 @@ function Collections() {
   );
 }
 
-function Dues() {
+function Dues({ read }: { read: Read<Reply<typeof getDues>> }) {
   const nav = useNav();
   const formatAmount = useMoney();
-  const read = useRead(getDues, {});
   return (
     <Loaded read={read}>
       {({ byClass, byAge }) => (
@@ -88,11 +87,13 @@ function Dues() {
 
 export default function FeeReportsScreen() {
   const wide = useWide();
+  const summaryRead = useRead(getFeeSummary, {});
+  const duesRead = useRead(getDues, {});
   return (
     <Screen>
       <Grid columnCount={wide ? 2 : 1} gap={16}>
-        <Collections />
-        <Dues />
+        <Collections read={summaryRead} />
+        {summaryRead.data && <Dues read={duesRead} />}
       </Grid>
     </Screen>
   );

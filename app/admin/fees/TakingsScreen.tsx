@@ -75,7 +75,9 @@ export default function TakingsScreen() {
         header={
           <>
             <DateInput hideLabel label="Day" value={typedDate} onChange={setTypedDate} />
-            <Loaded read={takingsRead}>{(takings) => <TakingsSummary takings={takings} />}</Loaded>
+            {receiptsRead.data && (
+              <Loaded read={takingsRead}>{(takings) => <TakingsSummary takings={takings} />}</Loaded>
+            )}
           </>
         }
       />
