@@ -18,7 +18,9 @@ export function addMonths(month: string, months: number): string {
   first.setUTCMonth(first.getUTCMonth() + months);
   return first.toISOString().slice(0, 7);
 }
-export const daysInMonth = (month: string) => daysBetween(`${month}-01`, `${addMonths(month, 1)}-01`);
+/** Day 0 of the next month is the last day of this one. */
+export const daysInMonth = (month: string) =>
+  new Date(Date.UTC(Number(month.slice(0, 4)), Number(month.slice(5, 7)), 0)).getUTCDate();
 
 export const monthName = (dateOrMonth: string) => monthNames[Number(dateOrMonth.slice(5, 7)) - 1] ?? '';
 /** July 2026 */

@@ -5,7 +5,7 @@ import { isSupportedCountry } from 'libphonenumber-js';
 const compareNames = (first: { name: string }, second: { name: string }) =>
   first.name.localeCompare(second.name, 'en');
 
-export function buildLocaleOptions() {
+function buildLocaleOptions() {
   const currencyNames = new Intl.DisplayNames('en', { type: 'currency' });
   return {
     countries: Object.values(getAllCountries())
@@ -17,3 +17,8 @@ export function buildLocaleOptions() {
       .sort(compareNames),
   };
 }
+
+let localeOptions: ReturnType<typeof buildLocaleOptions> | undefined;
+
+/** Built once, because they change only with the runtime and its libraries. */
+export const getLocaleOptions = () => (localeOptions ??= buildLocaleOptions());

@@ -12,7 +12,7 @@ import { holdFile, isImage } from '../files/holding';
 import { addAccount } from '../users/accounts';
 import { invite } from '../users/invites';
 import { assertYearIsEditable } from './currentYear';
-import { buildLocaleOptions } from './localeOptions';
+import { getLocaleOptions } from './localeOptions';
 import { institutionById, institutionColumns, institutionInScope } from './records';
 
 const currencies = new Set(Intl.supportedValuesOf('currency'));
@@ -51,7 +51,7 @@ export const institutionRoutes = [
     }),
   ),
 
-  route(api.getLocaleOptions, buildLocaleOptions),
+  route(api.getLocaleOptions, getLocaleOptions),
 
   route(api.createInstitution, (ctx, { admin, ...details }) => {
     checkLocale(details);
