@@ -91,6 +91,7 @@ export function Input({
   icon,
   prefix,
   trailing,
+  selectTextOnFocus,
   onFocus,
   onBlur,
   style,
@@ -122,7 +123,11 @@ export function Input({
         // iOS keeps the caret of a multiline input above the keyboard only if the input itself does not scroll.
         scrollEnabled={!props.multiline}
         {...props}
+        selectTextOnFocus={selectTextOnFocus && Platform.OS !== 'web'}
         onFocus={(event) => {
+          // react-native-web selects in a timer, which the first keystroke can overtake.
+          if (selectTextOnFocus && Platform.OS === 'web' && event.target instanceof HTMLInputElement)
+            event.target.select();
           setFocused(true);
           onFocus?.(event);
         }}
