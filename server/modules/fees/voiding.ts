@@ -8,7 +8,7 @@ import { postLedgerEntry } from './ledger';
 
 type VoidableInvoice = Pick<Invoice, 'id' | 'studentId' | 'total' | 'paid' | 'waived'>;
 
-const invoicesPerBatch = 400;
+const invoicesPerBatch = 200;
 
 /** True when `invoices i` has a pending payment, or a successful one that was not reversed. */
 const hasPaymentSql = `EXISTS (
