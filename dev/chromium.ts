@@ -1,7 +1,8 @@
 import { existsSync } from 'node:fs';
 import path from 'node:path';
 
-const executableNames = ['chromium', 'chromium-browser', 'google-chrome'];
+// The headless shell comes first because it opens a page in about half the time of the full browser.
+const executableNames = ['chromium-headless-shell', 'chromium', 'chromium-browser', 'google-chrome'];
 
 function findChromium(): string {
   const directories = (process.env.PATH ?? '').split(path.delimiter);

@@ -1,11 +1,11 @@
-import { mkdtempSync, rmSync } from 'node:fs';
+import { existsSync, mkdirSync, mkdtempSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { adaptersFor } from '@chalkline/server/adapters/index';
 import type { Push, Sms } from '@chalkline/server/adapters/senders';
 import { buildServer } from '@chalkline/server/app';
 import type { Parts } from '@chalkline/server/context';
-import { openData } from '@chalkline/server/dataDir';
+import { dataPaths, openData } from '@chalkline/server/dataDir';
 import { readSettings } from '@chalkline/server/settings';
 import { ApiClient } from '../../dev/apiClient';
 import { ManualClock } from '../../dev/clock';
@@ -27,12 +27,29 @@ export interface TestServerOptions {
 
 export type TestServer = Awaited<ReturnType<typeof createTestServer>>;
 
+let migratedDatabase: Buffer | undefined;
+
+/** Runs the migrations once for each process, and starts later databases from a copy of the result. */
+function openTestData(dataDirectory: string) {
+  const databaseFile = dataPaths(dataDirectory).database;
+  const isNew = !existsSync(databaseFile);
+  if (isNew && migratedDatabase) {
+    mkdirSync(dataDirectory, { recursive: true });
+    writeFileSync(databaseFile, migratedDatabase);
+  }
+  const db = openData(dataDirectory);
+  if (isNew) migratedDatabase ??= db.connection.serialize();
+  // Durability is tested on the release server, in test/faults.
+  db.connection.pragma('synchronous = OFF');
+  return db;
+}
+
 /** The real server on a temporary SQLite file, with a manual clock. E-mail, SMS and push are recorded. */
 export async function createTestServer(options: TestServerOptions = {}) {
   const dataDirectory = mkdtempSync(path.join(tmpdir(), 'chalkline-test-'));
   const settings = readSettings({ DATA_DIR: dataDirectory, LOG_LEVEL: 'error', ...options.settings });
   const clock = new ManualClock(startInstant);
-  const db = openData(settings.DATA_DIR);
+  const db = openTestData(settings.DATA_DIR);
   const sent = { email: [] as ReceivedMail[], sms: [] as Sms[], push: [] as Push[] };
   const createRecorder = <Message>(messages: Message[]) => ({
     send: async (message: Message) => void messages.push(message),
