@@ -13,7 +13,7 @@ const firebasePlugins: NonNullable<ExpoConfig['plugins']> = [
   ['expo-build-properties', { ios: { useFrameworks: 'dynamic' } }],
 ];
 
-/** `root` is the way from the Expo project to this folder. */
+/** `root` is the relative path from the Expo project to this directory. */
 export function chalklineConfig(root: string): ExpoConfig {
   const image = (name: string) => `${root}/assets/images/${name}.png`;
   return {

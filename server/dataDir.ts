@@ -12,7 +12,7 @@ export const dataPaths = (dataDir: string) => ({
   signingKey: path.join(dataDir, 'signing.key'),
 });
 
-/** Opens the database of a data folder, creating and migrating as needed. */
+/** Opens the database in `dataDir`, creating and migrating as needed. */
 export function openData(dataDir: string): Db {
   const paths = dataPaths(dataDir);
   if (existsSync(paths.restoringDatabase))

@@ -62,7 +62,7 @@ async function upload(file: PickedFile, asUserId?: string): Promise<string> {
   return url;
 }
 
-/** Uploads the picked files in `input`, then sends it with their URLs in their place. */
+/** Uploads the picked files in `input`, replaces each with its URL, and sends the request. */
 export async function uploadAndRequest<E extends Endpoint>(
   endpoint: E,
   input: Input<E>,

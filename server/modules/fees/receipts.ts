@@ -35,7 +35,7 @@ function applyShare(ctx: Scoped, receiptId: string, { id, invoiceId, amount }: P
   return { applied };
 }
 
-/** The one place where a payment succeeds. What its invoices no longer need becomes the student's credit. */
+/** The only function that marks a payment successful. What its invoices no longer need becomes the student's credit. */
 export function issueReceipt(
   ctx: Scoped,
   student: Student,
