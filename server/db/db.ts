@@ -1,4 +1,5 @@
 import { randomInt } from 'node:crypto';
+import { foldText } from '@chalkline/domain/foldText';
 import Database from 'better-sqlite3';
 import { monotonicFactory } from 'ulid';
 
@@ -57,6 +58,7 @@ export class Db {
     for (const pragma of ['synchronous = FULL', 'foreign_keys = ON', 'temp_store = MEMORY']) {
       this.connection.pragma(pragma);
     }
+    this.connection.function('foldText', { deterministic: true }, foldText);
     this.atomically = this.connection.transaction((work) => work());
   }
 

@@ -1,26 +1,14 @@
-import deburr from 'lodash.deburr';
+import { foldText } from '@chalkline/domain/foldText';
 
-/** Arabic-script vowel marks and tatweel, and the Devanagari nukta, which typists usually omit. */
-const optionalMarks = /[\u064b-\u065f]|\u0670|\u0640|\u093c/g;
-/** Arabic yeh, alef maksura, kaf and heh to their Urdu forms, and chandrabindu to anusvara. */
-const letterVariants: Record<string, string> = {
-  '\u064a': '\u06cc',
-  '\u0649': '\u06cc',
-  '\u0643': '\u06a9',
-  '\u0647': '\u06c1',
-  '\u0901': '\u0902',
-};
-const letterVariantPattern = new RegExp(Object.keys(letterVariants).join('|'), 'g');
-
-/** Lower-case words without Latin accents, punctuation or optional marks. Other marks stay. */
+/** The folded words of `text`, without punctuation. */
 export const splitWords = (text: string): string[] =>
-  // `deburr` covers the Latin letters that Unicode does not decompose, such as ø and ł.
-  deburr(text.normalize('NFKD'))
-    .toLowerCase()
-    .replace(optionalMarks, '')
-    .replace(letterVariantPattern, (letter) => letterVariants[letter] ?? letter)
-    .replace(/['’]|\p{Cf}/gu, '')
+  foldText(text)
+    .replaceAll("'", '')
     .match(/[\p{L}\p{N}\p{M}]+/gu) ?? [];
+
+/** SQL for `foldText(column)`. It skips the call into JavaScript for ASCII text, and gives NULL for NULL. */
+export const buildFoldSql = (column: string) =>
+  `iif(length(${column}) < octet_length(${column}), foldText(${column}), lower(${column}))`;
 
 /** Equal for texts that differ only in case, accents or punctuation. */
 export const getTextKey = (text: string) => splitWords(text).join(' ');

@@ -125,3 +125,14 @@ test('a notice comes from the institution and takes no reply', async ({ server, 
   expect(message).toMatchObject({ ...notice, kind: 'notice', senderName: 'Test School', read: false });
   expect((await teacher.send(api.replyToMessage, { id: message.id, body: 'Thanks' })).status).toBe(409);
 });
+
+test.for([
+  { body: 'Réunion à l’ÉCOLE', q: "reunion a l'école" },
+  { body: 'Meet Zoe at noon', q: 'ZOË' },
+  { body: 'Родительское СОБРАНИЕ', q: 'собрание' },
+  { body: 'ज़रूरी सूचना', q: 'जरूरी' },
+])('searching for $q finds $body', async ({ body, q }, { school: { admin, teacher } }) => {
+  for (const text of [body, 'Fire drill'])
+    await admin.call(api.sendMessage, { audience: ['staff'], body: text });
+  expect(await listInboxBodies(teacher, { q })).toEqual([body]);
+});

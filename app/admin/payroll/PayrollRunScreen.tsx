@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { formatMonth } from '@chalkline/domain/dates';
+import { foldText } from '@chalkline/domain/foldText';
 import { formatDayCount } from '@chalkline/domain/payroll/formatting';
 import { listPayslips, type Payslip } from '@chalkline/domain/payroll/payslips';
 import { getPayrollRun, type RunDetails } from '@chalkline/domain/payroll/runs';
@@ -27,7 +28,7 @@ const filters = {
 type FilterName = keyof typeof filters;
 
 const matchesQuery = ({ name, staffNo }: Payslip, query: string) =>
-  dotted(name, staffNo).toLowerCase().includes(query.toLowerCase());
+  foldText(dotted(name, staffNo)).includes(foldText(query));
 
 function describeUnpaidDays({ leaveDaysUnpaid, typedLeaveDays }: Payslip) {
   if (typedLeaveDays !== null) return `${formatDayCount(typedLeaveDays)} unpaid, typed`;

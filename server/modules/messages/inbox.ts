@@ -1,6 +1,8 @@
 import type { Checked, Page } from '@chalkline/domain/endpoint';
+import { foldText } from '@chalkline/domain/foldText';
 import type { InboxFilter, InboxItem, listInbox } from '@chalkline/domain/messages/messages';
 import type { Caller, Member } from '../../context';
+import { buildFoldSql } from '../../db/search';
 import { page } from '../../http/paging';
 import {
   inOwnMailbox,
@@ -19,9 +21,12 @@ const conversationUnreadCount = `iif(m.rootKey IS NULL, x.received AND x.readAtM
   (SELECT count(*) FROM messages c CROSS JOIN mailboxEntries e ON e.userKey = x.userKey AND e.messageKey = c.key
    WHERE ${inSameConversation} AND e.received AND e.readAtMs IS NULL))`;
 
+const selectFoldedName = (userId: string) =>
+  `(SELECT ${buildFoldSql('name')} FROM users WHERE id = ${userId})`;
+
 const conversationMatchesQuery = `EXISTS (SELECT 1 FROM messages c WHERE ${inSameConversation} AND NOT c.withdrawn
-  AND instr(lower(concat_ws(' ', c.subject, c.body, (SELECT name FROM users WHERE id = c.senderId),
-    (SELECT name FROM users WHERE id = c.correspondentId))), lower(@q)))`;
+  AND instr(concat_ws(' ', ${buildFoldSql('c.subject')}, ${buildFoldSql('c.body')},
+    ${selectFoldedName('c.senderId')}, ${selectFoldedName('c.correspondentId')}), @foldedQuery))`;
 
 const conditionsByFilter: Record<InboxFilter, string> = {
   unread: `${conversationUnreadCount} > 0`,
@@ -42,7 +47,7 @@ export function listInboxItems(ctx: Member, query: Checked<typeof listInbox>): P
     ],
     orderBy: ['m.key'],
     descending: true,
-    params: { me: ctx.user.id, scope: ctx.institution.id },
+    params: { me: ctx.user.id, scope: ctx.institution.id, foldedQuery: query.q && foldText(query.q) },
   });
   return toMessagePage(ctx, rows);
 }
