@@ -1,4 +1,10 @@
-import { createDiaryEntry, deleteDiaryEntry, markSeen, updateDiaryEntry } from '@chalkline/domain/diary';
+import {
+  createDiaryEntry,
+  deleteDiaryEntry,
+  listDiary,
+  markSeen,
+  updateDiaryEntry,
+} from '@chalkline/domain/diary';
 import { downloadFile, uploadFile } from '@chalkline/domain/files';
 import { assignTeacher } from '@chalkline/domain/sections';
 import { expect } from 'vitest';
@@ -54,4 +60,29 @@ test.for([
   { name: 'large.txt', content: 'a'.repeat(10 * 1024 * 1024 + 1), expectedStatus: 413 },
 ])('uploading $name returns $expectedStatus', async ({ expectedStatus, ...file }, { school }) => {
   expect((await school.teacher.send(uploadFile, {}, { file })).status).toBe(expectedStatus);
+});
+
+test("a section's entries are listed by date, newest first", async ({ school: { teacher, section } }) => {
+  for (const date of ['2026-06-30', '2026-07-01', '2026-06-29'])
+    await teacher.call(createDiaryEntry, { ...entry, sectionId: section.id, date });
+  const { items } = await teacher.call(listDiary, { sectionId: section.id });
+  expect(items.map(({ date }) => date)).toEqual(['2026-07-01', '2026-06-30', '2026-06-29']);
+});
+
+test('a file of exactly 10 MB is accepted', async ({ school }) => {
+  const file = { name: 'large.txt', content: 'a'.repeat(10 * 1024 * 1024) };
+  expect((await school.teacher.send(uploadFile, {}, { file })).status).toBe(200);
+});
+
+test.for([
+  { name: 'notes.txt', content: '%PDF-1.7\n', expectedName: 'notes.txt.pdf' },
+  { name: 'letter.rtf', content: '{\\rtf1 Dear parents}', expectedName: 'letter.rtf' },
+  { name: 'chart.gif', content: 'GIF89a\0\0', expectedName: 'chart.gif' },
+  { name: 'scan.tiff', content: 'II*\0\x08\0\0\0\0\0\0\0\0\0', expectedName: 'scan.tiff' },
+  { name: 'scan.bmp', content: `BM${'\0'.repeat(52)}`, expectedName: 'scan.bmp' },
+  { name: 'gifts.txt', content: 'GIFTS for Teachers Day', expectedName: 'gifts.txt' },
+  { name: 'health.csv', content: 'BMI,Name\n18,Sam', expectedName: 'health.csv' },
+])('$name is stored as $expectedName, by its content', async ({ expectedName, ...file }, { school }) => {
+  const { url } = await school.teacher.call(uploadFile, {}, { file });
+  expect(url.split('/').at(-1)).toBe(expectedName);
 });

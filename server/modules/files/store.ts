@@ -8,7 +8,17 @@ import { invalid } from '../../http/errors';
 import type { Upload } from '../../http/upload';
 import { days, instant } from '../../time';
 
-const accepted = new Set('pdf png jpg gif webp heic avif docx xlsx pptx odt ods odp rtf'.split(' '));
+const accepted = new Set(
+  'pdf png apng jpg gif bmp tif webp heic avif docx xlsx pptx odt ods odp rtf'.split(' '),
+);
+/** The endings of the types that have several, the usual one first. */
+const endingsByType: Record<string, string[]> = {
+  apng: ['png', 'apng'],
+  jpg: ['jpg', 'jpeg'],
+  tif: ['tif', 'tiff'],
+};
+/** The types whose files can be plain text. Other text only starts like a type, as "GIFT" does like a GIF. */
+const textualTypes = new Set(['pdf', 'rtf']);
 const oldOfficeTypes = new Map([
   ['doc', 'application/msword'],
   ['xls', 'application/vnd.ms-excel'],
@@ -28,15 +38,12 @@ export async function identify({ name, bytes }: Upload): Promise<{ type: string;
   const ending = path.extname(name).slice(1).toLowerCase();
   const endingIn = (...endings: string[]) => (endings.includes(ending) ? name : `${name}.${endings[0]}`);
   const detected = await fileTypeFromBuffer(bytes).catch(() => undefined);
-  if (detected && accepted.has(detected.ext)) {
-    return {
-      type: detected.mime,
-      name: detected.ext === 'jpg' ? endingIn('jpg', 'jpeg') : endingIn(detected.ext),
-    };
-  }
+  const isText = isPlainText(bytes);
+  if (detected && (isText ? textualTypes : accepted).has(detected.ext))
+    return { type: detected.mime, name: endingIn(...(endingsByType[detected.ext] ?? [detected.ext])) };
   const oldOffice = detected?.ext === 'cfb' && oldOfficeTypes.get(ending);
   if (oldOffice) return { type: oldOffice, name };
-  if (isPlainText(bytes)) return { type: 'text/plain; charset=utf-8', name: endingIn('txt', 'csv', 'md') };
+  if (isText) return { type: 'text/plain; charset=utf-8', name: endingIn('txt', 'csv', 'md') };
   throw invalid('file', 'Choose a PDF, a photo, an office document or a UTF-8 text file.');
 }
 
