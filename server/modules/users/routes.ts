@@ -11,6 +11,7 @@ import { addAccount, changeAccount, removeAccount } from './accounts';
 import { invite, invitesOf } from './invites';
 import { buildPersonDetailSql, managedUser, userById, userColumns } from './records';
 import { buildUserMatch, hasRole, usersMatching } from './search';
+import { reviewTrustAppointment } from './trustAppointments';
 
 /** The caller, acting in the institution that an account belongs to. */
 function officeOf(ctx: Caller, institutionId?: string | null) {
@@ -71,7 +72,9 @@ export const userRoutes = [
   route(api.createUser, (ctx, { institutionId, ...details }) => {
     if (!ctx.institution && details.role !== 'admin')
       throw invalid('role', 'The trust adds administrators only.');
-    const user = addAccount(officeOf(ctx, institutionId), details);
+    const office = officeOf(ctx, institutionId);
+    const user = addAccount(office, details);
+    reviewTrustAppointment(office, user, 'added');
     invite(ctx, user);
     return user;
   }),
@@ -80,7 +83,10 @@ export const userRoutes = [
 
   route(api.updateUser, (ctx, { id, ...changes }) => {
     const user = managedUser(ctx, id);
-    return changeAccount(officeOf(ctx, user.institutionId), user, changes);
+    const office = officeOf(ctx, user.institutionId);
+    const changedUser = changeAccount(office, user, changes);
+    reviewTrustAppointment(office, changedUser, 'changed');
+    return changedUser;
   }),
 
   route(api.deleteUser, (ctx, { id }) => {
