@@ -5,7 +5,8 @@ import {
   listApplications,
   rejectApplication,
 } from '@chalkline/domain/admissions';
-import { listStudents } from '@chalkline/domain/students';
+import { recordLeaving } from '@chalkline/domain/leaving';
+import { findGuardian, getStudent, listStudents } from '@chalkline/domain/students';
 import { listInvites } from '@chalkline/domain/users';
 import { expect, onTestFinished } from 'vitest';
 import { test } from '../support/apiTest';
@@ -82,4 +83,64 @@ test('an invite reports a channel that is not set up', async () => {
   const { items } = await school.admin.call(listInvites, { id: parent.user.id });
 
   expect(items.find(({ channel }) => channel === 'sms').status).toBe('off');
+});
+
+test.for([acceptApplication, rejectApplication])(
+  '$path takes a submitted application through review',
+  async (endpoint, { server, school: { admin } }) => {
+    const { id } = await admin.call(createApplication, application);
+    const { status } = await admin.call(endpoint, { id, note: 'The class is full' });
+    expect(server.db.column(`SELECT after ->> 'status' FROM auditTrail WHERE recordId = ?`, id)).toEqual([
+      'review',
+      status,
+    ]);
+  },
+);
+
+test('a rejected application cannot be enrolled', async ({ school: { admin, section } }) => {
+  const { id } = await admin.call(createApplication, application);
+  await admin.call(rejectApplication, { id, note: 'The class is full' });
+  expect((await admin.send(enrolApplicant, { id, sectionId: section.id, dob: '2015-03-25' })).status).toBe(
+    409,
+  );
+});
+
+test("a guardian's invite goes by SMS and by e-mail", async ({ server, school }) => {
+  const { email, phone } = (await school.enrolStudent()).parent.user;
+  const sent = await server.getSentMessages();
+  expect([...sent.sms, ...sent.email].map(({ to }) => to)).toEqual(expect.arrayContaining([phone, email]));
+});
+
+test('each institution numbers its admissions in order from 1', async ({ server, school }) => {
+  const students = [
+    await school.enrolStudent(),
+    await (await createSchool(server)).enrolStudent(),
+    await school.enrolStudent(),
+  ];
+  expect(students.map(({ admissionNo }) => admissionNo)).toEqual(['1', '1', '2']);
+});
+
+test("a leaver's admission number is not reused", async ({ school }) => {
+  await school.admin.call(recordLeaving, { id: (await school.enrolStudent()).id, reason: 'Moved away' });
+  expect((await school.enrolStudent()).admissionNo).toBe('2');
+});
+
+test.for([null, '2026-06-15'])(
+  'a first membership enrolled with startsOn=%s keeps it',
+  async (startsOn, { school }) => {
+    const { studentId } = await school.admin.call(enrolApplicant, {
+      ...(await createAcceptedApplication(school)),
+      startsOn,
+    });
+    expect((await school.admin.call(getStudent, { id: studentId })).memberships).toMatchObject([
+      { startsOn },
+    ]);
+  },
+);
+
+test("looking up a guardian's number gives the parent and their children", async ({ school }) => {
+  await school.enrolStudent({ name: 'Elder', guardianPhone: '+919876543210' });
+  expect((await school.admin.call(findGuardian, { phone: '98765 43210' })).items).toMatchObject([
+    { name: 'Parent of Elder', children: ['Elder'] },
+  ]);
 });

@@ -1,8 +1,9 @@
 import { createApplication } from '@chalkline/domain/admissions';
-import { requestCode, verifyCode } from '@chalkline/domain/auth';
+import { forgotPassword, requestCode, verifyCode } from '@chalkline/domain/auth';
 import { getHome } from '@chalkline/domain/home';
-import { minutes } from '@chalkline/server/time';
-import { expect, onTestFinished } from 'vitest';
+import { sendMessage } from '@chalkline/domain/messages/messages';
+import { hours, minutes } from '@chalkline/server/time';
+import { expect, onTestFinished, vi } from 'vitest';
 import { test } from '../support/apiTest';
 import { createSchool } from '../support/school';
 import { requestSmsCode, withToken } from '../support/signIn';
@@ -103,4 +104,57 @@ test('without SMS, a mailed code opens only the users of that address', async ()
   const signIn = await server.anonymous.call(verifyCode, { phone, code: mail.text.slice(0, 6) });
 
   expect(signIn.profiles).toMatchObject([{ userId: user.id }]);
+});
+
+test('a code is six digits, and differs between requests', async ({ server, school }) => {
+  await school.addStaff({ phone });
+  const codes = [];
+  for (let index = 0; index < 3; index++) codes.push(await requestSmsCode(server, phone));
+  expect(codes.join()).toMatch(/^\d{6},\d{6},\d{6}$/);
+  expect(new Set(codes).size).toBeGreaterThan(1);
+});
+
+test('a number can request codes again after an hour', async ({ server }) => {
+  for (let attempt = 0; attempt < 5; attempt++) await server.anonymous.call(requestCode, { phone });
+  server.clock.advanceBy(hours(1));
+  expect((await server.anonymous.send(requestCode, { phone })).status).toBe(200);
+});
+
+test("a number without a country code is read with each of the trust's countries", async ({
+  server,
+  school,
+}) => {
+  const kenyanSchool = await createSchool(server, { country: 'KE' });
+  const { user } = await kenyanSchool.addStaff({ phone: '0712 345678' });
+  const code = await requestSmsCode(server, '0712345678');
+
+  expect(school.institution.country).toBe('IN');
+  expect((await server.anonymous.call(verifyCode, { phone: '0712345678', code })).user).toMatchObject({
+    id: user.id,
+    phone: '+254712345678',
+  });
+});
+
+test('a code does not wait for the messages queued before it', async ({ server, school }) => {
+  await school.addStaff({ phone });
+  const { sms } = await server.getSentMessages();
+  let releaseNotice;
+  const sendSms = vi
+    .spyOn(server.core.sms, 'send')
+    .mockImplementationOnce(() => new Promise((resolve) => (releaseNotice = resolve)));
+  await school.admin.call(sendMessage, { audience: ['staff'], body: 'Meeting', channels: ['sms'] });
+  await expect.poll(() => sendSms.mock.calls.length).toBe(1);
+
+  try {
+    await server.anonymous.call(requestCode, { phone });
+    await expect.poll(() => sms.at(-1).purpose).toBe('code');
+  } finally {
+    releaseNotice();
+  }
+});
+
+test.for([requestCode, forgotPassword])('$path is 409 with neither SMS nor e-mail', async (endpoint) => {
+  const server = await createTestServer({ parts: { sms: undefined, email: undefined } });
+  onTestFinished(() => server.close());
+  expect((await server.anonymous.send(endpoint, { phone, email: 'a@example.test' })).status).toBe(409);
 });

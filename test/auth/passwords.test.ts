@@ -3,7 +3,7 @@ import { getMe, updateUser } from '@chalkline/domain/users';
 import { days, hours, minutes } from '@chalkline/server/time';
 import { expect } from 'vitest';
 import { test } from '../support/apiTest';
-import { setTestPassword, testPassword } from '../support/school';
+import { createSchool, setTestPassword, testPassword } from '../support/school';
 import { getMailedToken, logIn, withToken } from '../support/signIn';
 
 test('an invite link sets the password that then signs in', async ({ server, school }) => {
@@ -122,4 +122,70 @@ test('changing a password ends only the other sessions', async ({ server, school
 
   expect((await server.anonymous.send(getMe, {}, withToken(otherSession))).status).toBe(401);
   expect((await server.anonymous.send(getMe, {}, withToken(currentSession))).status).toBe(200);
+});
+
+test.for([
+  { length: 7, expectedStatus: 422 },
+  { length: 8, expectedStatus: 200 },
+  { length: 128, expectedStatus: 200 },
+])(
+  'a password of $length characters returns $expectedStatus',
+  async ({ length, expectedStatus }, { server, school }) => {
+    const token = await getMailedToken(server, school.teacher.user.email);
+    const password = 'q7#'.repeat(50).slice(0, length);
+    expect((await server.anonymous.send(setPassword, { token, password })).status).toBe(expectedStatus);
+  },
+);
+
+test('a reset link works once', async ({ server, school }) => {
+  const { email } = school.teacher.user;
+  await server.getSentMessages();
+  await server.anonymous.call(forgotPassword, { email });
+  const input = { token: await getMailedToken(server, email), password: testPassword };
+  await server.anonymous.call(setPassword, input);
+
+  expect((await server.anonymous.send(setPassword, input)).status).toBe(401);
+});
+
+test('a link is not stored in clear', async ({ server, school }) => {
+  const token = await getMailedToken(server, school.teacher.user.email);
+  expect(server.db.connection.serialize().includes(token)).toBe(false);
+});
+
+test('changing a password needs the current one', async ({ server, school }) => {
+  await setTestPassword(server, school.teacher.user.email);
+  const input = { currentPassword: 'wrong', password: 'another-long-one' };
+  expect((await school.teacher.send(changePassword, input)).status).toBe(401);
+});
+
+test('an administrator cannot set a password', async ({ server, school: { admin, teacher } }) => {
+  await admin.call(updateUser, { id: teacher.user.id, password: testPassword });
+  expect(
+    (await server.anonymous.send(login, { email: teacher.user.email, password: testPassword })).status,
+  ).toBe(401);
+});
+
+test("a password stays with its address when an account takes someone else's", async ({
+  server,
+  school: { admin, teacher },
+}) => {
+  const { email } = (await createSchool(server)).admin.user;
+  await setTestPassword(server, teacher.user.email);
+  await admin.call(updateUser, { id: teacher.user.id, email });
+
+  expect((await server.anonymous.send(login, { email, password: testPassword })).status).toBe(401);
+});
+
+test('the password of a deactivated account signs in without a role', async ({
+  server,
+  school: { admin, teacher },
+}) => {
+  await admin.call(updateUser, { id: teacher.user.id, active: false });
+  expect(await logIn(server, teacher)).toMatchObject({ role: null, profiles: [] });
+});
+
+test("one address's wrong passwords do not lock another", async ({ server, school }) => {
+  for (let attempt = 0; attempt < 11; attempt++)
+    await server.anonymous.send(login, { email: school.teacher.user.email, password: 'wrong' });
+  expect((await logIn(server, school.admin)).role).toBe('admin');
 });

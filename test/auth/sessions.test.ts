@@ -1,8 +1,10 @@
 import { cookieHeader, logout, refresh, switchProfile, verifyCode } from '@chalkline/domain/auth';
+import { listStudents } from '@chalkline/domain/students';
 import { getMe, updateUser } from '@chalkline/domain/users';
 import { days, minutes } from '@chalkline/server/time';
 import { expect } from 'vitest';
 import { test } from '../support/apiTest';
+import { createSchool } from '../support/school';
 import { logIn, requestSmsCode, withToken } from '../support/signIn';
 
 const phone = '+919876543210';
@@ -100,4 +102,49 @@ test('a session cannot switch to a user that lacks the proved contact', async ({
   expect(
     (await server.anonymous.send(switchProfile, { userId: parent.user.id }, withToken(emailSignIn))).status,
   ).toBe(404);
+});
+
+test('a refresh token stays valid for a minute after its successor was used', async ({ server, school }) => {
+  const { refreshToken } = await logIn(server, school.teacher);
+  const successor = await server.anonymous.call(refresh, { refreshToken });
+  await server.anonymous.call(refresh, { refreshToken: successor.refreshToken });
+  server.clock.advanceBy(minutes(1) - 1);
+
+  expect((await server.anonymous.send(refresh, { refreshToken })).status).toBe(200);
+});
+
+test('a refresh checks the contact again', async ({ server, school: { admin, teacher } }) => {
+  const { refreshToken } = await logIn(server, teacher);
+  await admin.call(updateUser, { id: teacher.user.id, email: 'changed@example.test' });
+  expect((await server.anonymous.send(refresh, { refreshToken })).status).toBe(401);
+});
+
+test('a refresh opens the user that it names', async ({ server, school }) => {
+  const { user } = await (await createSchool(server)).addStaff({ email: school.teacher.user.email });
+  const { refreshToken } = await logIn(server, school.teacher);
+  expect((await server.anonymous.call(refresh, { refreshToken, userId: user.id })).user.id).toBe(user.id);
+});
+
+test('a refresh does not open a named user that lacks the contact', async ({
+  server,
+  school: { admin, teacher },
+}) => {
+  const { refreshToken } = await logIn(server, teacher);
+  expect((await server.anonymous.call(refresh, { refreshToken, userId: admin.user.id })).role).toBe(
+    'faculty',
+  );
+});
+
+test('a parent at two schools has a token for one school at a time', async ({ server, school }) => {
+  await school.enrolStudent({ name: 'Elder', guardianPhone: phone });
+  const { parent } = await (
+    await createSchool(server)
+  ).enrolStudent({ name: 'Younger', guardianPhone: phone });
+  const first = await server.anonymous.call(verifyCode, { phone, code: await requestSmsCode(server, phone) });
+  const second = await server.anonymous.call(switchProfile, { userId: parent.user.id }, withToken(first));
+
+  const pages = await Promise.all(
+    [first, second].map((signIn) => server.anonymous.call(listStudents, {}, withToken(signIn))),
+  );
+  expect(pages).toMatchObject([{ items: [{ name: 'Elder' }] }, { items: [{ name: 'Younger' }] }]);
 });

@@ -168,3 +168,30 @@ test.for([
 ] as const)('the typed mark "%s" is parsed as %j', ([text, expected], {}) => {
   expect(parseMarkText(text)).toEqual(expected);
 });
+
+test('a sheet needs a mark in every component', async ({ school }) => {
+  const student = await school.enrolStudent();
+  const { id } = await addExam(school, {
+    components: ['Written', 'Oral'].map((name) => ({ name, maxMarks: 50 })),
+  });
+  expect((await school.teacher.send(submitMarks, { id, marks: [createMark(student, 40)] })).status).toBe(422);
+});
+
+test('a submit with a score out of range is 422 and stores nothing', async ({ school }) => {
+  const [first, second] = await enrolStudents(school, 2);
+  const { id } = await addExam(school);
+
+  const { status } = await school.teacher.send(submitMarks, {
+    id,
+    marks: [createMark(first, 50), createMark(second, 55)],
+  });
+
+  expect(status).toBe(422);
+  expect((await school.teacher.call(getMarkSheet, { id })).marks).toEqual([]);
+});
+
+test('sending a sheet back needs a note', async ({ school }) => {
+  const { id } = await addExam(school);
+  await school.teacher.call(submitMarks, { id, marks: [createMark(await school.enrolStudent(), 10)] });
+  expect((await school.admin.send(sendExamBack, { id, note: ' ' })).status).toBe(422);
+});

@@ -133,3 +133,17 @@ test('publishing notifies every family, and a correction only those whose marks 
   ]);
   expect(listNoticeSubjects(server, unchanged.userId)).toEqual(['Results published: Mathematics']);
 });
+
+test('every write to a published exam is 409', async ({ school }) => {
+  const student = await school.enrolStudent();
+  const { id } = await addPublishedExam(school, [createMark(student, 30)]);
+  const input = { id, marks: [createMark(student, 38)], note: 'Check again', name: 'Renamed' };
+
+  for (const endpoint of [saveMarks, submitMarks, api.updateExam, api.sendExamBack, api.deleteExam])
+    expect((await school.admin.send(endpoint, input)).status, endpoint.path).toBe(409);
+});
+
+test('a corrected sheet needs a reason', async ({ school }) => {
+  const { id } = await addPublishedExam(school, [createMark(await school.enrolStudent(), 30)]);
+  expect((await school.admin.send(api.reviseExam, { id, reason: ' ' })).status).toBe(422);
+});

@@ -303,3 +303,17 @@ test('a one-off invoice with a source key is issued once', async ({ server, scho
   expect(issueOneOffInvoice(ctx, openingDues).id).toBe(issueOneOffInvoice(ctx, openingDues).id);
   expect(getStudentBalance(ctx, studentId).outstanding).toBe(700);
 });
+
+test('voiding an invoice or a run needs a reason', async ({ school, debtor }) => {
+  await addHead(school);
+  const run = await generate(school);
+  expect((await school.admin.send(voidInvoice, { id: debtor.invoice.id, reason: ' ' })).status).toBe(422);
+  expect((await school.admin.send(voidInvoiceRun, { id: run.id, reason: ' ' })).status).toBe(422);
+});
+
+test('voiding a run frees its heads', async ({ school }) => {
+  await school.enrolStudent();
+  await addHead(school);
+  await school.admin.call(voidInvoiceRun, { id: (await generate(school)).id, reason: 'Wrong date' });
+  expect((await generate(school)).invoiceCount).toBe(1);
+});

@@ -166,3 +166,22 @@ test('a refund cannot exceed the credit', async ({ school: { admin }, debtor, ga
   });
   expect((await admin.send(refundCredit, refund)).status).toBe(422);
 });
+
+test('two waivers that together clear an invoice make it waived', async ({
+  school: { admin },
+  debtor: { invoice },
+}) => {
+  const waiveRupees = (rupees: number) =>
+    admin.call(waiveInvoice, { id: invoice.id, amount: toPaise(rupees), reason: 'Hardship' });
+  await waiveRupees(1000);
+  expect((await waiveRupees(4000)).status).toBe('waived');
+});
+
+test('one sum settles the invoice that is due first, even if it was issued later', async ({
+  school,
+  debtor,
+}) => {
+  const { id } = await addInvoice(school, debtor.id, 3000, '2026-04-15');
+  await debtor.payAtCounter(3000);
+  expect((await school.admin.call(getInvoice, { id })).status).toBe('paid');
+});

@@ -102,3 +102,7 @@ test('a family does not learn which other individuals were addressed', async ({ 
     audienceLabel: parent.user.name,
   });
 });
+
+test('a teacher reaches all staff', async ({ school: { teacher, admin } }) => {
+  expect(await sendAndListRecipientIds(teacher, ['staff'])).toEqual([admin.user.id]);
+});

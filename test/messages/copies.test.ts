@@ -3,10 +3,14 @@ import { listInbox, listRecipients, sendMessage } from '@chalkline/domain/messag
 import { updateMe } from '@chalkline/domain/users';
 import { scopedTo } from '@chalkline/server/modules/institutions/records';
 import { addAccount } from '@chalkline/server/modules/users/accounts';
-import { expect } from 'vitest';
+import { expect, onTestFinished } from 'vitest';
 import { UserClient } from '../../dev/apiClient';
+import { startSmsServer } from '../../dev/standIns/smsServer';
+import { addPublishedExam, createMark } from '../exams/fixtures';
+import { createDebtor } from '../fees/support';
 import { test } from '../support/apiTest';
-import { createPhone } from '../support/school';
+import { createPhone, createSchool } from '../support/school';
+import { createTestServer } from '../support/testServer';
 
 const content = { subject: 'Scored 47', body: 'Dues are 5,123 & rising', channels: ['sms', 'email'] };
 
@@ -109,4 +113,33 @@ test("a broadcast is in its recipients' inboxes only", async ({ server, school }
 
   expect((await school.teacher.call(listInbox, {})).items).toMatchObject([{ unreadCount: 1 }]);
   expect((await parent.call(listInbox, {})).items).toEqual([]);
+});
+
+test('an SMS copy is put into the template that is set', async () => {
+  const texts = [];
+  const smsServer = await startSmsServer(({ text }) => texts.push(text));
+  const server = await createTestServer({
+    settings: { ...smsServer.settings, SMS_NOTICE_TEXT: '{institution}: {text}' },
+  });
+  onTestFinished(async () => {
+    await server.close();
+    await smsServer.close();
+  });
+  const school = await createSchool(server);
+
+  await sendAndCollect(server, school.admin, (await school.enrolStudent()).parent);
+
+  expect(texts.at(-1)).toBe(`Test School: ${content.body}`);
+});
+
+test('the pushes for a payment and for results carry no figure', async ({ server, school }) => {
+  const debtor = await createDebtor(school);
+  await debtor.parent.call(updateMe, { pushToken: 'phone' });
+  await debtor.payAtCounter(2000);
+  await addPublishedExam(school, [createMark(debtor, 47)]);
+
+  expect((await server.getSentMessages()).push.map(({ title, body }) => [title, body])).toEqual([
+    ['Payment received', 'Test School'],
+    ['Results published: Mathematics', 'Test School'],
+  ]);
 });

@@ -167,3 +167,43 @@ test("last year's marks do not flag a new section", async ({ school }) => {
     flagged: false,
   });
 });
+
+test.for([
+  { target: -1, expectedStatus: 422 },
+  { target: 0, expectedStatus: 200 },
+  { target: 62.5, expectedStatus: 200 },
+  { target: 100, expectedStatus: 200 },
+  { target: 101, expectedStatus: 422 },
+])('a target of $target returns $expectedStatus', async ({ target, expectedStatus }, { school }) => {
+  const { id } = await addOutcome(school);
+  expect((await school.admin.send(updateOutcome, { id, target })).status).toBe(expectedStatus);
+});
+
+test("a section's trend is its cumulative average by exam date", async ({ school }) => {
+  const [first, second] = await enrolStudents(school, 2);
+  const { id: outcomeId } = await addOutcome(school);
+  const components = [createComponent(outcomeId)];
+  await addPublishedExam(school, [createMark(first, 20), createMark(second, 10)], {
+    date: '2026-06-20',
+    components,
+  });
+  await addPublishedExam(school, [createMark(first, 40), createMark(second, 30)], {
+    date: '2026-06-01',
+    components,
+  });
+
+  const { trend } = await school.teacher.call(api.getSectionOutcome, { id: school.section.id, outcomeId });
+  expect(trend.map(({ percent }) => percent)).toEqual([70, 50]);
+});
+
+test("a section's outcome tells the students below target from those not assessed", async ({ school }) => {
+  const { id: outcomeId } = await addOutcome(school);
+  await assessSection(school, outcomeId, [30, 29, null]);
+  expect(
+    (await school.teacher.call(api.getSectionOutcome, { id: school.section.id, outcomeId })).students,
+  ).toMatchObject([
+    { percent: 60, reached: true },
+    { percent: 58, reached: false },
+    { percent: null, reached: false },
+  ]);
+});

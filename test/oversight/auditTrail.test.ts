@@ -1,10 +1,11 @@
 import { saveMarks } from '@chalkline/domain/exams/marks';
-import { waiveInvoice } from '@chalkline/domain/fees/invoices';
+import { generateInvoices, waiveInvoice } from '@chalkline/domain/fees/invoices';
 import { getAuditEntry, listAuditEntries } from '@chalkline/domain/oversight/audit';
+import { deleteUser } from '@chalkline/domain/users';
 import { audit } from '@chalkline/server/modules/audit/trail';
 import { expect } from 'vitest';
 import { addExam, createMark } from '../exams/fixtures';
-import { createDebtor, toPaise } from '../fees/support';
+import { addHead, createDebtor, toPaise } from '../fees/support';
 import { test } from '../support/apiTest';
 import { createSchool, type School } from '../support/school';
 
@@ -107,4 +108,20 @@ test('a limited administrator cannot read the trail', async ({ school }) => {
   const clerk = await school.addStaff({ role: 'admin', duties: ['fees'] });
 
   expect((await clerk.send(listAuditEntries, {})).status).toBe(403);
+});
+
+test('generated invoices are recorded', async ({ school }) => {
+  await school.enrolStudent();
+  await addHead(school);
+  await school.admin.call(generateInvoices, { className: 'Class 5' });
+  expect((await school.admin.call(listAuditEntries, {})).items[0]).toMatchObject({
+    actorName: 'Asha Admin',
+    summary: expect.stringContaining('₹5,000'),
+  });
+});
+
+test('an account that the trail names as an actor cannot be deleted', async ({ school }) => {
+  const clerk = await school.addStaff({ role: 'admin', duties: ['fees'] });
+  await addHead({ ...school, admin: clerk });
+  expect((await school.admin.send(deleteUser, { id: clerk.user.id })).status).toBe(409);
 });

@@ -123,3 +123,10 @@ test('a draft cannot be paid', async ({ school }) => {
 
   expect((await school.admin.send(api.payPayrollRun, { id: run.id })).status).toBe(409);
 });
+
+test.for(['2025-12', '2026-07'])(
+  'on 1 July 2026, the run for %s can be approved',
+  async (month, { school }) => {
+    expect((await createApprovedRun(school, month)).run.status).toBe('approved');
+  },
+);

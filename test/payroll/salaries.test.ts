@@ -96,3 +96,7 @@ test('saving the same structure again without a route changes nothing', ({ serve
 
   expect(findSalaryStructure(ctx, userId)).toMatchObject({ ...standardSalary, version: 1 });
 });
+
+test('joining and leaving dates are empty by default', async ({ school }) => {
+  expect(await setSalary(school)).toMatchObject({ joinedOn: null, leftOn: null });
+});

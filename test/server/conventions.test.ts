@@ -1,10 +1,13 @@
-import { createCourse, listCourses, updateCourse } from '@chalkline/domain/courses';
+import { createCourse, deleteCourse, listCourses, updateCourse } from '@chalkline/domain/courses';
 import { getHome } from '@chalkline/domain/home';
+import { deleteSection } from '@chalkline/domain/sections';
+import { deleteUser } from '@chalkline/domain/users';
 import { migrate } from '@chalkline/server/db/migrate';
 import { routes } from '@chalkline/server/modules/index';
 import { readSettings } from '@chalkline/server/settings';
 import fc from 'fast-check';
 import { expect } from 'vitest';
+import { addPublishedExam, createMark } from '../exams/fixtures';
 import { test } from '../support/apiTest';
 
 const course = { code: 'SCI5', title: 'Science' };
@@ -90,4 +93,21 @@ test('a database from a newer release is refused', async ({ server }) => {
 
 test('a plain HTTP service address is refused off loopback', () => {
   expect(() => readSettings({ SMS_URL: 'http://sms.example.test/send' })).toThrow('SMS_URL');
+});
+
+test('the audit trail rejects updates', async ({ server, school }) => {
+  expect(() =>
+    server.db.run(`UPDATE auditTrail SET reason = 'Edited' WHERE institutionId = ?`, school.institution.id),
+  ).toThrow('cannot be changed');
+});
+
+test('a section, course or student that marks refer to is kept, saying why', async ({ school }) => {
+  const student = await school.enrolStudent();
+  await addPublishedExam(school, [createMark(student, 40)]);
+  const responses = [
+    await school.admin.send(deleteSection, { id: school.section.id }),
+    await school.admin.send(deleteCourse, { id: school.course.id }),
+    await school.admin.send(deleteUser, { id: student.userId }),
+  ];
+  expect(responses.map(({ status, body }) => [status, body.code])).toEqual(Array(3).fill([409, 'in_use']));
 });

@@ -57,3 +57,7 @@ test("a screen's URL returns the newest page, which the browser must revalidate"
 test('a chunk of the previous build is still served after a deploy', async () => {
   expect((await getFile('/app/_expo/old.js')).body).toBe('old chunk');
 });
+
+test('/ leads to the app', async () => {
+  expect((await getFile('/')).headers.location).toBe('/app/');
+});

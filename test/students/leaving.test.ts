@@ -1,12 +1,15 @@
-import { getRegister } from '@chalkline/domain/attendance/registers';
+import { getRegister, getStudentAttendance } from '@chalkline/domain/attendance/registers';
+import { getFeeAccount } from '@chalkline/domain/fees/accounts';
 import { getClearance, issueCertificate, listCertificates, recordLeaving } from '@chalkline/domain/leaving';
 import { createBook, createCopy } from '@chalkline/domain/library/books';
 import { createHold, getHold } from '@chalkline/domain/library/holds';
 import { createLoan, returnLoan } from '@chalkline/domain/library/loans';
+import { listResults } from '@chalkline/domain/results/results';
 import { moveStudent, updateStudent } from '@chalkline/domain/students';
 import { expect } from 'vitest';
 import { getAttendance, markDays, today } from '../attendance/fixtures';
-import { addInvoice } from '../fees/support';
+import { addPublishedExam, createMark } from '../exams/fixtures';
+import { addInvoice, createDebtor } from '../fees/support';
 import { lendOnlyCopy } from '../library/fixtures';
 import { test } from '../support/apiTest';
 
@@ -101,3 +104,22 @@ test("a leaver's waiting hold gives way to the next in the queue", async ({ scho
 
   expect((await school.teacher.call(getHold, { id: nextHold.id })).status).toBe('ready');
 });
+
+test.for([moveStudent, recordLeaving])(
+  'results, attendance and dues stay after $path',
+  async (endpoint, { school }) => {
+    const student = await createDebtor(school);
+    await addPublishedExam(school, [createMark(student, 40)]);
+    await markDays(school, student, ['present', 'absent']);
+    await school.admin.call(endpoint, {
+      id: student.id,
+      reason,
+      sectionId: (await school.addSection('Class 5', 'B')).id,
+    });
+
+    const readRecord = (readEndpoint) => student.parent.call(readEndpoint, { id: student.id });
+    expect((await readRecord(listResults)).items).toMatchObject([{ marks: [{ score: 40 }] }]);
+    expect((await readRecord(getStudentAttendance)).percent).toBe(50);
+    expect((await readRecord(getFeeAccount)).outstanding).toBe(500_000);
+  },
+);
