@@ -22,6 +22,15 @@ function encode(value: unknown) {
 
 const givenFields = (row: object) => Object.entries(row).filter(([, value]) => value !== undefined);
 
+/** The arguments of `Db.run` that insert the defined fields of `row`. */
+export function buildInsert(table: string, row: object): [sql: string, ...params: unknown[]] {
+  const fields = givenFields(row);
+  return [
+    `INSERT INTO ${table} (${fields.map(([name]) => `"${name}"`).join()}) VALUES (${fields.map(() => '?').join()})`,
+    ...fields.map(([, value]) => encode(value)),
+  ];
+}
+
 function rowReader(statement: Database.Statement) {
   const columns = statement.columns().map((column) => {
     const [name = '', kind = ''] = column.name.split(':');
@@ -109,11 +118,7 @@ export class Db {
 
   /** The row's keys become column names, so they come from code or a schema. Undefined fields are skipped. */
   insert(table: string, row: object): void {
-    const fields = givenFields(row);
-    this.run(
-      `INSERT INTO ${table} (${fields.map(([name]) => `"${name}"`).join()}) VALUES (${fields.map(() => '?').join()})`,
-      ...fields.map(([, value]) => encode(value)),
-    );
+    this.run(...buildInsert(table, row));
   }
 
   /** Sets the fields that are not undefined on the row with this id. */

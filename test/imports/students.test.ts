@@ -52,6 +52,22 @@ test("a student is found by their guardian's phone", async ({ school }) => {
   expect(await getStudents(school, '9876543210')).toHaveLength(2);
 });
 
+test('a renamed student is found by the new name and not the old', async ({ school }) => {
+  await importFile(school.admin, 'students', siblingFile);
+  await importFile(school.admin, 'students', ['Adm No,Name', '2041,Usha Rao']);
+
+  expect(await getStudents(school, 'Usha 9876543210')).toHaveLength(1);
+  expect(await getStudents(school, 'Asha')).toEqual([]);
+});
+
+test("a guardian's corrected phone finds a sibling who is not in the file", async ({ school }) => {
+  await importFile(school.admin, 'students', siblingFile);
+  await importFile(school.admin, 'students', [studentHeadings, ashaRow.replace('43210', '43219')]);
+
+  expect(await getStudents(school, '9876543219')).toHaveLength(2);
+  expect(await getStudents(school, '9876543210')).toEqual([]);
+});
+
 test('a blank cell keeps the stored value', async ({ school }) => {
   await importFile(school.admin, 'students', [studentHeadings, ashaRow]);
 

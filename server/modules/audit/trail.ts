@@ -16,10 +16,15 @@ export type Auditable = Core & { user?: { id: string } | null; institution?: { i
 
 /** Call inside the change's own transaction. */
 export function audit(ctx: Auditable, { action, recordId, subject, before, after, reason }: Change): void {
-  ctx.db.run(
-    `INSERT INTO auditTrail (institutionId, actorId, at, action, recordId, subject, before, after, reason)
-     VALUES (?, ?, ?, ?, ?, ?, ?, ?, ?)`,
-    [ctx.institution?.id, ctx.user?.id, instant(ctx), action, recordId, subject],
-    [before && JSON.stringify(before), after && JSON.stringify(after), reason],
-  );
+  ctx.db.insert('auditTrail', {
+    institutionId: ctx.institution?.id,
+    actorId: ctx.user?.id,
+    at: instant(ctx),
+    action,
+    recordId,
+    subject,
+    before,
+    after,
+    reason,
+  });
 }

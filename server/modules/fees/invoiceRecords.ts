@@ -50,7 +50,11 @@ export const getOverdueAmount = (ctx: Scoped, studentId: string): number =>
     today: today(ctx),
   });
 
-export const getInvoiceAuditTarget = ({ id, studentName, title }: Invoice) => ({
+export const getInvoiceAuditTarget = ({
+  id,
+  studentName,
+  title,
+}: Pick<Invoice, 'id' | 'studentName' | 'title'>) => ({
   recordId: id,
   subject: `${studentName}: ${title}`,
 });

@@ -24,18 +24,28 @@ export function insertInvoice(
   const id = newId();
   const total = sumField(items, 'amount');
   const title = items.map(({ name }) => name).join(', ');
-  ctx.db.run(
-    `INSERT INTO invoices (id, institutionId, studentId, runId, sourceKey, title, issuedOn, dueDate, total, balance)
-     VALUES (?, ?, ?, ?, ?, ?, ?, ?, ?, ?)`,
-    [id, ctx.institution.id, studentId, origin.runId, origin.sourceKey],
-    [title, today(ctx), dueDate, total, total],
-  );
+  ctx.db.insert('invoices', {
+    id,
+    institutionId: ctx.institution.id,
+    studentId,
+    runId: origin.runId,
+    sourceKey: origin.sourceKey,
+    title,
+    issuedOn: today(ctx),
+    dueDate,
+    total,
+    balance: total,
+  });
   items.forEach(({ feeHeadId, instalment, name, amount }, position) =>
-    ctx.db.run(
-      `INSERT INTO invoiceItems (invoiceId, position, feeHeadId, instalment, billedStudentId, name, amount)
-       VALUES (?, ?, ?, ?, ?, ?, ?)`,
-      [id, position, feeHeadId, instalment, studentId, name, amount],
-    ),
+    ctx.db.insert('invoiceItems', {
+      invoiceId: id,
+      position,
+      feeHeadId,
+      instalment,
+      billedStudentId: studentId,
+      name,
+      amount,
+    }),
   );
   postLedgerEntry(ctx, {
     studentId,
@@ -48,32 +58,37 @@ export function insertInvoice(
   return id;
 }
 
-/** The student's unvoided invoice that was issued with `sourceKey`. */
-export const findInvoiceBySource = (ctx: Scoped, studentId: string, sourceKey: string): Invoice | undefined =>
-  selectInvoices(
-    ctx,
-    'i.studentId = @studentId AND i.sourceKey = @sourceKey AND i.voidReason IS NULL AND +i.institutionId = @scope',
-    { studentId, sourceKey, scope: ctx.institution.id },
-  )[0];
+/** The institution's unvoided invoices that were issued with a source key. */
+export const listSourcedInvoices = ({ db, institution }: Scoped) =>
+  db.all<Pick<Invoice, 'studentId' | 'total' | 'dueDate'> & { sourceKey: string }>(
+    `SELECT i.studentId, i.sourceKey, i.total, i.dueDate FROM students s CROSS JOIN invoices i ON i.studentId = s.id
+     WHERE s.institutionId = ? AND i.sourceKey IS NOT NULL AND i.voidReason IS NULL`,
+    institution.id,
+  );
 
-interface OneOffInvoice {
+export interface OneOffInvoice {
   studentId: string;
+  studentName: string;
   name: string;
   amount: number;
   dueDate: string;
-  /** Makes the call repeatable: an unvoided invoice with this key is returned unchanged instead. */
+  /** A student has at most one unvoided invoice with this key. */
   sourceKey?: string;
 }
 
-export function issueOneOffInvoice(
+/** Stores and audits an invoice for a student whose scope was checked, and returns its id. */
+export function insertOneOffInvoice(
   ctx: Scoped,
-  { studentId, name, amount, dueDate, sourceKey }: OneOffInvoice,
-): Invoice {
-  getStudentInScope(ctx, studentId);
-  const existingInvoice = sourceKey && findInvoiceBySource(ctx, studentId, sourceKey);
-  if (existingInvoice) return existingInvoice;
+  { studentId, studentName, name, amount, dueDate, sourceKey }: OneOffInvoice,
+): string {
   const id = insertInvoice(ctx, { studentId, dueDate, items: [{ name, amount }] }, { sourceKey });
-  const invoice = found(selectInvoices(ctx, 'i.id = @id', { id })[0], 'Invoice');
-  audit(ctx, { action: 'invoice.issued', ...getInvoiceAuditTarget(invoice), after: { amount, dueDate } });
-  return invoice;
+  const auditTarget = getInvoiceAuditTarget({ id, studentName, title: name });
+  audit(ctx, { action: 'invoice.issued', ...auditTarget, after: { amount, dueDate } });
+  return id;
+}
+
+export function issueOneOffInvoice(ctx: Scoped, invoice: Omit<OneOffInvoice, 'studentName'>): Invoice {
+  const studentName = getStudentInScope(ctx, invoice.studentId).name;
+  const id = insertOneOffInvoice(ctx, { ...invoice, studentName });
+  return found(selectInvoices(ctx, 'i.id = @id', { id })[0], 'Invoice');
 }

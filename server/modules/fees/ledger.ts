@@ -14,20 +14,22 @@ interface NewLedgerEntry extends Partial<FeeTotals> {
 /** Each amount of `entry` is a change to that total. The table refuses an entry that does not balance. */
 export function postLedgerEntry(ctx: Scoped, entry: NewLedgerEntry): void {
   const { billed = 0, waived = 0, collected = 0, refunded = 0, outstanding = 0, credit = 0 } = entry;
-  ctx.db.run(
-    `INSERT INTO feeLedger (institutionId, studentId, date, kind, note, invoiceId, paymentId,
-       billed, waived, collected, refunded, outstanding, credit) VALUES (?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?)`,
-    [
-      ctx.institution.id,
-      entry.studentId,
-      today(ctx),
-      entry.kind,
-      entry.note,
-      entry.invoiceId,
-      entry.paymentId,
-    ],
-    [billed, waived, collected, refunded, outstanding, credit],
-  );
+  const { studentId, kind, note, invoiceId, paymentId } = entry;
+  ctx.db.insert('feeLedger', {
+    institutionId: ctx.institution.id,
+    studentId,
+    date: today(ctx),
+    kind,
+    note,
+    invoiceId,
+    paymentId,
+    billed,
+    waived,
+    collected,
+    refunded,
+    outstanding,
+    credit,
+  });
 }
 
 /** `outstanding` is what the student owes, and `credit` what the institution holds for them. */

@@ -4,8 +4,11 @@ import type { Checked, Page } from '@chalkline/domain/endpoint';
 import type { listPreviewRows, PreviewRow } from '@chalkline/domain/imports/imports';
 import { Db } from '../../db/db';
 import { page, whole } from '../../http/paging';
+import type { ImportRow } from './kinds/importer';
+import { toPreviewRow } from './results';
 
-export function writePreviewRows(file: string, rows: PreviewRow[]): void {
+/** Readers of `file` see the rows only after `publishPreviewRows`. */
+export function writePreviewRows(file: string, rows: ImportRow[]): void {
   const db = new Db(':memory:');
   try {
     db.run(
@@ -13,16 +16,20 @@ export function writePreviewRows(file: string, rows: PreviewRow[]): void {
     );
     db.transaction(() => {
       for (const row of rows)
-        db.run('INSERT INTO previewRows VALUES (@row, @outcome, @problem, @label, @detail)', row);
+        db.run(
+          'INSERT INTO previewRows VALUES (@row, @outcome, @problem, @label, @detail)',
+          toPreviewRow(row),
+        );
     });
     db.run('CREATE INDEX rowsByOutcome ON previewRows (outcome)');
     db.run('CREATE INDEX rowsWithProblems ON previewRows (row) WHERE problem IS NOT NULL');
     writeFileSync(`${file}.new`, db.connection.serialize(), { flush: true });
-    renameSync(`${file}.new`, file);
   } finally {
     db.close();
   }
 }
+
+export const publishPreviewRows = (file: string) => renameSync(`${file}.new`, file);
 
 export function readPreviewRows(
   file: string,

@@ -3,13 +3,14 @@ import type { MessagePort } from 'node:worker_threads';
 import type { Core, Member } from '../../context';
 import { dataPaths } from '../../dataDir';
 import { Db } from '../../db/db';
+import { StagingDb } from '../../db/stagingDb';
 import { forbidden, Refusal } from '../../http/errors';
 import { institutionById } from '../institutions/records';
 import { userById } from '../users/records';
 import { parseUpload } from './parsing';
-import { writePreviewRows } from './previewStore';
+import { publishPreviewRows, writePreviewRows } from './previewStore';
 import { createFailure, getImportPaths, type ImportResult, type StoredImport } from './records';
-import { summarizePlan, toPreviewRow } from './results';
+import { summarizePlan } from './results';
 import { writeRefusedRows } from './workbooks';
 
 export interface WorkerTask {
@@ -22,19 +23,21 @@ export interface WorkerTask {
 /** A number is the progress in percent. The main thread replies to `lock` once it has paused its writes. */
 export type WorkerMessage = number | 'lock' | 'unlock';
 
-/** The share of the progress bar that parsing takes. */
-const parsingShare = { checking: 0.8, importing: 0.3 };
+/** The shares of the progress bar. */
+const progressShares = { parsingInCheck: 0.8, parsingInCommit: 0.45, staging: 0.4 };
 
-async function withContext<Result>(
+/** After this many stale plans, the next is made with other writes paused, so that a commit always ends. */
+const maxStalePlanCount = 2;
+
+async function withContext<Connection extends Db, Result>(
   { stored, dataDirectory, now }: WorkerTask,
-  work: (ctx: Member) => Promise<Result>,
+  DbClass: new (file: string) => Connection,
+  work: (ctx: Member & { db: Connection }) => Promise<Result>,
 ) {
-  const db = new Db(dataPaths(dataDirectory).database);
+  const db = new DbClass(dataPaths(dataDirectory).database);
   try {
-    // Otherwise a large commit writes its pages to disk repeatedly.
-    db.connection.pragma('cache_size = -48000');
     // An import sends nothing and signs nobody in, so its context has no senders, tokens or session.
-    const core = { db, clock: { now: () => now }, settings: { DATA_DIR: dataDirectory } } as Core;
+    const core = { db: db as Db, clock: { now: () => now }, settings: { DATA_DIR: dataDirectory } } as Core;
     const { id, name, role, duties, active } = userById(core, stored.actorId);
     if (!active) throw forbidden();
     const member: Omit<Member, 'session'> = {
@@ -42,51 +45,91 @@ async function withContext<Result>(
       user: { id, name, role, duties },
       institution: institutionById(core, stored.institutionId),
     };
-    return await work(member as Member);
+    return await work({ ...(member as Member), db });
   } finally {
     db.close();
   }
 }
 
-async function checkOrCommit(ctx: Member, { stored, port }: WorkerTask): Promise<ImportResult> {
-  const sendMessage = (message: WorkerMessage) => port.postMessage(message);
+/** Takes a fraction from 0 to 1, and never moves the progress bar back. */
+function createProgressReporter(port: MessagePort) {
   let lastPercent = 0;
-  function reportProgress(fraction: number): void {
+  return (fraction: number): void => {
     const percent = Math.floor(100 * fraction);
-    if (percent > lastPercent) sendMessage(percent);
+    if (percent <= lastPercent) return;
+    port.postMessage(percent satisfies WorkerMessage);
     lastPercent = percent;
-  }
+  };
+}
 
-  const isCommit = stored.status === 'importing';
-  const share = isCommit ? parsingShare.importing : parsingShare.checking;
+type ProgressReporter = ReturnType<typeof createProgressReporter>;
+
+async function pauseOtherWrites(port: MessagePort): Promise<void> {
+  port.postMessage('lock' satisfies WorkerMessage);
+  await once(port, 'message');
+}
+
+async function checkImport(ctx: Member, { stored }: WorkerTask, reportProgress: ProgressReporter) {
   const { importer, rows, report, problem } = await parseUpload(ctx, stored, (fraction) =>
-    reportProgress(share * fraction),
+    reportProgress(progressShares.parsingInCheck * fraction),
+  );
+  if (problem) return createFailure(problem.message, report, problem.row);
+  const plan = ctx.db.readSnapshot(() => importer.createPlan(rows));
+  const previewFile = getImportPaths(ctx, stored.id).preview;
+  writePreviewRows(previewFile, rows);
+  publishPreviewRows(previewFile);
+  return { ...summarizePlan(rows, plan, report), status: 'ready' as const };
+}
+
+/** Plans again, because records may have changed since the preview. Undefined if the new plan went stale. */
+async function tryCommit(
+  ctx: Member & { db: StagingDb },
+  { stored, port }: WorkerTask,
+  reportProgress: ProgressReporter,
+  pausesWritesToPlan: boolean,
+): Promise<ImportResult | undefined> {
+  const { db } = ctx;
+  const { parsingInCommit, staging } = progressShares;
+  const { importer, rows, report, problem } = await parseUpload(ctx, stored, (fraction) =>
+    reportProgress(parsingInCommit * fraction),
   );
   if (problem) return createFailure(problem.message, report, problem.row);
 
-  let result: ImportResult;
-  if (isCommit) {
-    sendMessage('lock');
-    await once(port, 'message');
-    // The plan is made again under the write lock, because records may have changed since the preview.
-    result = ctx.db.transaction(() => {
-      const plan = importer.createPlan(rows);
-      plan.apply((fraction) => reportProgress(share + (1 - share) * fraction));
-      const doneResult = { ...summarizePlan(rows, plan, report), status: 'done' as const };
-      ctx.db.update('imports', stored.id, doneResult);
-      return doneResult;
-    });
-    sendMessage('unlock');
-  } else {
-    result = { ...summarizePlan(rows, importer.createPlan(rows), report), status: 'ready' };
+  if (pausesWritesToPlan) await pauseOtherWrites(port);
+  const plan = db.readSnapshot(() => {
+    const newPlan = importer.createPlan(rows);
+    newPlan.stageWrites?.((fraction) => reportProgress(parsingInCommit + staging * fraction));
+    return newPlan;
+  });
+  const result = { ...summarizePlan(rows, plan, report), status: 'done' as const };
+  db.update('imports', stored.id, result);
+  const previewFile = getImportPaths(ctx, stored.id).preview;
+  writePreviewRows(previewFile, rows);
+
+  // An automatic checkpoint would run inside the commit call, while the other writes are still paused.
+  db.connection.pragma('wal_autocheckpoint = 0');
+  if (!pausesWritesToPlan) await pauseOtherWrites(port);
+  const isCommitted = db.commitIfCurrent(() => plan.finishWrites?.());
+  if (isCommitted) publishPreviewRows(previewFile);
+  port.postMessage('unlock' satisfies WorkerMessage);
+  db.connection.pragma('wal_checkpoint(PASSIVE)');
+  return isCommitted ? result : undefined;
+}
+
+async function commitImport(task: WorkerTask, reportProgress: ProgressReporter): Promise<ImportResult> {
+  for (let stalePlanCount = 0; ; stalePlanCount++) {
+    const result = await withContext(task, StagingDb, (ctx) =>
+      tryCommit(ctx, task, reportProgress, stalePlanCount >= maxStalePlanCount),
+    );
+    if (result) return result;
   }
-  writePreviewRows(getImportPaths(ctx, stored.id).preview, rows.map(toPreviewRow));
-  return result;
 }
 
 export async function processImport(task: WorkerTask): Promise<ImportResult> {
+  const reportProgress = createProgressReporter(task.port);
   try {
-    return await withContext(task, (ctx) => checkOrCommit(ctx, task));
+    if (task.stored.status === 'importing') return await commitImport(task, reportProgress);
+    return await withContext(task, Db, (ctx) => checkImport(ctx, task, reportProgress));
   } catch (error) {
     if (error instanceof Refusal) return createFailure(error.message);
     throw error;
@@ -94,4 +137,4 @@ export async function processImport(task: WorkerTask): Promise<ImportResult> {
 }
 
 export const exportRefusedRows = (task: WorkerTask) =>
-  withContext(task, (ctx) => writeRefusedRows(ctx, task.stored));
+  withContext(task, Db, (ctx) => writeRefusedRows(ctx, task.stored));

@@ -8,6 +8,10 @@ export const nextNumber = ({ db, institution }: Scoped, name: string) =>
     name,
   );
 
+/** The highest number given so far, or 0. */
+export const getLastNumber = ({ db, institution }: Scoped, name: string) =>
+  db.number('SELECT last FROM counters WHERE institutionId = ? AND name = ?', institution.id, name);
+
 /** Makes sure that a number given elsewhere is never given again. */
 export function countPast({ db, institution }: Scoped, name: string, used: number): void {
   db.run(

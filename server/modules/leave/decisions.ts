@@ -44,7 +44,7 @@ function applyDecision(ctx: Member, before: LeaveRequest, decision: Decision): L
   const affectsPay = before.paid === false || paid === false;
   if (affectsPay) {
     recordLeaveCorrections(ctx, userId, before);
-    refreshDrafts(ctx, userId);
+    refreshDrafts(ctx, [userId]);
   }
   const after = getVisibleLeave(ctx, id);
   if (userId !== ctx.user.id) notifyApplicant(ctx, after);

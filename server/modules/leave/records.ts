@@ -33,7 +33,8 @@ export function listVisibleLeave(ctx: Member, query: Checked<typeof listLeaveReq
 function getYearTotals(ctx: Member, { userId, startDate }: LeaveRequest): LeaveDetails['yearTotals'] {
   const year = startDate.slice(0, 4);
   const range = { startDate: `${year}-01-01`, endDate: `${year}-12-31` };
-  const sumDays = (paid: boolean) => sumLeaveDays(listApprovedLeave(ctx, { range, paid, userId }), range);
+  const sumDays = (paid: boolean) =>
+    sumLeaveDays(listApprovedLeave(ctx, { range, paid, userIds: [userId] }), range);
   return { paidDays: sumDays(true), unpaidDays: sumDays(false) };
 }
 

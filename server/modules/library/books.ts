@@ -82,43 +82,36 @@ const getKeyColumns = ({ title, isbn }: Partial<BookFields>) => ({
 export type BookInput = (BookFields & { id?: undefined }) | BookChanges;
 type BookChanges = Checked<typeof updateBook>;
 
-function insertBookRow(ctx: Scoped, fields: BookFields) {
-  const book = { ...fields, id: newId() };
-  ctx.db.insert('books', { ...book, ...getKeyColumns(fields), institutionId: ctx.institution.id });
-  return book;
+/** `fields` must have passed the `bookFields` schema. The caller indexes the book. */
+export function insertBookRow(ctx: Scoped, fields: BookFields): string {
+  const id = newId();
+  ctx.db.insert('books', { ...fields, id, ...getKeyColumns(fields), institutionId: ctx.institution.id });
+  return id;
 }
 
-function updateBookRow(ctx: Scoped, changes: BookChanges): BookRow {
-  const previous = getBookRow(ctx, changes.id);
+/** The caller indexes the book. */
+export function updateBookRow(
+  ctx: Scoped,
+  previous: Pick<BookRow, 'id' | 'version' | 'title' | 'value'>,
+  changes: Omit<BookChanges, 'id'>,
+): void {
   saveChanges(ctx.db, 'books', previous, { ...changes, ...getKeyColumns(changes) });
-  const book = getBookRow(ctx, changes.id);
-  if (book.value !== previous.value) {
-    audit(ctx, {
-      action: 'book.revalued',
-      recordId: book.id,
-      subject: book.title,
-      before: { value: previous.value },
-      after: { value: book.value },
-    });
-  }
-  return book;
-}
-
-/**
- * Adds or updates books, and returns their ids in the order of `inputs`, which must have passed the
- * `bookFields` schema. One call for many books is much cheaper than a call for each.
- */
-export function saveBooks(ctx: Scoped, inputs: BookInput[]): string[] {
-  const books = inputs.map((input) =>
-    input.id === undefined ? insertBookRow(ctx, input) : updateBookRow(ctx, input),
-  );
-  indexBooks(ctx, books);
-  return books.map(({ id }) => id);
+  const { title = previous.title, value = previous.value } = changes;
+  if (value === previous.value) return;
+  audit(ctx, {
+    action: 'book.revalued',
+    recordId: previous.id,
+    subject: title,
+    before: { value: previous.value },
+    after: { value },
+  });
 }
 
 export function saveBook(ctx: Scoped, input: BookInput): Book {
-  const [id = ''] = saveBooks(ctx, [input]);
-  return getBookWithCopies(ctx, id);
+  if (input.id !== undefined) updateBookRow(ctx, getBookRow(ctx, input.id), input);
+  const book = getBookWithCopies(ctx, input.id === undefined ? insertBookRow(ctx, input) : input.id);
+  indexBooks(ctx, [book]);
+  return book;
 }
 
 export function removeBook(ctx: Scoped, id: string): void {

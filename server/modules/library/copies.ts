@@ -6,7 +6,7 @@ import { newId } from '../../db/db';
 import { deleteUnused, saveChanges } from '../../db/records';
 import { conflict, found, taken } from '../../http/errors';
 import { page } from '../../http/paging';
-import { nextNumber } from '../institutions/counters';
+import { countPast, getLastNumber } from '../institutions/counters';
 import { getBookRow } from './books';
 import { advanceQueue, releaseHold } from './holdQueue';
 
@@ -45,52 +45,45 @@ function assertBarcodeUnused(ctx: Scoped, barcode: string, exceptCopyId?: string
     throw taken('barcode', `${copy.barcode} is already on a copy of “${copy.title}”.`);
 }
 
-/**
- * Adds copies, which go first to waiting holds. Each `barcode` must have passed its schema.
- * Call inside a transaction. One call for many copies is much cheaper than a call for each.
- */
-export function addCopies(ctx: Scoped, copies: { bookId: string; barcode: string }[]): void {
-  const { db, institution } = ctx;
-  const rows = copies.map((copy) => ({ ...copy, id: newId() }));
-  const insertedIds = new Set(
-    db.column(
-      `INSERT INTO bookCopies (id, institutionId, bookId, barcode)
-       SELECT entry.value ->> 'id', b.institutionId, b.id, entry.value ->> 'barcode'
-       FROM json_each(?) entry CROSS JOIN books b ON b.id = entry.value ->> 'bookId' WHERE b.institutionId = ?
-       ON CONFLICT DO NOTHING RETURNING id`,
-      JSON.stringify(rows),
-      institution.id,
-    ),
-  );
-  const rejectedRow = rows.find(({ id }) => !insertedIds.has(id));
-  if (rejectedRow) {
-    // One of these two throws the reason.
-    getBookRow(ctx, rejectedRow.bookId);
-    assertBarcodeUnused(ctx, rejectedRow.barcode);
-  }
+/** Stores a copy whose book and barcode were checked. The caller offers it to holds. */
+export function insertCopy({ db, institution }: Scoped, bookId: string, barcode: string): void {
+  db.insert('bookCopies', { id: newId(), institutionId: institution.id, bookId, barcode });
+}
 
-  const bookIds = JSON.stringify([...new Set(copies.map(({ bookId }) => bookId))]);
-  if (
-    db.has(
-      'SELECT 1 FROM books WHERE id IN (SELECT entry.value FROM json_each(?) entry) AND copyCount > ?',
-      bookIds,
-      maxCopiesPerBook,
-    )
-  )
-    throw conflict(`A book can have at most ${maxCopiesPerBook} copies.`, 'copy_limit');
-  const awaitedBookIds = db.column(
+export function offerCopiesToHolds(ctx: Scoped, bookIds: string[]): void {
+  const awaitedBookIds = ctx.db.column(
     `SELECT DISTINCT bookId FROM holds WHERE bookId IN (SELECT value FROM json_each(?)) AND status = 'waiting'`,
-    bookIds,
+    JSON.stringify(bookIds),
   );
   for (const bookId of awaitedBookIds) advanceQueue(ctx, bookId);
 }
 
-/** The institution's next unused barcode. Its prefix keeps it distinct from admission numbers. */
-export function generateBarcode(ctx: Scoped): string {
-  let barcode: string;
-  do barcode = `LIB${String(nextNumber(ctx, 'barcode')).padStart(6, '0')}`;
-  while (findCopyByBarcode(ctx, barcode));
-  return barcode;
+/** Adds copies, which go first to waiting holds. Each barcode must have passed its schema. Call inside a transaction. */
+export function addCopies(ctx: Scoped, bookId: string, barcodes: string[]): void {
+  const { copyCount } = getBookRow(ctx, bookId);
+  for (const barcode of barcodes) {
+    assertBarcodeUnused(ctx, barcode);
+    insertCopy(ctx, bookId, barcode);
+  }
+  if (copyCount + barcodes.length > maxCopiesPerBook)
+    throw conflict(`A book can have at most ${maxCopiesPerBook} copies.`, 'copy_limit');
+  offerCopiesToHolds(ctx, [bookId]);
+}
+
+/** The institution's next `count` unused barcodes. Their prefix keeps them distinct from admission numbers. */
+export function generateBarcodes(
+  ctx: Scoped,
+  count: number,
+  isUsed = (barcode: string) => findCopyByBarcode(ctx, barcode) !== undefined,
+): string[] {
+  const barcodes: string[] = [];
+  let lastNumber = getLastNumber(ctx, 'barcode');
+  while (barcodes.length < count) {
+    const barcode = `LIB${String(++lastNumber).padStart(6, '0')}`;
+    if (!isUsed(barcode)) barcodes.push(barcode);
+  }
+  countPast(ctx, 'barcode', lastNumber);
+  return barcodes;
 }
 
 export function editCopy(ctx: Scoped, id: string, changes: { barcode?: string; version?: number }): void {

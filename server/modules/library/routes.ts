@@ -6,7 +6,7 @@ import { ok, route } from '../../http/route';
 import { getBookWithCopies, removeBook, saveBook, searchBooks } from './books';
 import { assertBorrowerVisible, resolveBorrowerId } from './borrowers';
 import { issueCopy, markCopyFound, markCopyLost, renewOpenLoan, returnCopy } from './circulation';
-import { addCopies, editCopy, generateBarcode, getCopy, listNewestCopies, removeCopy } from './copies';
+import { addCopies, editCopy, generateBarcodes, getCopy, listNewestCopies, removeCopy } from './copies';
 import { findCodeMatches, loadAccount, summariseDesk } from './desk';
 import { setFineStatus } from './fines';
 import { cancelOpenHold, getVisibleHold, listVisibleHolds, placeHold } from './holds';
@@ -25,14 +25,11 @@ const catalogueRoutes = [
 
 const copyRoutes = [
   route(bookApi.createCopy, (ctx, { id, barcode }) => {
-    addCopies(ctx, [{ bookId: id, barcode }]);
+    addCopies(ctx, id, [barcode]);
     return { ...getBookWithCopies(ctx, id), barcode };
   }),
   route(bookApi.generateCopies, (ctx, { id, count }) => {
-    addCopies(
-      ctx,
-      Array.from({ length: count }, () => ({ bookId: id, barcode: generateBarcode(ctx) })),
-    );
+    addCopies(ctx, id, generateBarcodes(ctx, count));
     return getBookWithCopies(ctx, id);
   }),
   route(bookApi.listCopies, listNewestCopies),

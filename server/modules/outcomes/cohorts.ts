@@ -4,6 +4,11 @@ import type { Core } from '../../context';
 export const listCohortIds = ({ db }: Core, sectionId: string) =>
   db.column('SELECT studentId FROM cohortStudents WHERE sectionId = ?', sectionId);
 
+/** For a section that has no figures. Any other needs `refillAfterPlacement`. */
+export function insertCohortStudent({ db }: Core, sectionId: string, studentId: string): void {
+  db.insert('cohortStudents', { sectionId, studentId });
+}
+
 /**
  * Brings a section's cohort up to date with its members, and returns whether it changed. A year keeps
  * its last figures, so nobody is removed from a closed year, for a promotion, or when the whole class leaves.

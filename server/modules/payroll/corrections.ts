@@ -9,6 +9,7 @@ import type { PayslipLine } from '@chalkline/domain/payroll/payslips';
 import type { Scoped } from '../../context';
 import {
   getStaffSalary,
+  inUserIds,
   listApprovedLeave,
   payslipColumns,
   payslipTables,
@@ -34,7 +35,7 @@ export function recordLeaveCorrections(ctx: Scoped, userId: string, changedRange
   const salary = getStaffSalary(ctx, userId);
   for (const payslip of lockedPayslips) {
     const range = getServiceRange(salary, payslip.month);
-    const leaveDays = sumLeaveDays(listApprovedLeave(ctx, { range, paid: false, userId }), range);
+    const leaveDays = sumLeaveDays(listApprovedLeave(ctx, { range, paid: false, userIds: [userId] }), range);
     ctx.db.run(
       'INSERT OR REPLACE INTO leaveCorrections (userId, month, institutionId, overpayment) VALUES (?, ?, ?, ?)',
       userId,
@@ -46,7 +47,7 @@ export function recordLeaveCorrections(ctx: Scoped, userId: string, changedRange
 }
 
 /** Corrections of the months before `month`, less what locked payslips and earlier drafts settle. */
-export function listUnsettledCorrections({ db, institution }: Scoped, month: string, userId?: string) {
+export function listUnsettledCorrections({ db, institution }: Scoped, month: string, userIds?: string[]) {
   const corrections = db.all<LeaveCorrection>(
     `SELECT c.userId, c.month, c.overpayment - (
          SELECT total(iif(l.kind = 'deduction', l.amount, -l.amount))
@@ -55,9 +56,9 @@ export function listUnsettledCorrections({ db, institution }: Scoped, month: str
            AND (p.month < @month OR r.status <> 'draft')
        ) AS overpayment
      FROM leaveCorrections c
-     WHERE ${userId ? 'c.userId = @userId' : 'c.institutionId = @institutionId'} AND c.month < @month
+     WHERE ${userIds ? `c.userId ${inUserIds}` : 'c.institutionId = @institutionId'} AND c.month < @month
      ORDER BY c.month`,
-    { institutionId: institution.id, month, userId },
+    { institutionId: institution.id, month, userIds: JSON.stringify(userIds) },
   );
   return corrections.filter(({ overpayment }) => overpayment !== 0);
 }

@@ -1,4 +1,5 @@
 import { isDeepStrictEqual } from 'node:util';
+import { groupBy } from '@chalkline/domain/collections';
 import { daysInMonth, formatMonth } from '@chalkline/domain/dates';
 import {
   buildStructureLines,
@@ -18,6 +19,7 @@ import { hasRole } from '../users/search';
 import { listUnsettledCorrections, toCorrectionLine, type LeaveCorrection } from './corrections';
 import {
   inServiceCondition,
+  inUserIds,
   listApprovedLeave,
   payslipColumns,
   payslipTables,
@@ -93,36 +95,44 @@ function updateRunTotals({ db }: Scoped, runId: string): void {
   );
 }
 
-function loadDraftSources(ctx: Scoped, { id: runId, month }: Draft, userId?: string) {
+function loadDraftSources(ctx: Scoped, { id: runId, month }: Draft, userIds?: string[]) {
   const range = getMonthRange(month);
-  const params = { ...range, runId, month, userId, institutionId: ctx.institution.id };
+  const params = {
+    ...range,
+    runId,
+    month,
+    userIds: JSON.stringify(userIds),
+    institutionId: ctx.institution.id,
+  };
   return {
     structures: ctx.db.all<SalaryStructure>(
       `SELECT ${salaryColumns} FROM users u CROSS JOIN salaryStructures s ON s.id = u.id
-       WHERE ${userId ? 'u.id = @userId' : `u.institutionId = @institutionId AND ${hasRole.staff}`}
+       WHERE ${userIds ? `u.id ${inUserIds}` : `u.institutionId = @institutionId AND ${hasRole.staff}`}
          AND ${inServiceCondition}`,
       params,
     ),
     payslips: ctx.db.all<StoredPayslip>(
       `SELECT ${payslipColumns} FROM ${payslipTables}
-       WHERE ${userId ? 'p.userId = @userId AND p.month = @month' : 'p.runId = @runId'}`,
+       WHERE ${userIds ? `p.userId ${inUserIds} AND p.month = @month` : 'p.runId = @runId'}`,
       params,
     ),
-    unpaidLeave: listApprovedLeave(ctx, { range, paid: false, userId }),
-    corrections: listUnsettledCorrections(ctx, month, userId),
+    unpaidLeave: listApprovedLeave(ctx, { range, paid: false, userIds }),
+    corrections: listUnsettledCorrections(ctx, month, userIds),
   };
 }
 
 /**
- * Rebuilds the payslips of `draft`, or only that of `target.userId`.
+ * Rebuilds the payslips of `draft`, or only those of `target.userIds`.
  * Stored manual entries are kept unless `target.manualEntries` replaces them.
  */
 export function calculateDraft(
   ctx: Scoped,
   draft: Draft,
-  target?: { userId: string; manualEntries?: ManualEntries },
+  target?: { userIds: string[]; manualEntries?: ManualEntries },
 ): void {
-  const { structures, payslips, unpaidLeave, corrections } = loadDraftSources(ctx, draft, target?.userId);
+  const { structures, payslips, unpaidLeave, corrections } = loadDraftSources(ctx, draft, target?.userIds);
+  const leaveByUserId = groupBy(unpaidLeave, ({ userId }) => userId);
+  const correctionsByUserId = groupBy(corrections, ({ userId }) => userId);
   const unmatchedPayslips = new Map(payslips.map((payslip) => [payslip.userId, payslip]));
   let hasChanges = false;
 
@@ -135,8 +145,8 @@ export function calculateDraft(
     unmatchedPayslips.delete(userId);
     const payslip = buildPayslip(draft.month, {
       structure,
-      unpaidLeave: unpaidLeave.filter((leave) => leave.userId === userId),
-      corrections: corrections.filter((correction) => correction.userId === userId),
+      unpaidLeave: leaveByUserId.get(userId) ?? [],
+      corrections: correctionsByUserId.get(userId) ?? [],
       manualEntries: target?.manualEntries ?? stored,
     });
     if (writePayslip(ctx, draft.id, payslip, stored)) hasChanges = true;
@@ -153,9 +163,9 @@ function listDrafts({ db, institution }: Scoped): Draft[] {
   );
 }
 
-/** Applies a change of the salary structure or the leave of `userId` to every draft. */
-export function refreshDrafts(ctx: Scoped, userId: string): void {
-  for (const draft of listDrafts(ctx)) calculateDraft(ctx, draft, { userId });
+/** Applies a change of the salary structures or the leave of `userIds` to every draft. */
+export function refreshDrafts(ctx: Scoped, userIds: string[]): void {
+  for (const draft of listDrafts(ctx)) calculateDraft(ctx, draft, { userIds });
 }
 
 /** Keeps each correction in its owner's earliest draft, after payslips of `changedMonth` were added or removed. */
@@ -166,6 +176,6 @@ export function reassignCorrections(ctx: Scoped, changedMonth: string): void {
       ctx.institution.id,
       changedMonth,
     );
-    for (const userId of userIds) calculateDraft(ctx, draft, { userId });
+    calculateDraft(ctx, draft, { userIds });
   }
 }

@@ -82,7 +82,7 @@ export function adjustPayslip(ctx: Member, input: Checked<typeof updatePayslip>)
       ...toPayslipLines(oneOffDeductions, 'deduction', 'oneOff'),
     ],
   };
-  calculateDraft(ctx, { id: runId, month }, { userId, manualEntries });
+  calculateDraft(ctx, { id: runId, month }, { userIds: [userId], manualEntries });
 
   const after = getVisiblePayslip(ctx, id);
   audit(ctx, {

@@ -2,7 +2,7 @@ import type { DateRange } from '@chalkline/domain/payroll/calculation';
 import type { LeavePeriod } from '@chalkline/domain/payroll/leave';
 import type { Payslip } from '@chalkline/domain/payroll/payslips';
 import type { PayrollRun } from '@chalkline/domain/payroll/runs';
-import type { StaffSalary } from '@chalkline/domain/payroll/salaries';
+import type { SalaryStructure, StaffSalary } from '@chalkline/domain/payroll/salaries';
 import type { Scoped } from '../../context';
 import { found } from '../../http/errors';
 import { hasRole } from '../users/search';
@@ -27,6 +27,14 @@ export function getStaffSalary({ db, institution }: Scoped, userId: string): Sta
   return found(salary, 'Member of staff');
 }
 
+/** The salary structures of the institution's staff, in service or not. */
+export const listSalaryStructures = ({ db, institution }: Scoped) =>
+  db.all<SalaryStructure>(
+    `SELECT ${salaryColumns} FROM users u CROSS JOIN salaryStructures s ON s.id = u.id
+     WHERE u.institutionId = ? AND ${hasRole.staff}`,
+    institution.id,
+  );
+
 export function getRun({ db, institution }: Scoped, id: string): PayrollRun {
   const run = db.get<PayrollRun>(
     'SELECT * FROM payrollRuns WHERE id = ? AND institutionId = ?',
@@ -46,16 +54,19 @@ export const payslipColumns = `p.*, r.status, r.paidOn,
                                        'correctedMonth', l.correctedMonth))
    FROM (SELECT * FROM payslipLines WHERE payslipId = p.id ORDER BY position) l) AS "lines:json"`;
 
-/** Approved leave that overlaps `range`, of `userId` or else of the whole institution. */
+/** Completes a condition on a user id. `@userIds` is a JSON array. */
+export const inUserIds = 'IN (SELECT value FROM json_each(@userIds))';
+
+/** Approved leave that overlaps `range`, of `userIds` or else of the whole institution. */
 export function listApprovedLeave(
   { db, institution }: Scoped,
-  { range, paid, userId }: { range: DateRange; paid: boolean; userId?: string },
+  { range, paid, userIds }: { range: DateRange; paid: boolean; userIds?: string[] },
 ) {
   return db.all<LeavePeriod & { userId: string }>(
     `SELECT userId, startDate, endDate, halfDay AS "halfDay:bool" FROM leaveRequests
-     WHERE ${userId ? 'userId = @userId' : 'institutionId = @institutionId'}
+     WHERE ${userIds ? `userId ${inUserIds}` : 'institutionId = @institutionId'}
        AND status = 'approved' AND paid = @paid AND endDate >= @startDate AND startDate <= @endDate`,
-    { ...range, userId, institutionId: institution.id, paid: Number(paid) },
+    { ...range, userIds: JSON.stringify(userIds), institutionId: institution.id, paid: Number(paid) },
   );
 }
 

@@ -16,7 +16,12 @@ import { buildUserMatch, hasRole, usersMatching } from '../users/search';
 import { refreshDrafts } from './drafts';
 import { getStaffSalary, salaryColumns } from './records';
 
-const pickTerms = ({ basic, allowances, deductions, joinedOn, leftOn }: StaffSalary) => ({
+export type SalaryTerms = Pick<
+  SalaryStructure,
+  'basic' | 'allowances' | 'deductions' | 'joinedOn' | 'leftOn'
+>;
+
+const pickTerms = ({ basic, allowances, deductions, joinedOn, leftOn }: SalaryTerms) => ({
   basic,
   allowances,
   deductions,
@@ -45,15 +50,41 @@ export function findSalaryStructure(ctx: Scoped, userId: string): SalaryStructur
   return hasStructure(salary) ? salary : undefined;
 }
 
+/** Stores and audits valid `terms` that differ from `stored`. The caller refreshes the drafts. */
+export function storeSalaryTerms(
+  ctx: Scoped,
+  { userId, name }: Pick<StaffSalary, 'userId' | 'name'>,
+  terms: SalaryTerms & { version?: number },
+  stored?: SalaryTerms & { version: number },
+): void {
+  const { db } = ctx;
+  const { basic, allowances, deductions, joinedOn, leftOn, version } = terms;
+  const row = { id: userId, basic, joinedOn, leftOn };
+  if (stored) {
+    saveChanges(db, 'salaryStructures', { id: userId, version: stored.version }, { ...row, version });
+    db.run('DELETE FROM salaryLines WHERE userId = ?', userId);
+  } else db.insert('salaryStructures', row);
+  for (const [kind, lines] of Object.entries({ allowance: allowances, deduction: deductions })) {
+    lines.forEach((line, position) =>
+      db.insert('salaryLines', { userId, kind, position, name: line.name, amount: line.amount }),
+    );
+  }
+  audit(ctx, {
+    action: stored ? 'salary.changed' : 'salary.created',
+    recordId: userId,
+    subject: name,
+    before: stored && pickTerms(stored),
+    after: pickTerms(terms),
+  });
+}
+
 /**
  * Creates or updates a structure, audits it and updates the drafts. Undefined fields keep their
  * values, and unchanged terms write nothing. Call inside a transaction.
  */
 export function saveSalaryStructure(ctx: Scoped, input: Checked<typeof putSalaryStructure>): SalaryStructure {
-  const { db } = ctx;
   const current = getStaffSalary(ctx, input.userId);
   const {
-    userId,
     version,
     basic,
     allowances = current.allowances,
@@ -63,23 +94,13 @@ export function saveSalaryStructure(ctx: Scoped, input: Checked<typeof putSalary
   } = input;
   if (joinedOn && leftOn && leftOn < joinedOn)
     throw invalid('leftOn', 'The leaving date cannot be before the joining date.');
-  const before = hasStructure(current) ? pickTerms(current) : undefined;
-  const after = { basic, allowances, deductions, joinedOn, leftOn };
-  if (isDeepStrictEqual(before, after)) return { ...current, ...after };
+  const stored = hasStructure(current) ? current : undefined;
+  const terms = { basic, allowances, deductions, joinedOn, leftOn };
+  if (stored && isDeepStrictEqual(pickTerms(stored), terms)) return stored;
 
-  const row = { id: userId, basic, joinedOn, leftOn };
-  if (before) saveChanges(db, 'salaryStructures', { ...current, id: userId }, { ...row, version });
-  else db.insert('salaryStructures', row);
-  db.run('DELETE FROM salaryLines WHERE userId = ?', userId);
-  for (const [kind, lines] of Object.entries({ allowance: allowances, deduction: deductions })) {
-    lines.forEach(({ name, amount }, position) =>
-      db.insert('salaryLines', { userId, kind, position, name, amount }),
-    );
-  }
-  const action = before ? 'salary.changed' : 'salary.created';
-  audit(ctx, { action, recordId: userId, subject: current.name, before, after });
-  refreshDrafts(ctx, userId);
-  return { ...current, ...after, version: current.version + 1 };
+  storeSalaryTerms(ctx, current, { ...terms, version }, stored);
+  refreshDrafts(ctx, [current.userId]);
+  return { ...current, ...terms, version: current.version + 1 };
 }
 
 export function removeSalaryStructure(ctx: Scoped, userId: string): void {
@@ -89,5 +110,5 @@ export function removeSalaryStructure(ctx: Scoped, userId: string): void {
     throw conflict(`${name} has approved payslips. Enter a leaving date instead.`, 'in_use');
   ctx.db.run('DELETE FROM salaryStructures WHERE id = ?', userId);
   audit(ctx, { action: 'salary.deleted', recordId: userId, subject: name, before: pickTerms(structure) });
-  refreshDrafts(ctx, userId);
+  refreshDrafts(ctx, [userId]);
 }

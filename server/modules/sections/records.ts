@@ -25,9 +25,13 @@ function checkedNaming({ db, institution }: Scoped, id: string, { className, nam
   return { className, name, year, sortKey };
 }
 
+export function insertSection(ctx: Scoped, id: string, naming: Naming): void {
+  ctx.db.insert('sections', { id, institutionId: ctx.institution.id, ...checkedNaming(ctx, id, naming) });
+}
+
 export function addSection(ctx: Scoped, naming: Naming): Section {
   const id = newId();
-  ctx.db.insert('sections', { id, institutionId: ctx.institution.id, ...checkedNaming(ctx, id, naming) });
+  insertSection(ctx, id, naming);
   return sectionInScope(ctx, id);
 }
 

@@ -1,6 +1,6 @@
 import type { Scoped } from '../../context';
 import { newId } from '../../db/db';
-import { countPast, nextNumber } from '../institutions/counters';
+import { countPast, getLastNumber } from '../institutions/counters';
 import { addAccount } from '../users/accounts';
 import { indexUsers } from '../users/search';
 
@@ -13,29 +13,42 @@ interface NewStudent {
   admissionNo?: string;
 }
 
-/** Stores the student record of a new User, and returns its admission number. The caller indexes the User. */
+/** Fills each gap in `givenNumbers` with the next admission number above all that are given or used. */
+export function reserveAdmissionNumbers(ctx: Scoped, givenNumbers: (string | undefined)[]): string[] {
+  let lastNumber = getLastNumber(ctx, 'admission');
+  for (const givenNo of givenNumbers)
+    if (givenNo && /^\d{1,15}$/.test(givenNo)) lastNumber = Math.max(lastNumber, Number(givenNo));
+  const admissionNumbers = givenNumbers.map((givenNo) => givenNo ?? String(++lastNumber));
+  countPast(ctx, 'admission', lastNumber);
+  return admissionNumbers;
+}
+
+interface StudentRecord {
+  id: string;
+  userId: string;
+  admissionNo: string;
+  dob: string | null;
+  sectionId?: string;
+}
+
+/**
+ * Stores the student record of a new User, with a first membership if it has a `sectionId`.
+ * The caller indexes the User and updates that section's cohort.
+ */
 export function insertStudent(
-  ctx: Scoped,
-  student: Pick<NewStudent, 'dob' | 'admissionNo'> & { id: string; userId: string },
-): string {
-  const { id, userId, dob, admissionNo: givenNo } = student;
-  if (givenNo && /^\d{1,15}$/.test(givenNo)) countPast(ctx, 'admission', Number(givenNo));
-  const admissionNo = givenNo ?? String(nextNumber(ctx, 'admission'));
-  ctx.db.run('INSERT INTO students (id, institutionId, userId, admissionNo, dob) VALUES (?, ?, ?, ?, ?)', [
-    id,
-    ctx.institution.id,
-    userId,
-    admissionNo,
-    dob,
-  ]);
-  return admissionNo;
+  { db, institution }: Scoped,
+  { id, userId, admissionNo, dob, sectionId }: StudentRecord,
+): void {
+  db.insert('students', { id, institutionId: institution.id, userId, admissionNo, dob, sectionId });
+  if (sectionId) db.insert('memberships', { studentId: id, sectionId });
 }
 
 /** Creates a student and their User, in no section yet, and sends nothing. */
 export function admitStudent(ctx: Scoped, { dob, admissionNo: givenNo, ...person }: NewStudent) {
   const user = addAccount(ctx, { ...person, role: 'student' });
   const id = newId();
-  const admissionNo = insertStudent(ctx, { id, userId: user.id, dob, admissionNo: givenNo });
+  const [admissionNo = ''] = reserveAdmissionNumbers(ctx, [givenNo]);
+  insertStudent(ctx, { id, userId: user.id, admissionNo, dob });
   indexUsers(ctx.db, [user.id]);
   return { id, userId: user.id, name: user.name, admissionNo, user };
 }

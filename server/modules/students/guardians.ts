@@ -26,17 +26,15 @@ export function parentWithPhone(ctx: Scoped, typed: string): User | undefined {
   return id ? userById(ctx, id) : undefined;
 }
 
-/** Returns whether the link is new. The caller indexes the student's User. */
+/** Stores and audits a link that does not exist yet. The caller indexes the student's User. */
 export function insertGuardianLink(
   ctx: Scoped,
   student: Child,
   parent: Pick<User, 'id' | 'name' | 'phone'>,
-): boolean {
-  if (!ctx.db.run('INSERT OR IGNORE INTO guardians (studentId, userId) VALUES (?, ?)', student.id, parent.id))
-    return false;
+): void {
+  ctx.db.insert('guardians', { studentId: student.id, userId: parent.id });
   const after = { guardian: parent.name, phone: parent.phone };
   audit(ctx, { action: 'account.guardianLinked', recordId: student.id, subject: student.name, after });
-  return true;
 }
 
 /**
@@ -51,7 +49,9 @@ export function addGuardian(
 ): User {
   const parent =
     parentWithPhone(ctx, details.phone) ?? addAccount(ctx, { ...details, role: 'parent' }, fields);
-  if (insertGuardianLink(ctx, student, parent)) indexUsers(ctx.db, [student.userId]);
+  if (parent.studentIds.includes(student.id)) return parent;
+  insertGuardianLink(ctx, student, parent);
+  indexUsers(ctx.db, [student.userId]);
   return parent;
 }
 

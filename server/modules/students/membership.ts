@@ -13,7 +13,7 @@ export interface Placement {
   from: string | null;
 }
 
-/** The one way that students join, change or leave sections. Hand it a whole batch, with each student once. */
+/** The one way that stored students join, change or leave sections. Hand it a whole batch, with each student once. */
 export function placeStudents(ctx: Scoped, placements: Placement[]): void {
   const { db } = ctx;
   const rows = JSON.stringify(

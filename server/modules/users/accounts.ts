@@ -45,12 +45,19 @@ export type NewAccount = Details & Pick<User, 'id' | 'role' | 'name'>;
 export function insertAccount(ctx: Office, account: NewAccount): void {
   const { id, role, name, email, phone, active = true, staffNo, designation } = account;
   const duties = role === 'admin' ? account.duties : null;
-  ctx.db.run(
-    `INSERT INTO users (id, institutionId, role, name, email, phone, active, duties, staffNo, designation)
-     VALUES (?, ?, ?, ?, ?, ?, ?, ?, ?, ?)`,
-    [id, ctx.institution?.id, role, name, email, phone],
-    [Number(active), duties && JSON.stringify(duties), staffNo, designation],
-  );
+  const institutionId = ctx.institution?.id;
+  ctx.db.insert('users', {
+    id,
+    institutionId,
+    role,
+    name,
+    email,
+    phone,
+    active,
+    duties,
+    staffNo,
+    designation,
+  });
   audit(ctx, {
     action: 'account.created',
     recordId: id,
@@ -75,6 +82,20 @@ export function addAccount(
   return userById(ctx, id);
 }
 
+/** Cancels what waits for a contact that the account no longer uses, and voids its links and codes. */
+export function revokeReplacedContacts(ctx: Office, before: User, after: User): void {
+  for (const kind of ['email', 'phone'] as const) {
+    const old = before[kind];
+    if (!old || (old === after[kind] && after.active)) continue;
+    cancelWaiting(ctx, after.id, old);
+    if (old !== after[kind]) revokeSecrets(ctx, old);
+  }
+}
+
+export function auditAccountChange(ctx: Office, before: User, after: User): void {
+  audit(ctx, { action: 'account.changed', recordId: after.id, subject: after.name, before, after });
+}
+
 export function changeAccount(ctx: Office, before: User, changes: Details & { version?: number }): User {
   const { db } = ctx;
   checkStaffNo(ctx, before.id, changes.staffNo);
@@ -87,18 +108,13 @@ export function changeAccount(ctx: Office, before: User, changes: Details & { ve
   if (after.active) checkContacts(ctx, after);
   checkSomeoneManages(ctx, after);
 
-  for (const kind of ['email', 'phone'] as const) {
-    const old = before[kind];
-    if (!old || (old === after[kind] && after.active)) continue;
-    cancelWaiting(ctx, after.id, old);
-    if (old !== after[kind]) revokeSecrets(ctx, old);
-  }
+  revokeReplacedContacts(ctx, before, after);
   const children = db.column(
     'SELECT s.userId FROM guardians g JOIN students s ON s.id = g.studentId WHERE g.userId = ?',
     after.id,
   );
   indexUsers(db, [after.id, ...children]);
-  audit(ctx, { action: 'account.changed', recordId: after.id, subject: after.name, before, after });
+  auditAccountChange(ctx, before, after);
   return after;
 }
 

@@ -31,11 +31,12 @@ type Carrier = Pick<User, 'id' | 'role' | 'institutionId'>;
 export type ContactKind = keyof ContactFields;
 export type ContactHolder = Carrier & Pick<User, 'name'>;
 
-/** The active Users of any institution who carry `contact`. */
-export const listContactHolders = ({ db }: Core, kind: ContactKind, contact: string) =>
-  db.all<ContactHolder>(
-    `SELECT id, role, institutionId, name FROM users WHERE ${kind} = ? AND active`,
-    contact,
+/** The active Users of any institution who carry one of `contacts`. */
+export const listContactHolders = ({ db }: Core, kind: ContactKind, contacts: string[]) =>
+  db.all<ContactHolder & { contact: string }>(
+    `SELECT u.id, u.role, u.institutionId, u.name, u.${kind} AS contact
+     FROM json_each(?) entry CROSS JOIN users u ON u.${kind} = entry.value WHERE u.active`,
+    JSON.stringify(contacts),
   );
 
 /** A contact opens every User that carries it, so a student's is shared with no schoolmate or adult. */
@@ -66,6 +67,6 @@ export function checkContacts(
 ): void {
   for (const kind of ['email', 'phone'] as const) {
     const contact = user[kind];
-    if (contact) assertMayShareContact(user, listContactHolders(core, kind, contact), kind, fields[kind]);
+    if (contact) assertMayShareContact(user, listContactHolders(core, kind, [contact]), kind, fields[kind]);
   }
 }

@@ -19,28 +19,40 @@ export const hasRole: Record<Role | 'staff', string> = {
 // A country code has one to three digits, and people type a number with or without it.
 const listPhoneSpellings = (phone: string) => [1, 2, 3, 4].map((start) => phone.slice(start));
 
-/**
- * Makes people findable by name, number and phone, and students by their guardians' phones too.
- * One call for many users is much cheaper than a call for each.
- */
+export interface SearchablePerson {
+  /** The User's id. */
+  id: string;
+  name: string;
+  /** The staff number or admission number. */
+  number?: string | null;
+  /** Their own and, for a student, the guardians'. */
+  phones: (string | null | undefined)[];
+}
+
+/** Replaces the search words of these Users. One call for many is much cheaper than a call for each. */
+export function indexPeople(db: Db, people: (SearchablePerson & { institutionId: string })[]): void {
+  const wordsById = people.map(({ id, institutionId, name, number, phones }) => {
+    const phoneSpellings = phones.flatMap((phone) => (phone ? listPhoneSpellings(phone) : []));
+    return [id, indexedWords(institutionId, [name, number, ...phoneSpellings].join(' '))];
+  });
+  db.run(
+    `INSERT OR REPLACE INTO userSearch (rowid, words)
+     SELECT u.searchId, entry.value FROM json_each(?) entry CROSS JOIN users u ON u.id = entry.key ORDER BY 1`,
+    JSON.stringify(Object.fromEntries(wordsById)),
+  );
+}
+
+/** Makes stored Users findable by name, number and phone, and students by their guardians' phones too. */
 export function indexUsers(db: Db, userIds: string[]): void {
-  const people = db.all<{ searchId: number; institutionId: string; words: string; phones: string }>(
-    `SELECT u.searchId, u.institutionId, concat_ws(' ', u.name, u.staffNo, s.admissionNo) AS words,
-       concat_ws(' ', u.phone, (SELECT group_concat(p.phone, ' ') FROM guardians g JOIN users p ON p.id = g.userId
-                                WHERE g.studentId = s.id)) AS phones
+  const people = db.all<SearchablePerson & { institutionId: string }>(
+    `SELECT u.id, u.institutionId, u.name, concat_ws(' ', u.staffNo, s.admissionNo) AS number,
+       (SELECT json_insert(json_group_array(p.phone), '$[#]', u.phone) FROM guardians g JOIN users p ON p.id = g.userId
+        WHERE g.studentId = s.id) AS "phones:json"
      FROM json_each(?) entry CROSS JOIN users u ON u.id = entry.value LEFT JOIN students s ON s.userId = u.id
      WHERE u.institutionId IS NOT NULL`,
     JSON.stringify(userIds),
   );
-  const wordsBySearchId: Record<number, string> = {};
-  for (const { searchId, institutionId, words, phones } of people) {
-    const text = [words, ...phones.split(' ').flatMap(listPhoneSpellings)].join(' ');
-    wordsBySearchId[searchId] = indexedWords(institutionId, text);
-  }
-  db.run(
-    'INSERT OR REPLACE INTO userSearch (rowid, words) SELECT CAST(key AS INTEGER), value FROM json_each(?)',
-    JSON.stringify(wordsBySearchId),
-  );
+  indexPeople(db, people);
 }
 
 /** The digits of a `query` that may be a phone number typed in groups or with a leading zero. */

@@ -10,8 +10,8 @@ export type BookDetails = Pick<Book, 'title' | 'author' | 'isbn' | 'value'>;
 
 /** A stored book, or one that an earlier row creates. */
 export interface CatalogueBook extends BookDetails {
-  /** Undefined until a new book is stored. */
-  id?: string;
+  /** The record before the import changes it. Undefined for a new book. */
+  stored?: Pick<Book, 'id' | 'version' | 'title' | 'value'>;
   titleKey: string;
   isbnKey: string | null;
   /** Includes lost copies, so that importing again does not replace them. */
@@ -19,11 +19,16 @@ export interface CatalogueBook extends BookDetails {
 }
 
 export function loadCatalogue({ db, institution }: ImportContext) {
-  const books = db.all<CatalogueBook>(
-    'SELECT id, title, author, isbn, value, titleKey, isbnKey, 0 AS copyCount FROM books WHERE institutionId = ? ORDER BY +id',
-    institution.id,
-  );
-  const booksById = new Map(books.map((book) => [book.id, book]));
+  const books = db
+    .all<BookDetails & BookKeys & Pick<Book, 'id' | 'version'>>(
+      'SELECT id, version, title, author, isbn, value, titleKey, isbnKey FROM books WHERE institutionId = ? ORDER BY +id',
+      institution.id,
+    )
+    .map(({ id, version, title, author, isbn, value, titleKey, isbnKey }): CatalogueBook => {
+      const stored = { id, version, title, value };
+      return { title, author, isbn, value, titleKey, isbnKey, copyCount: 0, stored };
+    });
+  const booksById = new Map(books.map((book) => [book.stored?.id, book]));
   const copies = db.all<{ barcode: string; bookId: string }>(
     'SELECT barcode, bookId FROM bookCopies WHERE institutionId = ?',
     institution.id,

@@ -2,11 +2,11 @@ import { importLimits } from '@chalkline/domain/imports/imports';
 import { maxCopiesPerBook } from '@chalkline/domain/library/rules';
 import { formatMoney } from '@chalkline/domain/money';
 import { counted, dotted } from '@chalkline/domain/words';
-import { saveBooks } from '../../library/books';
-import { addCopies, generateBarcode } from '../../library/copies';
+import { offerCopiesToHolds } from '../../library/copies';
 import { createRowError } from '../fields/field';
 import { getBookKeys, loadCatalogue, type BookDetails, type CatalogueBook } from './bookCatalogue';
 import { importedBookFields, type BookValues } from './bookFields';
+import { stageBookWrites } from './bookWrites';
 import {
   describeChange,
   planRows,
@@ -17,7 +17,6 @@ import {
 } from './importer';
 import { createDuplicateCheck, isNewText } from './matching';
 
-const batchSize = 2000;
 const detailKeys = ['title', 'author', 'isbn', 'value'] as const;
 
 /** Prefers a valid ISBN. One that fails its checksum is kept, because publishers do print those. */
@@ -119,7 +118,7 @@ function createBookPlan(ctx: ImportContext, rows: ImportRow<BookValues>[]): Plan
     };
     if (!book.title) throw createRowError('A new book needs a title.');
     row.label = book.title;
-    row.isNew = !matchedBook?.id;
+    row.isNew = !matchedBook?.stored;
     if (!matchedBook) row.changes.push(dotted(author, details.isbn) || 'New book');
     planCopies(row, book);
     planDetails(row, book, details, keys.isbnKey);
@@ -136,7 +135,7 @@ function createBookPlan(ctx: ImportContext, rows: ImportRow<BookValues>[]): Plan
   }
 
   const books = [...changedBooks];
-  const copylessCount = books.filter(({ id, copyCount }) => !id && copyCount === 0).length;
+  const copylessCount = books.filter(({ stored, copyCount }) => !stored && copyCount === 0).length;
   const paddedIsbnCount = rows.filter(({ values }) => values.isbn?.isPadded).length;
   return {
     notes: [
@@ -146,24 +145,13 @@ function createBookPlan(ctx: ImportContext, rows: ImportRow<BookValues>[]): Plan
       unlabelledCopies.length > 0 &&
         `Barcodes are made for ${counted(unlabelledCopies.length, 'copy', 'copies')}. Print their labels from the library.`,
     ].filter((note) => note !== false),
-    apply(reportProgress) {
-      for (let start = 0; start < books.length; start += batchSize) {
-        const batch = books.slice(start, start + batchSize);
-        const ids = saveBooks(
-          ctx,
-          batch.map(({ id, title, author, isbn, value }) => ({ id, title, author, isbn, value })),
-        );
-        batch.forEach((book, index) => (book.id = ids[index]));
-        reportProgress((0.7 * (start + batch.length)) / books.length);
-      }
-      // Given barcodes go first, so that generated ones avoid them.
-      addCopies(
+    stageWrites: (reportProgress) =>
+      stageBookWrites(ctx, { books, labelledCopies, unlabelledCopies, findCopy }, reportProgress),
+    finishWrites() {
+      const copiedBooks = new Set([...labelledCopies.map(({ book }) => book), ...unlabelledCopies]);
+      offerCopiesToHolds(
         ctx,
-        labelledCopies.map(({ book, barcode }) => ({ bookId: book.id ?? '', barcode })),
-      );
-      addCopies(
-        ctx,
-        unlabelledCopies.map((book) => ({ bookId: book.id ?? '', barcode: generateBarcode(ctx) })),
+        [...copiedBooks].flatMap(({ stored }) => stored?.id ?? []),
       );
     },
   };

@@ -2,10 +2,11 @@ import { sumField } from '@chalkline/domain/collections';
 import { formatDate } from '@chalkline/domain/dates';
 import { createInvoice } from '@chalkline/domain/fees/invoices';
 import { formatMoney } from '@chalkline/domain/money';
+import type { Student } from '@chalkline/domain/students';
 import { counted } from '@chalkline/domain/words';
 import { nameKey } from '../../../db/search';
 import { today } from '../../../time';
-import { findInvoiceBySource, issueOneOffInvoice } from '../../fees/issuing';
+import { insertOneOffInvoice, listSourcedInvoices, type OneOffInvoice } from '../../fees/issuing';
 import { createAmountParser } from '../fields/amounts';
 import { createDateParser } from '../fields/dates';
 import { createRowError, type Fields } from '../fields/field';
@@ -13,7 +14,7 @@ import { createTextParser } from '../fields/text';
 import { planRows, type ImportContext, type Importer, type ImportRow, type Plan } from './importer';
 import { createDuplicateCheck, createIdentifierLookup } from './matching';
 import { studentFields } from './studentFields';
-import { assertNameMatches, listStoredStudents } from './studentMatching';
+import { assertNameMatches } from './studentMatching';
 
 type DueValues = {
   admissionNo?: string;
@@ -69,12 +70,19 @@ const dueFields: Fields<DueValues> = {
 };
 
 function createDuePlan(ctx: ImportContext, rows: ImportRow<DueValues>[]): Plan {
-  const findStudent = createIdentifierLookup(listStoredStudents(ctx), ({ admissionNo }) => admissionNo);
+  const students = ctx.db.all<Pick<Student, 'id' | 'name' | 'admissionNo'>>(
+    'SELECT s.id, u.name, s.admissionNo FROM students s JOIN users u ON u.id = s.userId WHERE s.institutionId = ?',
+    ctx.institution.id,
+  );
+  const findStudent = createIdentifierLookup(students, ({ admissionNo }) => admissionNo);
+  const issuedInvoices = new Map(
+    listSourcedInvoices(ctx).map((invoice) => [invoice.studentId + invoice.sourceKey, invoice]),
+  );
   const assertUniqueInvoice = createDuplicateCheck('student and description');
   const describeInvoice = (amount: number, dueDate: string) =>
     `${formatMoney(amount, ctx.institution)}, due ${formatDate(dueDate)}`;
   const currentDate = today(ctx);
-  const invoices: Parameters<typeof issueOneOffInvoice>[1][] = [];
+  const invoices: OneOffInvoice[] = [];
 
   planRows(rows, (row) => {
     const { admissionNo, name, amount, description = defaultDescription, dueDate } = row.values;
@@ -91,7 +99,7 @@ function createDuePlan(ctx: ImportContext, rows: ImportRow<DueValues>[]): Plan {
 
     const sourceKey = `import:${nameKey(description)}`;
     assertUniqueInvoice(student.id + sourceKey, row.number);
-    const issued = findInvoiceBySource(ctx, student.id, sourceKey);
+    const issued = issuedInvoices.get(student.id + sourceKey);
     if (issued && (issued.total !== amount || issued.dueDate !== (dueDate ?? issued.dueDate)))
       throw createRowError(
         `“${description}” is already billed: ${describeInvoice(issued.total, issued.dueDate)}. Void that invoice to replace it.`,
@@ -99,6 +107,7 @@ function createDuePlan(ctx: ImportContext, rows: ImportRow<DueValues>[]): Plan {
     if (issued || amount === 0) return;
     invoices.push({
       studentId: student.id,
+      studentName: student.name,
       name: description,
       amount,
       dueDate: dueDate ?? currentDate,
@@ -111,9 +120,9 @@ function createDuePlan(ctx: ImportContext, rows: ImportRow<DueValues>[]): Plan {
   const total = formatMoney(sumField(invoices, 'amount'), ctx.institution);
   return {
     notes: invoices.length > 0 ? [`${counted(invoices.length, 'new invoice')}, for ${total} in all.`] : [],
-    apply: (reportProgress) =>
+    stageWrites: (reportProgress) =>
       invoices.forEach((invoice, index) => {
-        issueOneOffInvoice(ctx, invoice);
+        insertOneOffInvoice(ctx, invoice);
         reportProgress(index / invoices.length);
       }),
   };

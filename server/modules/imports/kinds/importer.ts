@@ -22,9 +22,17 @@ export interface ImportRow<Values = Record<string, unknown>> {
 
 export interface Plan {
   notes: string[];
-  /** Writes the planned changes inside the caller's transaction. `fraction` runs from 0 to 1. */
-  apply(reportProgress: (fraction: number) => void): void;
+  /**
+   * Queues writes on a `StagingDb` before the write lock is taken, so no read sees them and `run` returns 0.
+   * `fraction` runs from 0 to 1.
+   */
+  stageWrites?(reportProgress: (fraction: number) => void): void;
+  /** Makes the writes that read the staged ones. It holds the write lock, so it does as little as it can. */
+  finishWrites?(): void;
 }
+
+/** Records in one statement to a search index. It bounds the memory that the statement takes. */
+export const indexBatchSize = 5000;
 
 /** One kind of import. The rest of the pipeline is the same for every kind. */
 export interface Importer<Values = Record<string, unknown>> {

@@ -1,13 +1,16 @@
 import { roleNames } from '@chalkline/domain/access';
 import { appendToGroup } from '@chalkline/domain/collections';
+import type { SalaryStructure } from '@chalkline/domain/payroll/salaries';
 import type { User } from '@chalkline/domain/users';
 import { dotted } from '@chalkline/domain/words';
 import { newId } from '../../../db/db';
 import { nameKey } from '../../../db/search';
-import { findSalaryStructure, saveSalaryStructure } from '../../payroll/salaries';
-import { changeAccount, insertAccount, type NewAccount } from '../../users/accounts';
+import { refreshDrafts } from '../../payroll/drafts';
+import { listSalaryStructures } from '../../payroll/records';
+import { storeSalaryTerms, type SalaryTerms } from '../../payroll/salaries';
+import { insertAccount, type NewAccount } from '../../users/accounts';
 import { userColumns } from '../../users/records';
-import { hasRole, indexUsers } from '../../users/search';
+import { hasRole } from '../../users/search';
 import { createRowError } from '../fields/field';
 import {
   describeChange,
@@ -24,11 +27,22 @@ import {
   hasCommonWord,
   isNewText,
 } from './matching';
-import { contactKinds, createContactPlanner, getFullName } from './people';
+import {
+  contactKinds,
+  createContactPlanner,
+  getFullName,
+  indexPlannedPeople,
+  storeAccountChanges,
+  type AccountChanges,
+} from './people';
 import { staffFields, type StaffValues } from './staffFields';
-import { planSalary, type SalaryTerms } from './staffSalaries';
+import { planSalary } from './staffSalaries';
 
-type AccountChanges = Pick<StaffValues, 'name' | 'staffNo' | 'designation' | 'email' | 'phone'>;
+interface SalaryChange {
+  owner: Pick<SalaryStructure, 'userId' | 'name'>;
+  terms: SalaryTerms;
+  stored?: SalaryStructure;
+}
 
 function parseRole(role: string): 'faculty' | 'admin' | undefined {
   if (/^(admin|administrator|office)$/i.test(role)) return 'admin';
@@ -78,14 +92,20 @@ function createStaffMatcher({ db, institution }: ImportContext) {
 }
 
 function createStaffPlan(ctx: ImportContext, rows: ImportRow<StaffValues>[]): Plan {
-  const { canManageAccounts, reserveContacts, planContactChanges } = createContactPlanner(ctx);
+  const { canManageAccounts, reserveContacts, planContactChanges } = createContactPlanner(
+    ctx,
+    rows.map(({ values }) => values),
+  );
+  const structuresByUserId = new Map(
+    listSalaryStructures(ctx).map((structure) => [structure.userId, structure]),
+  );
   const findUser = createStaffMatcher(ctx);
   const assertUniquePerson = createDuplicateCheck('person');
   const assertUniqueStaffNo = createDuplicateCheck('staff number');
   const assertUniqueContact = createDuplicateCheck('e-mail address or phone number');
   const newAccounts: NewAccount[] = [];
-  const changesByUser = new Map<User, AccountChanges>();
-  const salaries: (SalaryTerms & { userId: string })[] = [];
+  const changesByUserId = new Map<string, AccountChanges>();
+  const salaries: SalaryChange[] = [];
 
   function planNewAccount(row: ImportRow<StaffValues>): void {
     const { name, staffNo, email, phone, role: roleText = 'faculty' } = row.values;
@@ -108,11 +128,11 @@ function createStaffPlan(ctx: ImportContext, rows: ImportRow<StaffValues>[]): Pl
       duties: [],
     };
     row.changes.push(dotted(staffNo, roleNames[account.role], designation, phone, email));
-    const salary = planSalary(ctx, row, undefined);
+    const terms = planSalary(ctx, row, undefined);
     reserveContacts(account, account);
     row.isNew = true;
     newAccounts.push(account);
-    if (salary) salaries.push({ ...salary, userId: account.id });
+    if (terms) salaries.push({ owner: { userId: account.id, name }, terms });
   }
 
   function planUpdate(row: ImportRow<StaffValues>, user: User): void {
@@ -120,7 +140,8 @@ function createStaffPlan(ctx: ImportContext, rows: ImportRow<StaffValues>[]): Pl
     assertUniquePerson(user.id, row.number);
     if (values.role && (parseRole(values.role) ?? user.role) !== user.role)
       row.warnings.push(`${user.name} stays ${roleNames[user.role]}: an account’s role never changes.`);
-    const salary = planSalary(ctx, row, findSalaryStructure(ctx, user.id));
+    const stored = structuresByUserId.get(user.id);
+    const terms = planSalary(ctx, row, stored);
     const changes: AccountChanges = planContactChanges(user, values, row);
     for (const key of ['name', 'staffNo', 'designation'] as const) {
       const value = values[key];
@@ -134,8 +155,8 @@ function createStaffPlan(ctx: ImportContext, rows: ImportRow<StaffValues>[]): Pl
           `${title} is not changed: only an administrator with full access changes accounts.`,
         );
     }
-    if (Object.keys(changes).length > 0) changesByUser.set(user, changes);
-    if (salary) salaries.push({ ...salary, userId: user.id });
+    if (Object.keys(changes).length > 0) changesByUserId.set(user.id, changes);
+    if (terms) salaries.push({ owner: { userId: user.id, name: changes.name ?? user.name }, terms, stored });
   }
 
   const rowsByName = new Map<string, ImportRow<StaffValues>[]>();
@@ -165,18 +186,28 @@ function createStaffPlan(ctx: ImportContext, rows: ImportRow<StaffValues>[]): Pl
       newAccounts.some(({ role }) => role === 'admin') &&
         'New administrators start with no duties. Choose those under People.',
     ].filter((note) => note !== false),
-    apply(reportProgress) {
-      for (const [user, changes] of changesByUser) changeAccount(ctx, user, changes);
+    stageWrites(reportProgress) {
+      const changedUsers = storeAccountChanges(ctx, changesByUserId);
       for (const account of newAccounts) insertAccount(ctx, account);
-      indexUsers(
-        ctx.db,
-        newAccounts.map(({ id }) => id),
+      indexPlannedPeople(
+        ctx,
+        [...changedUsers, ...newAccounts].map(({ id, name, staffNo, phone }) => ({
+          id,
+          name,
+          number: staffNo,
+          phones: [phone],
+        })),
       );
-      salaries.forEach((salary, index) => {
-        saveSalaryStructure(ctx, salary);
+      salaries.forEach(({ owner, terms, stored }, index) => {
+        storeSalaryTerms(ctx, owner, terms, stored);
         reportProgress(index / salaries.length);
       });
     },
+    finishWrites: () =>
+      refreshDrafts(
+        ctx,
+        salaries.map(({ owner }) => owner.userId),
+      ),
   };
 }
 

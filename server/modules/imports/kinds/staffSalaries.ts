@@ -1,16 +1,12 @@
 import { sumField } from '@chalkline/domain/collections';
 import { formatDate } from '@chalkline/domain/dates';
 import { formatMoney } from '@chalkline/domain/money';
-import { maxLineCount, type SalaryLine, type SalaryStructure } from '@chalkline/domain/payroll/salaries';
+import { maxLineCount, type SalaryLine } from '@chalkline/domain/payroll/salaries';
+import type { SalaryTerms } from '../../payroll/salaries';
 import { createRowError } from '../fields/field';
 import { describeChange, type ImportContext, type ImportRow } from './importer';
 import { isNewText } from './matching';
 import type { StaffValues } from './staffFields';
-
-export type SalaryTerms = Pick<
-  SalaryStructure,
-  'basic' | 'allowances' | 'deductions' | 'joinedOn' | 'leftOn'
->;
 
 const isTotalHeading = (name: string) => /^(allowance|deduction)s?$/i.test(name);
 

@@ -2,9 +2,7 @@ import { appendToGroup, groupBy } from '@chalkline/domain/collections';
 import type { Student } from '@chalkline/domain/students';
 import type { User } from '@chalkline/domain/users';
 import { newId } from '../../../db/db';
-import { insertGuardianLink } from '../../students/guardians';
-import { changeAccount, insertAccount } from '../../users/accounts';
-import { userById, userColumns } from '../../users/records';
+import { userColumns } from '../../users/records';
 import { catchRefusal, describeChange, type ImportContext, type ImportRow } from './importer';
 import { getPersonKey } from './matching';
 import type { ContactPlanner, Contacts } from './people';
@@ -70,6 +68,8 @@ function findHoldReason(entries: GuardianEntry[], owner: Parent | undefined): st
     .size;
   return childCount > maxChildCount ? `it stands over ${childCount} children.` : undefined;
 }
+
+export type GuardianPlan = ReturnType<typeof planGuardians>;
 
 /** A problem with a guardian is a warning: the student is imported without that link. */
 export function planGuardians(ctx: ImportContext, contactPlanner: ContactPlanner, studentRows: StudentRow[]) {
@@ -184,13 +184,6 @@ export function planGuardians(ctx: ImportContext, contactPlanner: ContactPlanner
     if (refusal) entry.row.warnings.push(`${entry.phone} is held back. ${refusal}`);
   }
 
-  /** Call after the students are stored. Returns the ids of the users to index. */
-  function storeGuardians(): string[] {
-    for (const [{ id }, changes] of changesByParent) changeAccount(ctx, userById(ctx, id), changes);
-    for (const parent of newParents) insertAccount(ctx, parent);
-    for (const { student, parent } of links) insertGuardianLink(ctx, student, parent);
-    return [...[...newParents].map(({ id }) => id), ...links.map(({ student }) => student.userId)];
-  }
-
-  return { newParentCount: newParents.size, storeGuardians };
+  for (const { student, parent } of links) appendToGroup(parentsByStudentId, student.id, parent);
+  return { newParents, changesByParent, links, parentsByStudentId };
 }

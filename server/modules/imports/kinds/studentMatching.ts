@@ -69,10 +69,9 @@ export function createNamesakeCheck(rows: ImportRow<StudentValues>[]) {
 
 /** Returns a function that finds the stored student whom a row describes. */
 export function createStudentMatcher(
-  ctx: ImportContext,
+  students: StoredStudent[],
   isInNamedSection: (student: StoredStudent, values: StudentValues) => boolean,
 ) {
-  const students = listStoredStudents(ctx);
   const findByAdmissionNo = createIdentifierLookup(students, ({ admissionNo }) => admissionNo);
   const studentsByName = groupBy(students, (student) => nameKey(student.name));
 

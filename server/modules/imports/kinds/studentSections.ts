@@ -1,15 +1,15 @@
 import { appendToGroup } from '@chalkline/domain/collections';
 import { createSection, type Section } from '@chalkline/domain/sections';
 import { counted } from '@chalkline/domain/words';
+import { newId } from '../../../db/db';
 import { nameKey, splitWords } from '../../../db/search';
-import { addSection } from '../../sections/records';
 import { createRowError, validateValue } from '../fields/field';
 import { toAsciiDigits } from '../reading/cells';
 import { formatList, type ImportContext } from './importer';
 import type { StudentValues } from './studentFields';
 
-/** `id` is undefined until a new section is stored. */
-export type PlannedSection = Pick<Section, 'className' | 'name' | 'label' | 'year'> & { id?: string };
+/** A stored section, or one that the import creates. */
+export type PlannedSection = Pick<Section, 'id' | 'className' | 'name' | 'label' | 'year'>;
 
 const maxNewSectionCount = 2000;
 const fillerWords = new Set(['class', 'std', 'standard', 'grade', 'sec', 'section', 'div', 'division']);
@@ -80,6 +80,7 @@ export function createSectionPlanner(ctx: ImportContext) {
     const name = naming.name.length === 1 ? naming.name.toUpperCase() : naming.name;
     return {
       ...validateValue(createSection.input, { className, name, year: currentYear }),
+      id: newId(),
       label: `${className} ${name}`,
     };
   }
@@ -120,7 +121,7 @@ export function createSectionPlanner(ctx: ImportContext) {
   }
 
   function planSection(section: PlannedSection): void {
-    if (section.id || newSections.has(section)) return;
+    if (sectionsById.has(section.id) || newSections.has(section)) return;
     if (newSections.size >= maxNewSectionCount)
       throw createRowError(
         `An import creates at most ${maxNewSectionCount} sections. Check which column is read as Section.`,
@@ -129,9 +130,5 @@ export function createSectionPlanner(ctx: ImportContext) {
     indexSection(section);
   }
 
-  function storeNewSections(): void {
-    for (const section of newSections) section.id = addSection(ctx, section).id;
-  }
-
-  return { sectionsById, newSections, resolveSection, planSection, storeNewSections };
+  return { sectionsById, newSections, resolveSection, planSection };
 }

@@ -1,15 +1,8 @@
 import { formatDate } from '@chalkline/domain/dates';
 import { counted, dotted } from '@chalkline/domain/words';
 import { newId } from '../../../db/db';
-import { saveChanges } from '../../../db/records';
 import { nameKey } from '../../../db/search';
 import { today } from '../../../time';
-import { audit } from '../../audit/trail';
-import { insertStudent } from '../../students/admit';
-import { placeStudents } from '../../students/membership';
-import { changeAccount, insertAccount } from '../../users/accounts';
-import { userById } from '../../users/records';
-import { indexUsers } from '../../users/search';
 import { createRowError } from '../fields/field';
 import {
   describeChange,
@@ -23,28 +16,31 @@ import { createDuplicateCheck, isNewText } from './matching';
 import { createContactPlanner, getFullName, type Contacts } from './people';
 import { studentFields, type StudentValues } from './studentFields';
 import { listGuardianPhones, planGuardians, type StudentRow } from './studentGuardians';
-import { createNamesakeCheck, createStudentMatcher, type StoredStudent } from './studentMatching';
+import {
+  createNamesakeCheck,
+  createStudentMatcher,
+  listStoredStudents,
+  type StoredStudent,
+} from './studentMatching';
 import { createSectionPlanner, describeNewSections, type PlannedSection } from './studentSections';
-
-interface NewStudent extends Contacts {
-  id: string;
-  userId: string;
-  name: string;
-  admissionNo?: string;
-  dob: string | null;
-  section?: PlannedSection;
-}
-
-interface StudentUpdate {
-  student: StoredStudent;
-  accountChanges: Contacts & { name?: string };
-  dob?: string;
-  move?: { from?: PlannedSection; to: PlannedSection };
-}
+import {
+  finishStudentWrites,
+  stageStudentWrites,
+  type NewStudent,
+  type StudentUpdate,
+} from './studentWrites';
 
 /** An export writes "Left" as the section of a student who has none. */
 const isMarkedLeft = ({ className, section }: StudentValues) =>
   !className && section?.toLowerCase() === 'left';
+
+const listRowContacts = (values: StudentValues): Contacts[] =>
+  [
+    { email: values.email, phone: values.phone },
+    { email: values.fatherEmail, phone: values.fatherPhone },
+    { email: values.motherEmail, phone: values.motherPhone },
+    { email: values.guardianEmail, phone: values.guardianPhone },
+  ].filter(({ email, phone }) => email ?? phone);
 
 /** Files often repeat a parent's contact as the student's, who must not sign in with it. */
 function getOwnContacts({ values, warnings }: ImportRow<StudentValues>): Contacts {
@@ -60,15 +56,6 @@ function getOwnContacts({ values, warnings }: ImportRow<StudentValues>): Contact
     return undefined;
   });
   return { email, phone };
-}
-
-function storeUpdate(ctx: ImportContext, { student, accountChanges, dob, move }: StudentUpdate): void {
-  if (dob) saveChanges(ctx.db, 'students', student, { dob });
-  if (Object.keys(accountChanges).length > 0)
-    changeAccount(ctx, userById(ctx, student.userId), accountChanges);
-  if (!move) return;
-  const change = { before: { section: move.from?.label ?? null }, after: { section: move.to.label } };
-  audit(ctx, { action: 'student.moved', recordId: student.id, subject: student.name, ...change });
 }
 
 function listNotes(
@@ -88,10 +75,13 @@ function listNotes(
 
 function createStudentPlan(ctx: ImportContext, rows: ImportRow<StudentValues>[]): Plan {
   const currentDate = today(ctx);
-  const contactPlanner = createContactPlanner(ctx);
-  const { sectionsById, newSections, resolveSection, planSection, storeNewSections } =
-    createSectionPlanner(ctx);
-  const findStudent = createStudentMatcher(ctx, ({ sectionId }, values) => {
+  const contactPlanner = createContactPlanner(
+    ctx,
+    rows.flatMap(({ values }) => listRowContacts(values)),
+  );
+  const { sectionsById, newSections, resolveSection, planSection } = createSectionPlanner(ctx);
+  const storedStudents = listStoredStudents(ctx);
+  const findStudent = createStudentMatcher(storedStudents, ({ sectionId }, values) => {
     const current = sectionsById.get(sectionId);
     return isMarkedLeft(values) ? !current : resolveSection(values, current) === current;
   });
@@ -170,34 +160,13 @@ function createStudentPlan(ctx: ImportContext, rows: ImportRow<StudentValues>[])
     if (storedStudent) planUpdate(row, name, storedStudent);
     studentRows.push({ row, student: storedStudent ?? planNewStudent(row, name) });
   });
-  const { newParentCount, storeGuardians } = planGuardians(ctx, contactPlanner, studentRows);
+  const guardians = planGuardians(ctx, contactPlanner, studentRows);
+  const changes = { storedStudents, newSections, newStudents, updates, guardians };
 
   return {
-    notes: listNotes(newStudents, [...newSections], newParentCount),
-    apply(reportProgress) {
-      storeNewSections();
-      // Given numbers go first, so that generated numbers follow the highest of them.
-      newStudents.sort((first, second) => Number(!first.admissionNo) - Number(!second.admissionNo));
-      newStudents.forEach((student, index) => {
-        const { userId, name, email, phone } = student;
-        insertAccount(ctx, { id: userId, role: 'student', name, email, phone });
-        insertStudent(ctx, student);
-        reportProgress((0.3 * index) / newStudents.length);
-      });
-      for (const update of updates) storeUpdate(ctx, update);
-      placeStudents(ctx, [
-        ...newStudents.flatMap(({ id, section }) =>
-          section?.id ? { studentId: id, sectionId: section.id, from: null } : [],
-        ),
-        ...updates.flatMap(({ student, move }) =>
-          move?.to.id ? { studentId: student.id, sectionId: move.to.id, from: currentDate } : [],
-        ),
-      ]);
-      reportProgress(0.45);
-      const linkedUserIds = storeGuardians();
-      reportProgress(0.7);
-      indexUsers(ctx.db, [...new Set([...newStudents.map(({ userId }) => userId), ...linkedUserIds])]);
-    },
+    notes: listNotes(newStudents, [...newSections], guardians.newParents.size),
+    stageWrites: (reportProgress) => stageStudentWrites(ctx, changes, reportProgress),
+    finishWrites: () => finishStudentWrites(ctx, changes),
   };
 }
 
