@@ -3,8 +3,7 @@ import { createRequire } from 'node:module';
 import { networkInterfaces } from 'node:os';
 import { fileURLToPath } from 'node:url';
 import { isLoopback } from '@chalkline/server/settings';
-import proxy from '@fastify/http-proxy';
-import type { FastifyInstance } from 'fastify';
+import { createMetroProxy } from './metroProxy';
 import { sampleLogins, sampleParentPhone, samplePassword } from './sample/logins';
 import { startDevServer } from './server';
 
@@ -17,26 +16,13 @@ function findLanAddress(): string | undefined {
   return addresses.find((address) => address?.family === 'IPv4' && !address.internal)?.address;
 }
 
-/** Serves the app from the API's origin, as the release does, so cookies work and CORS is not needed. */
-async function proxyToMetro(app: FastifyInstance) {
-  await app.register(proxy, {
-    upstream: `http://localhost:${metroPort}`,
-    websocket: true,
-    httpMethods: ['GET'],
-    async preHandler(request, reply) {
-      if (request.url === '/') return reply.redirect('/app/');
-      return request.headers.authorization ? reply.callNotFound() : undefined;
-    },
-  });
-}
-
 console.log('Starting Chalkline. The first run creates the sample trust in dev/data.');
 const server = await startDevServer({
   dataDirectory: fileURLToPath(new URL('data', import.meta.url)),
   host,
   publicHost: host === '0.0.0.0' ? findLanAddress() : host,
   port,
-  plugin: proxyToMetro,
+  plugin: createMetroProxy(metroPort),
   log: console.log,
 });
 
@@ -64,9 +50,10 @@ for (const signal of ['SIGINT', 'SIGTERM']) process.once(signal, () => metro.kil
 const loginLines = Object.values(sampleLogins).map(
   ({ email, description }) => `  ${email.padEnd(26)}${description}`,
 );
+const expoGoLine = isLoopback(host) ? '' : `Expo Go:   exp://${new URL(server.url).hostname}:${metroPort}\n`;
 console.log(`
 Chalkline: ${server.url}/app/
-
+${expoGoLine}
 Test logins, all with the password ${samplePassword}
 ${loginLines.join('\n')}
 
