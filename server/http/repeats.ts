@@ -45,6 +45,11 @@ export function commitOnce<Result>(
   });
 }
 
+/** For a record that the server removes unasked: a repeat must create it again, not reply with its dead id. */
+export function forgetRepeatOfRecord({ db }: Core, userId: string, recordId: string): void {
+  db.run(`DELETE FROM repeatKeys WHERE userId = ? AND reply ->> 'id' = ?`, userId, recordId);
+}
+
 export function forgetOldRepeats(core: Core): void {
   core.db.run('DELETE FROM repeatKeys WHERE at < ? LIMIT 2000', instant(core, -days(90)));
 }

@@ -7,6 +7,7 @@ import {
 } from '@chalkline/domain/diary';
 import { downloadFile, uploadFile } from '@chalkline/domain/files';
 import { assignTeacher } from '@chalkline/domain/sections';
+import { days } from '@chalkline/server/time';
 import { expect } from 'vitest';
 import { test } from '../support/apiTest';
 
@@ -85,4 +86,21 @@ test.for([
 ])('$name is stored as $expectedName, by its content', async ({ expectedName, ...file }, { school }) => {
   const { url } = await school.teacher.call(uploadFile, {}, { file });
   expect(url.split('/').at(-1)).toBe(expectedName);
+});
+
+test("a draft's attachment uploads again under its key after the unused copy was removed", async ({
+  server,
+  school: { teacher, section },
+}) => {
+  const uploadWithKey = () =>
+    teacher.call(uploadFile, {}, { file: textFile, headers: { 'idempotency-key': 'key-1' } });
+  await uploadWithKey();
+  server.clock.advanceBy(days(8));
+  await server.timer.runAll();
+
+  const { url: attachmentUrl } = await uploadWithKey();
+
+  expect(
+    (await teacher.send(createDiaryEntry, { ...entry, sectionId: section.id, attachmentUrl })).status,
+  ).toBe(200);
 });

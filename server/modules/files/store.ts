@@ -5,6 +5,7 @@ import { fileTypeFromBuffer } from 'file-type';
 import type { Core } from '../../context';
 import { dataPaths } from '../../dataDir';
 import { invalid } from '../../http/errors';
+import { forgetRepeatOfRecord } from '../../http/repeats';
 import type { Upload } from '../../http/upload';
 import { days, instant } from '../../time';
 
@@ -49,9 +50,14 @@ export async function identify({ name, bytes }: Upload): Promise<{ type: string;
 
 /** Deletes uploads that no record has held for a week. */
 export async function removeLooseFiles(core: Core): Promise<void> {
-  const ids = core.db.column(
-    'DELETE FROM files WHERE holderId IS NULL AND looseSince < ? RETURNING id',
-    instant(core, -days(7)),
-  );
-  for (const id of ids) await rm(storedPath(core, id), { force: true });
+  const files = core.db.transaction(() => {
+    const removed = core.db.all<{ id: string; uploaderId: string }>(
+      'DELETE FROM files WHERE holderId IS NULL AND looseSince < ? RETURNING id, uploaderId',
+      instant(core, -days(7)),
+    );
+    // A queued draft uploads its attachment under the same key on every try.
+    for (const { id, uploaderId } of removed) forgetRepeatOfRecord(core, uploaderId, id);
+    return removed;
+  });
+  for (const { id } of files) await rm(storedPath(core, id), { force: true });
 }
