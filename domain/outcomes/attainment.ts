@@ -66,7 +66,7 @@ export type PooledAttainment = z.infer<typeof pooledAttainment>;
 const institutionAttainment = pooledAttainment.extend({ id: z.string(), name: z.string() });
 export type InstitutionAttainment = z.infer<typeof institutionAttainment>;
 
-const courseFilter = z.object({ courseId: id.optional() });
+const courseFilter = listQuery({ courseId: id });
 
 export const listStudentAttainment = endpoint({
   method: 'GET',

@@ -17,6 +17,8 @@ interface Listing {
 
 const cursorValues = z.array(z.union([z.string(), z.number()]));
 
+const encodeCursor = (json: string) => Buffer.from(json).toString('base64url');
+
 function readCursor(after: string, length: number) {
   try {
     const values = cursorValues.length(length).parse(JSON.parse(Buffer.from(after, 'base64url').toString()));
@@ -40,8 +42,18 @@ export function page<Item>(db: Db, query: { limit?: number; after?: string }, li
     { ...query, ...listing.params, ...(after ? readCursor(after, orderBy.length) : {}), limit: limit + 1 },
   );
   const last = rows.length > limit ? rows[limit - 1] : undefined;
-  return { items: rows.slice(0, limit), next: last ? Buffer.from(last.cursor).toString('base64url') : null };
+  return { items: rows.slice(0, limit), next: last ? encodeCursor(last.cursor) : null };
 }
 
 /** A list that is short by nature, in the shape of a page. */
 export const whole = <Item>(items: Item[]): Page<Item> => ({ items, next: null });
+
+/** One page of a short list that is computed whole. Without `limit`, it holds all the remaining items. */
+export function slicePage<Item>(items: Item[], query: { limit?: number; after?: string }): Page<Item> {
+  const startIndex = query.after ? Number(readCursor(query.after, 1).after0) : 0;
+  const endIndex = startIndex + (query.limit ?? items.length);
+  return {
+    items: items.slice(startIndex, endIndex),
+    next: endIndex < items.length ? encodeCursor(`[${endIndex}]`) : null,
+  };
+}

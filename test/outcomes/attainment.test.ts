@@ -207,3 +207,20 @@ test("a section's outcome tells the students below target from those not assesse
     { percent: null, reached: false },
   ]);
 });
+
+test.for([api.listStudentAttainment, api.listSectionAttainment])(
+  '$path pages by limit',
+  async (endpoint, { school }) => {
+    const student = await school.enrolStudent();
+    for (const code of ['LO1', 'LO2', 'LO3']) await addOutcome(school, { code });
+    const query = { id: endpoint.path.startsWith('/students') ? student.id : school.section.id, limit: 2 };
+
+    const firstPage = await school.admin.call(endpoint, query);
+    const lastPage = await school.admin.call(endpoint, { ...query, after: firstPage.next });
+
+    expect([firstPage, lastPage]).toMatchObject([
+      { items: [{ code: 'LO1' }, { code: 'LO2' }] },
+      { items: [{ code: 'LO3' }], next: null },
+    ]);
+  },
+);

@@ -1,6 +1,6 @@
 import * as attainmentApi from '@chalkline/domain/outcomes/attainment';
 import * as outcomeApi from '@chalkline/domain/outcomes/outcomes';
-import { page, whole } from '../../http/paging';
+import { page, slicePage, whole } from '../../http/paging';
 import { ok, route } from '../../http/route';
 import { courseInScope } from '../courses/records';
 import { visibleSection } from '../sections/scope';
@@ -34,19 +34,19 @@ export const outcomeRoutes = [
     return ok;
   }),
 
-  route(attainmentApi.listStudentAttainment, (ctx, { id, courseId }) => {
+  route(attainmentApi.listStudentAttainment, (ctx, { id, courseId, ...paging }) => {
     if (courseId) courseInScope(ctx, courseId);
-    return whole(listAttainmentOfStudent(ctx, visibleStudent(ctx, id), courseId));
+    return slicePage(listAttainmentOfStudent(ctx, visibleStudent(ctx, id), courseId), paging);
   }),
 
   route(attainmentApi.getStudentOutcome, (ctx, { id, outcomeId }) =>
     getStudentOutcomeDetail(ctx, visibleStudent(ctx, id).id, getOutcomeInScope(ctx, outcomeId)),
   ),
 
-  route(attainmentApi.listSectionAttainment, (ctx, { id, courseId }) => {
+  route(attainmentApi.listSectionAttainment, (ctx, { id, courseId, ...paging }) => {
     const { label } = visibleSection(ctx, id);
     if (courseId) courseInScope(ctx, courseId);
-    return { ...whole(listAttainmentOfSection(ctx, id, courseId)), sectionLabel: label };
+    return { ...slicePage(listAttainmentOfSection(ctx, id, courseId), paging), sectionLabel: label };
   }),
 
   route(attainmentApi.getSectionOutcome, (ctx, { id, outcomeId }) =>
