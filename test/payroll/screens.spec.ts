@@ -79,3 +79,16 @@ test('a leaving date that removes the open payslip returns to its draft', async 
 
   await expect(getVisibleText(page, 'Set a salary and its payslip appears here')).toBeVisible();
 });
+
+test("a run's search ignores accents", async ({ school, signInAs }) => {
+  await setSalary(school);
+  await setSalary(school, { userId: (await school.addStaff({ name: 'Zoë Wałęsa' })).user.id });
+  const { run } = await createDraft(school);
+  const page = await signInAs(school.admin, `payroll/runs/${run.id}`);
+  await getButton(page, /^Tina Teacher/).waitFor();
+
+  await fillFields(page, { 'Search by name or staff number': 'zoe walesa' });
+
+  await expect(getButton(page, /^Tina Teacher/)).toBeHidden();
+  await expect(getButton(page, /^Zoë Wałęsa/)).toBeVisible();
+});
