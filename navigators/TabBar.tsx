@@ -19,6 +19,20 @@ function subscribeToKeyboard(listener: () => void) {
   return () => subscriptions.forEach((subscription) => subscription.remove());
 }
 
+function BottomTab({ name, label, icon, focused, badgeCount, onPress }: TabItem) {
+  const styles = useStyles();
+  const tone = focused ? 'primary' : undefined;
+  return (
+    <Touchable role="tab" label={label} aria-selected={focused} onPress={onPress} style={styles.tab}>
+      <Icon name={icon} size={24} tone={tone} />
+      <Text variant="caption" weight="semibold" muted tone={tone} maxFontSizeMultiplier={1.3}>
+        {name}
+      </Text>
+      <UnreadBadge count={badgeCount} style={styles.badge} />
+    </Touchable>
+  );
+}
+
 function BottomBar({ tabs, bottomInset }: { tabs: TabItem[]; bottomInset: number }) {
   const styles = useStyles();
   const keyboardVisible = useSyncExternalStore(subscribeToKeyboard, () => Keyboard.isVisible());
@@ -30,27 +44,8 @@ function BottomBar({ tabs, bottomInset }: { tabs: TabItem[]; bottomInset: number
         <BlurView tint="systemChromeMaterial" intensity={100} style={StyleSheet.absoluteFill} />
       )}
       <View role="tablist" style={styles.tabs}>
-        {tabs.map(({ name, label, icon, focused, badgeCount, onPress }) => (
-          <Touchable
-            key={name}
-            role="tab"
-            label={label}
-            aria-selected={focused}
-            onPress={onPress}
-            style={styles.tab}
-          >
-            <Icon name={icon} size={24} tone={focused ? 'primary' : undefined} />
-            <Text
-              variant="caption"
-              weight="semibold"
-              muted
-              tone={focused ? 'primary' : undefined}
-              maxFontSizeMultiplier={1.3}
-            >
-              {name}
-            </Text>
-            <UnreadBadge count={badgeCount} style={styles.badge} />
-          </Touchable>
+        {tabs.map((tab) => (
+          <BottomTab key={tab.name} {...tab} />
         ))}
       </View>
     </View>

@@ -1,5 +1,6 @@
 import {
   createContext,
+  startTransition,
   use,
   useEffect,
   useRef,
@@ -54,7 +55,8 @@ export function useExportSheet<Item>({ name, columns = [], items = [], loadAll }
   });
   useEffect(() => {
     if (!enabled || !setSources) return undefined;
-    setSources((sources) => [...sources, sourceRef]);
+    // A transition, so that the header's Export button does not delay the screen's first paint.
+    startTransition(() => setSources((sources) => [...sources, sourceRef]));
     return () => setSources((sources) => sources.filter((source) => source !== sourceRef));
   }, [enabled, setSources]);
 }

@@ -80,6 +80,12 @@ export function WeekGrid({ slots, owner, onEdit }: TimetableViewProps) {
   // The period column is outside the scroll view, so it copies each row's measured height.
   const [heightsByPeriod, setHeightsByPeriod] = useState<Record<number, number>>({});
 
+  function recordRowHeight(period: number, height: number) {
+    // A browser reports 0 while the tab is hidden.
+    if (height === 0 || height === heightsByPeriod[period]) return;
+    setHeightsByPeriod((heights) => ({ ...heights, [period]: height }));
+  }
+
   function scrollToCurrentDay() {
     const dayIndex = Math.max(0, schoolDays.indexOf(currentDay));
     scrollViewRef.current?.scrollTo({ x: dayIndex * (dayWidth + cellGap), animated: false });
@@ -125,9 +131,7 @@ export function WeekGrid({ slots, owner, onEdit }: TimetableViewProps) {
               gap={cellGap}
               align="stretch"
               style={{ minHeight: baseRowHeight * fontScale }}
-              onLayout={({ nativeEvent: { layout } }) =>
-                setHeightsByPeriod((heights) => ({ ...heights, [period]: layout.height }))
-              }
+              onLayout={({ nativeEvent: { layout } }) => recordRowHeight(period, layout.height)}
             >
               {schoolDays.map((day) => {
                 const cellSlots = findSlotsAt(slots, day, period);

@@ -1,6 +1,7 @@
 import { StyleSheet } from 'react-native';
 import { radius, tint, type Tone } from '@/constants/theme';
 import { useColors } from '@/contexts/appearance';
+import { getBackgroundStyle } from '@/utils/memoizeStyle';
 import { Icon, type IconName } from './Icon';
 import { Row } from './Layout';
 import { Text } from './Text';
@@ -16,7 +17,7 @@ export function Badge({ label, tone, icon }: BadgeProps) {
   // The outer row keeps the badge at its content width inside a column.
   return (
     <Row>
-      <Row gap={4} style={[styles.badge, { backgroundColor: tint(colors.fill[tone]) }]}>
+      <Row gap={4} style={[styles.badge, getBackgroundStyle(tint(colors.fill[tone]))]}>
         <Icon name={icon} size={14} color={colors.ink[tone]} />
         <Text variant="caption" weight="semibold" tone={tone} style={styles.label}>
           {label}

@@ -3,6 +3,7 @@ import { ActivityIndicator, StyleSheet } from 'react-native';
 import { onGradient, palettes, radius, tint, touchSize, type Colors } from '@/constants/theme';
 import { useColors, useWide } from '@/contexts/appearance';
 import { reasonOf, toastFailure } from '@/services/feedback';
+import { getBackgroundStyle } from '@/utils/memoizeStyle';
 import { Icon, type IconName } from './Icon';
 import { Row } from './Layout';
 import { Text } from './Text';
@@ -84,7 +85,7 @@ export function Button({
       aria-busy={busy}
       disabled={disabled}
       onPress={loading ? undefined : handlePress}
-      style={[styles.button, compact ? styles.compact : widthStyle, { backgroundColor }]}
+      style={[styles.button, compact ? styles.compact : widthStyle, getBackgroundStyle(backgroundColor)]}
     >
       {busy ? <ActivityIndicator aria-hidden color={color} /> : icon && <Icon name={icon} color={color} />}
       <Text
@@ -115,7 +116,7 @@ export function IconButton({
       label={label}
       disabled={disabled}
       onPress={handlePress}
-      style={[styles.iconButton, { backgroundColor }]}
+      style={[styles.iconButton, getBackgroundStyle(backgroundColor)]}
     >
       {pending || loading ? (
         <ActivityIndicator aria-hidden color={color} />

@@ -3,6 +3,7 @@ import type { PropsWithChildren } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { tint, type Tone } from '@/constants/theme';
 import { useColors } from '@/contexts/appearance';
+import { getBackgroundStyle, memoizeStyle } from '@/utils/memoizeStyle';
 import { Text } from './Text';
 
 export type IconName = keyof typeof Ionicons.glyphMap;
@@ -27,13 +28,16 @@ export function Icon({ name, size = 20, tone, color }: IconProps) {
   );
 }
 
+const getCircleStyle = memoizeStyle((size: number) => ({
+  width: size,
+  height: size,
+  borderRadius: size / 2,
+}));
+
 function TintedCircle({ tone, size, children }: PropsWithChildren<{ tone: Tone; size: number }>) {
   const backgroundColor = tint(useColors().fill[tone]);
   return (
-    <View
-      aria-hidden
-      style={[styles.circle, { width: size, height: size, borderRadius: size / 2, backgroundColor }]}
-    >
+    <View aria-hidden style={[styles.circle, getCircleStyle(size), getBackgroundStyle(backgroundColor)]}>
       {children}
     </View>
   );

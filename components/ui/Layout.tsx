@@ -1,6 +1,7 @@
 import { Children, type PropsWithChildren, type ReactNode } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
 import { useLargeText } from '@/contexts/appearance';
+import { memoizeStyle } from '@/utils/memoizeStyle';
 import { SheetNameContext } from '../exports/exportSources';
 import { Text } from './Text';
 
@@ -11,14 +12,32 @@ interface StackProps extends ViewProps {
   align?: 'flex-start' | 'center' | 'flex-end' | 'stretch';
 }
 
+interface RowProps extends StackProps {
+  wrap?: boolean;
+}
+
+const getGapStyle = memoizeStyle((gap: number) => ({ gap }));
+
 export function Stack({ gap = 12, grow, align, style, ...props }: StackProps) {
   return (
-    <View {...props} style={[gap > 0 && { gap }, align && alignStyles[align], grow && styles.grow, style]} />
+    <View {...props} style={[getGapStyle(gap), align && alignStyles[align], grow && styles.grow, style]} />
   );
 }
 
-export function Row({ gap = 8, align = 'center', wrap, style, ...props }: StackProps & { wrap?: boolean }) {
-  return <Stack {...props} gap={gap} align={align} style={[styles.row, wrap && styles.wrap, style]} />;
+export function Row({ gap = 8, grow, align = 'center', wrap, style, ...props }: RowProps) {
+  return (
+    <View
+      {...props}
+      style={[
+        styles.row,
+        getGapStyle(gap),
+        alignStyles[align],
+        grow && styles.grow,
+        wrap && styles.wrap,
+        style,
+      ]}
+    />
+  );
 }
 
 /** Equal-width cells, `columnCount` to a row. With large text two columns become one, unless `keepColumns`. */

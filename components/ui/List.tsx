@@ -24,6 +24,9 @@ interface VirtualListProps<Item> extends BaseListProps<Item> {
   renderItem(item: Item, index: number): ReactElement;
 }
 
+// FlashList fills the first screenful two rows at a time by default, with a layout pass after each batch.
+const firstRenderProps = { initialDrawBatchSize: 12 };
+
 function VirtualList<Item extends object>({
   read,
   empty,
@@ -40,9 +43,10 @@ function VirtualList<Item extends object>({
       tabIndex={0}
       data={read.data}
       keyExtractor={getItemKey}
-      renderItem={({ item, index }) => <View style={styles.inset}>{renderItem(item, index)}</View>}
+      renderItem={({ item, index }) => renderItem(item, index)}
       // The phones' default. A browser's is twice this, and mounts more hidden rows than visible ones.
       drawDistance={250}
+      overrideProps={firstRenderProps}
       onEndReached={read.loadMore}
       onEndReachedThreshold={1}
       keyboardShouldPersistTaps="handled"
@@ -102,6 +106,7 @@ export function List<Item extends object>({
         <View
           style={[
             styles.row,
+            styles.inset,
             index === 0 && !hasTableHeader && styles.firstRow,
             index === itemCount - 1 && styles.lastRow,
           ]}
@@ -130,11 +135,11 @@ export function CardList<Item extends object>({
 }
 
 const useStyles = themedStyles((colors) => ({
-  inset: { paddingHorizontal: gutter },
+  inset: { marginHorizontal: gutter },
   header: { paddingHorizontal: gutter, paddingTop: gutter },
   filters: { paddingBottom: gutter },
   footer: { padding: gutter },
-  card: { paddingBottom: 12 },
+  card: { paddingHorizontal: gutter, paddingBottom: 12 },
   row: {
     overflow: 'hidden',
     backgroundColor: colors.card,

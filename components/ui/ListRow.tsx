@@ -59,27 +59,27 @@ export function ListRow({
     </>
   );
   const label = [title, subtitle, value, badge && badge.label].filter(Boolean).join(', ');
+  const bodyStyle = [styles.content, !!trailing && styles.besideTrailing];
+  const body = onPress ? (
+    <Touchable label={label} onPress={onPress} style={bodyStyle}>
+      {content}
+    </Touchable>
+  ) : (
+    <View style={bodyStyle}>{content}</View>
+  );
+  if (!trailing) return body;
   return (
     <Row gap={0}>
-      {onPress ? (
-        <Touchable label={label} onPress={onPress} style={styles.content}>
-          {content}
-        </Touchable>
-      ) : (
-        <View style={styles.content}>{content}</View>
-      )}
-      {trailing ? (
-        <Row gap={4} style={styles.trailing}>
-          {trailing}
-        </Row>
-      ) : null}
+      {body}
+      <Row gap={4} style={styles.trailing}>
+        {trailing}
+      </Row>
     </Row>
   );
 }
 
 const styles = StyleSheet.create({
   content: {
-    flex: 1,
     flexDirection: 'row',
     alignItems: 'center',
     gap: 12,
@@ -87,6 +87,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: gutter,
     paddingVertical: 12,
   },
+  besideTrailing: { flex: 1 },
   summary: { maxWidth: '45%' },
   trailing: { paddingRight: 12 },
 });

@@ -1,5 +1,5 @@
 import { Picker } from '@react-native-picker/picker';
-import { useState } from 'react';
+import { useDeferredValue, useState } from 'react';
 import { Platform } from 'react-native';
 import { useColors } from '@/contexts/appearance';
 import { Button } from './Button';
@@ -29,6 +29,10 @@ export function Select<Value extends string | number>({
   const [wheelKey, setWheelKey] = useState<string>();
   const selected = options.find((option) => option.value === value);
   const selectedKey = selected ? String(selected.value) : placeholder;
+  const selectedOption = selected ?? { value: placeholder, label: placeholder };
+  const allOptions = selected ? options : [selectedOption, ...options];
+  // A browser has an element for each option, so the hidden ones mount after the screen's first paint.
+  const hasAllOptions = useDeferredValue(true, Platform.OS !== 'web');
 
   function handleValueChange(key: string) {
     const option = options.find((candidate) => String(candidate.value) === key);
@@ -48,7 +52,7 @@ export function Select<Value extends string | number>({
       itemStyle={{ color: colors.text }}
       style={Platform.OS !== 'ios' && [styles.control, Platform.OS === 'android' && androidStyle]}
     >
-      {(selected ? options : [{ value: placeholder, label: placeholder }, ...options]).map((option) => (
+      {(hasAllOptions ? allOptions : [selectedOption]).map((option) => (
         <Picker.Item key={option.value} value={String(option.value)} label={option.label} />
       ))}
     </Picker>

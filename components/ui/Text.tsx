@@ -1,6 +1,7 @@
 import { Platform, Text as NativeText, StyleSheet, type TextProps as NativeTextProps } from 'react-native';
 import { fonts, type Tone } from '@/constants/theme';
-import { themedStyles } from '@/contexts/appearance';
+import { useColors } from '@/contexts/appearance';
+import { getColorStyle } from '@/utils/memoizeStyle';
 
 export interface TextProps extends NativeTextProps {
   variant?: keyof typeof variantStyles;
@@ -12,7 +13,8 @@ export interface TextProps extends NativeTextProps {
 }
 
 export function Text({ variant = 'body', weight, tone, muted, color, align, style, ...props }: TextProps) {
-  const colorStyles = useColorStyles();
+  const colors = useColors();
+  const themeColor = tone ? colors.ink[tone] : colors[muted ? 'muted' : 'text'];
   return (
     <NativeText
       maxFontSizeMultiplier={maxScaleByVariant[variant]}
@@ -20,7 +22,7 @@ export function Text({ variant = 'body', weight, tone, muted, color, align, styl
       style={[
         variantStyles[variant],
         weight && fontStyles[weight],
-        color ? { color } : colorStyles[tone ?? (muted ? 'muted' : 'text')],
+        getColorStyle(color ?? themeColor),
         align && alignStyles[align],
         style,
       ]}
@@ -38,11 +40,6 @@ export const fontStyles = StyleSheet.create({
   semibold: createFontStyle(fonts.semibold),
   bold: createFontStyle(fonts.bold),
 });
-
-// Style sheets, because a browser converts an inline style again for each element and each render.
-const useColorStyles = themedStyles(({ ink, text, muted }) =>
-  Object.fromEntries(Object.entries({ ...ink, text, muted }).map(([name, color]) => [name, { color }])),
-);
 
 const alignStyles = StyleSheet.create({
   left: { textAlign: 'left' },

@@ -1,5 +1,5 @@
 import { useFormikContext } from 'formik';
-import { memo, type ReactNode } from 'react';
+import { memo, useDeferredValue, type ReactNode } from 'react';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { acceptsMarks, type ExamComponent } from '@chalkline/domain/exams/exams';
 import type { MarkSheet, RosterStudent } from '@chalkline/domain/exams/marks';
@@ -17,7 +17,8 @@ function useGridMetrics(componentCount: number) {
   const scale = Math.min(Math.max(fontScale, 1), maxFontScale);
   const columnWidth = Math.round((wide ? 116 : 96) * scale);
   const nameWidth = wide ? 260 : Math.max(128, width - componentCount * columnWidth - 10);
-  return { rowHeight: Math.round(56 * scale), columnWidth, nameWidth };
+  const visibleColumnCount = Math.ceil((width - nameWidth) / columnWidth);
+  return { rowHeight: Math.round(56 * scale), columnWidth, nameWidth, visibleColumnCount };
 }
 
 function LabelCell({ title, caption, align }: { title: string; caption: string; align?: 'center' }) {
@@ -110,7 +111,7 @@ export function MarkGrid({ sheet, cellFocus, summary }: MarkGridProps) {
   const { students, components } = sheet;
   const styles = useStyles();
   const wide = useWide();
-  const { rowHeight, columnWidth, nameWidth } = useGridMetrics(components.length);
+  const { rowHeight, columnWidth, nameWidth, visibleColumnCount } = useGridMetrics(components.length);
   const { rowScrollerRef, columnScrollerRef, headerScrollerRef, ...viewport } = useGridViewport(
     { rowCount: students.length, columnCount: components.length, rowHeight, columnWidth },
     cellFocus,
@@ -118,6 +119,9 @@ export function MarkGrid({ sheet, cellFocus, summary }: MarkGridProps) {
   const mountedRows = students
     .map((student, index) => ({ student, top: index * rowHeight }))
     .filter((_, index) => viewport.isRowMounted(index));
+  // The columns beyond the right edge mount after the first paint.
+  const mountedColumnCount = useDeferredValue(components.length, visibleColumnCount);
+  const mountedComponents = components.slice(0, mountedColumnCount);
   const lockedCells = acceptsMarks(sheet) ? undefined : mergeSavedMarks(sheet, {});
 
   return (
@@ -144,7 +148,7 @@ export function MarkGrid({ sheet, cellFocus, summary }: MarkGridProps) {
             scrollEnabled={false}
             showsHorizontalScrollIndicator={false}
           >
-            {components.map(({ name, maxMarks }) => (
+            {mountedComponents.map(({ name, maxMarks }) => (
               <View key={name} style={{ width: columnWidth }}>
                 <LabelCell title={name} caption={`out of ${maxMarks}`} align="center" />
               </View>
@@ -173,7 +177,7 @@ export function MarkGrid({ sheet, cellFocus, summary }: MarkGridProps) {
             <CellRow
               key={student.id}
               student={student}
-              components={components}
+              components={mountedComponents}
               lockedCells={lockedCells}
               cellFocus={cellFocus}
               top={top}
