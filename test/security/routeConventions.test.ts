@@ -1,3 +1,4 @@
+import { waitForImports } from '@chalkline/server/modules/imports/runner';
 import { expect } from 'vitest';
 import { examples } from './examples';
 import { getEndpoint, getInputSchema } from './support/routeTable';
@@ -21,8 +22,11 @@ test('every signed-in POST repeated with its Idempotency-Key gives the first rep
     });
     let repeat;
     const first = await probeRequest(world, actor, buildKeyedRequest(), async () => {
+      // An import's background work also writes.
+      await waitForImports(world.server.core);
       const writeCount = countWrites();
       const { body } = await sendRequest(world, actor, buildKeyedRequest());
+      await waitForImports(world.server.core);
       repeat = { body, hasWritten: countWrites() > writeCount };
     });
     if (repeat?.body !== first.body || repeat.hasWritten) failures.push(example.route);
