@@ -1,86 +1,106 @@
 import { useState } from 'react';
-import { createSlot, listSlots, type Slot } from '@chalkline/domain/timetable';
-import { listPeople } from '@chalkline/domain/users';
+import { weekday } from '@chalkline/domain/dates';
+import { createSection } from '@chalkline/domain/sections';
+import { createSlot, listSlots, schoolDays, type Slot } from '@chalkline/domain/timetable';
 import { ChildSwitcher } from '@/components/students/ChildSwitcher';
 import { DayView } from '@/components/timetable/DayView';
+import { OwnerPicker } from '@/components/timetable/OwnerPicker';
 import { printTimetable } from '@/components/timetable/printTimetable';
-import type { TimetableOwner } from '@/components/timetable/slots';
 import { SlotSheet } from '@/components/timetable/SlotSheet';
+import { useOwnerOptions } from '@/components/timetable/useOwnerOptions';
 import { WeekGrid } from '@/components/timetable/WeekGrid';
 import { IconButton } from '@/components/ui/Button';
-import { Segments, type Option } from '@/components/ui/Choices';
+import { Segments } from '@/components/ui/Choices';
 import { Grid } from '@/components/ui/Layout';
 import { Screen } from '@/components/ui/Screen';
-import { Select } from '@/components/ui/Select';
 import { EmptyState, Loaded } from '@/components/ui/States';
 import { topics } from '@/constants/topics';
 import { useWide } from '@/contexts/appearance';
-import { useSections } from '@/hooks/useChoices';
-import { useInstitution, useProfile } from '@/hooks/useProfile';
-import { useAll, type Read } from '@/hooks/useRead';
-
-type OwnerOption = Option & { owner: TimetableOwner };
-
-const ownerLabels: Record<TimetableOwner, string> = { section: 'Section', teacher: 'Teacher' };
+import { useNav } from '@/hooks/useNav';
+import { useClock, useInstitution, useProfile } from '@/hooks/useProfile';
+import { useAll } from '@/hooks/useRead';
 
 const viewOptions = [
   { value: 'week', label: 'Week' },
   { value: 'day', label: 'Day' },
 ];
 
-/** The timetables that the user may open, their own first. */
-function useOwnerOptions(): Read<OwnerOption[]> {
-  const { user, family, student } = useProfile();
-  const sections = useSections();
-  const staff = useAll(listPeople, user.role === 'admin' && { role: 'staff' });
-  const toSectionOption = (value: string, label: string): OwnerOption => ({ owner: 'section', value, label });
-  const toTeacherOption = ({ id, name }: { id: string; name: string }): OwnerOption => ({
-    owner: 'teacher',
-    value: id,
-    label: name,
-  });
-  const sectionOptions = sections.data?.map(({ id, label }) => toSectionOption(id, label));
-
-  if (family)
-    return {
-      ...sections,
-      data: student?.sectionId ? [toSectionOption(student.sectionId, student.sectionLabel ?? '')] : [],
-    };
-  if (user.role === 'faculty')
-    return { ...sections, data: [toTeacherOption(user), ...(sectionOptions ?? [])] };
-  return {
-    ...sections,
-    data: sectionOptions && [...sectionOptions, ...(staff.data ?? []).map(toTeacherOption)],
-  };
+function NoSectionState() {
+  const { student, family, can } = useProfile();
+  const nav = useNav();
+  return (
+    <EmptyState
+      topic={topics.timetable}
+      message={
+        family ? `${student?.name ?? 'Your child'} is not in a section` : 'A timetable needs a section first'
+      }
+      action={can(createSection) && { label: 'Add sections', onPress: () => nav.go('Sections') }}
+    />
+  );
 }
 
 export default function TimetableScreen() {
-  const { user, can } = useProfile();
+  const { family, can } = useProfile();
   const institution = useInstitution();
   const wide = useWide();
-  const ownerOptions = useOwnerOptions();
+  const currentDay = weekday(useClock().today);
+  const ownersRead = useOwnerOptions();
   const [selectedId, setSelectedId] = useState<string>();
   const [view, setView] = useState('week');
+  const [day, setDay] = useState(schoolDays.includes(currentDay) ? currentDay : 1);
   const [editedSlot, setEditedSlot] = useState<Partial<Slot>>();
 
-  const selected = ownerOptions.data?.find(({ value }) => value === selectedId) ?? ownerOptions.data?.[0];
-  const owner = selected?.owner ?? 'section';
-  const filter = owner === 'section' ? { sectionId: selected?.value } : { teacherId: selected?.value };
+  const ownerOptions = ownersRead.data ?? [];
+  const selected = ownerOptions.find(({ value }) => value === selectedId) ?? ownerOptions[0];
+  const filter =
+    selected?.owner === 'teacher' ? { teacherId: selected.value } : { sectionId: selected?.value };
   const slotsRead = useAll(listSlots, selected !== undefined && filter);
-  const read: Read<Slot[]> = selected ? slotsRead : { ...ownerOptions, data: ownerOptions.data && [] };
-  const slots = read.data ?? [];
 
+  if (!selected) {
+    return (
+      <Screen>
+        <ChildSwitcher />
+        <Loaded read={ownersRead}>{() => <NoSectionState />}</Loaded>
+      </Screen>
+    );
+  }
+
+  const { owner } = selected;
+  const slots = slotsRead.data ?? [];
   const editSlot = can(createSlot)
     ? (slot: Partial<Slot>) => setEditedSlot({ ...filter, ...slot })
     : undefined;
-  const createAction = editSlot && { label: 'Add lesson', onPress: () => editSlot({}) };
-  const TimetableView = view === 'week' ? WeekGrid : DayView;
+  const createAction = editSlot && {
+    label: 'Add lesson',
+    onPress: () => editSlot(view === 'day' ? { day } : {}),
+  };
+
+  function revealSlot(slot: Slot) {
+    setSelectedId(owner === 'section' ? slot.sectionId : slot.teacherId);
+    setDay(slot.day);
+  }
+
+  function renderSlots() {
+    if (slots.length === 0) {
+      return (
+        <EmptyState
+          topic={topics.timetable}
+          message="No lessons in this timetable yet"
+          action={createAction}
+        />
+      );
+    }
+    return view === 'week' ? (
+      <WeekGrid slots={slots} owner={owner} onEdit={editSlot} />
+    ) : (
+      <DayView slots={slots} owner={owner} day={day} onDayChange={setDay} onEdit={editSlot} />
+    );
+  }
 
   return (
     <Screen
       createAction={createAction}
       headerActions={
-        selected &&
         slots.length > 0 && (
           <IconButton
             icon="print-outline"
@@ -92,46 +112,25 @@ export default function TimetableScreen() {
     >
       <ChildSwitcher />
       <Grid columnCount={wide ? 2 : 1}>
-        {user.role === 'faculty' && (
-          <Select
-            hideLabel
-            label="Timetable of"
-            options={ownerOptions.data ?? []}
-            value={selected?.value}
+        {!family && (
+          <OwnerPicker
+            options={ownerOptions}
+            loadFailed={ownersRead.error !== null}
+            value={selected.value}
             onChange={setSelectedId}
           />
         )}
-        {user.role === 'admin' && (
-          <Grid columnCount={2}>
-            {Object.entries(ownerLabels).map(([pickerOwner, label]) => (
-              <Select
-                key={pickerOwner}
-                hideLabel
-                label={label}
-                placeholder={`${label}…`}
-                options={ownerOptions.data?.filter((option) => option.owner === pickerOwner) ?? []}
-                value={selected?.value}
-                onChange={setSelectedId}
-              />
-            ))}
-          </Grid>
-        )}
         <Segments label="View" options={viewOptions} value={view} onChange={setView} />
       </Grid>
-      <Loaded read={read}>
-        {() =>
-          slots.length > 0 ? (
-            <TimetableView slots={slots} owner={owner} onEdit={editSlot} />
-          ) : (
-            <EmptyState
-              topic={topics.timetable}
-              message="No lessons in this timetable yet"
-              action={createAction}
-            />
-          )
-        }
-      </Loaded>
-      {editedSlot && <SlotSheet slot={editedSlot} onClose={() => setEditedSlot(undefined)} />}
+      <Loaded read={slotsRead}>{renderSlots}</Loaded>
+      {editedSlot && (
+        <SlotSheet
+          slot={editedSlot}
+          shownSlots={slots}
+          onSuccess={revealSlot}
+          onClose={() => setEditedSlot(undefined)}
+        />
+      )}
     </Screen>
   );
 }

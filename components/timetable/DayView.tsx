@@ -1,28 +1,61 @@
-import { useState } from 'react';
-import { dayName, weekday } from '@chalkline/domain/dates';
+import { dayName } from '@chalkline/domain/dates';
 import { schoolDays } from '@chalkline/domain/timetable';
+import { radius, touchSize } from '@/constants/theme';
 import { topics } from '@/constants/topics';
-import { useClock } from '@/hooks/useProfile';
+import { themedStyles, useColors } from '@/contexts/appearance';
 import { IconButton } from '../ui/Button';
 import { RowGroup } from '../ui/Card';
-import { Segments } from '../ui/Choices';
-import { Stack } from '../ui/Layout';
+import { Row, Stack } from '../ui/Layout';
 import { EmptyState } from '../ui/States';
+import { Text } from '../ui/Text';
+import { Touchable } from '../ui/Touchable';
 import { LessonRow } from './LessonRow';
 import { getSlotTone } from './slots';
 import type { TimetableViewProps } from './WeekGrid';
 
-const dayOptions = schoolDays.map((day) => ({ value: day, label: dayName(day).slice(0, 3) }));
+interface DayChoice {
+  day: number;
+  onDayChange(day: number): void;
+}
 
-export function DayView({ slots, owner, onEdit }: TimetableViewProps) {
-  const currentDay = weekday(useClock().today);
-  const [day, setDay] = useState(schoolDays.includes(currentDay) ? currentDay : 1);
+/** Narrower than Chips, so that the whole week fits a phone without scrolling. */
+function DayChips({ day: selectedDay, onDayChange }: DayChoice) {
+  const styles = useStyles();
+  const colors = useColors();
+  return (
+    <Row wrap gap={6} role="radiogroup" aria-label="Day of the week">
+      {schoolDays.map((day) => {
+        const selected = day === selectedDay;
+        return (
+          <Touchable
+            key={day}
+            role="radio"
+            label={dayName(day)}
+            aria-checked={selected}
+            onPress={() => onDayChange(day)}
+            style={[styles.chip, selected && styles.selectedChip]}
+          >
+            <Text weight="semibold" color={selected ? colors.onSolid : undefined}>
+              {dayName(day).slice(0, 3)}
+            </Text>
+          </Touchable>
+        );
+      })}
+    </Row>
+  );
+}
+
+export function DayView({ slots, owner, day, onDayChange, onEdit }: TimetableViewProps & DayChoice) {
   const daySlots = slots.filter((slot) => slot.day === day);
   return (
     <>
-      <Segments label="Day of the week" options={dayOptions} value={day} onChange={setDay} />
+      <DayChips day={day} onDayChange={onDayChange} />
       {daySlots.length === 0 && (
-        <EmptyState topic={topics.timetable} message={`No lessons on ${dayName(day)}`} />
+        <EmptyState
+          topic={topics.timetable}
+          message={`No lessons on ${dayName(day)}`}
+          action={onEdit && { label: 'Add lesson', onPress: () => onEdit({ day }) }}
+        />
       )}
       <Stack gap={8}>
         {daySlots.map((slot) => (
@@ -47,3 +80,19 @@ export function DayView({ slots, owner, onEdit }: TimetableViewProps) {
     </>
   );
 }
+
+const useStyles = themedStyles((colors) => ({
+  chip: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    minWidth: touchSize,
+    minHeight: touchSize,
+    paddingHorizontal: 6,
+    borderWidth: 1,
+    borderRadius: radius.sheet,
+    borderColor: colors.border,
+    backgroundColor: colors.card,
+  },
+  selectedChip: { borderColor: colors.solid, backgroundColor: colors.solid },
+}));

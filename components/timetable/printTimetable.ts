@@ -1,17 +1,39 @@
-import { dayName } from '@chalkline/domain/dates';
+import { dayName, formatTime } from '@chalkline/domain/dates';
 import type { Institution } from '@chalkline/domain/institutions';
 import { schoolDays, type Slot } from '@chalkline/domain/timetable';
-import { dotted } from '@chalkline/domain/words';
 import { printDocument } from '@/services/printing/document';
 import { html } from '@/utils/html';
 import {
+  findBellTime,
   findSlotsAt,
-  formatPeriodStart,
   getSlotDetails,
   getSlotTitle,
   listPeriods,
   type TimetableOwner,
 } from './slots';
+
+const css = html`<style>
+  table {
+    table-layout: fixed;
+    font-size: 9pt;
+  }
+  th,
+  td {
+    padding: 6pt 4pt;
+  }
+  th:first-child {
+    width: 46pt;
+  }
+  table .muted {
+    font-size: 8pt;
+    font-weight: normal;
+  }
+  .lesson + .lesson {
+    margin-top: 6pt;
+  }
+</style>`;
+
+const renderDetail = (text: string) => html`<div class="muted">${text}</div>`;
 
 export function printTimetable(
   institution: Institution,
@@ -21,23 +43,28 @@ export function printTimetable(
 ) {
   const title = `Timetable – ${ownerName}`;
   const renderSlot = (slot: Slot) =>
-    html`<b>${getSlotTitle(slot)}</b>
-      <div class="muted">${dotted(...getSlotDetails(slot, owner))}</div>`;
-  const renderPeriod = (period: number) =>
-    html`<tr>
-      <th>
-        Period ${period}
-        <div class="muted">${formatPeriodStart(institution, period)}</div>
-      </th>
+    html`<div class="lesson">
+      <b>${getSlotTitle(slot)}</b>${getSlotDetails(slot, owner).map(renderDetail)}
+    </div>`;
+
+  function renderPeriod(period: number) {
+    const bellTime = findBellTime(institution, period);
+    const times = bellTime ? [formatTime(bellTime.start), `to ${formatTime(bellTime.end)}`] : [];
+    return html`<tr>
+      <th>Period ${period}${times.map(renderDetail)}</th>
       ${schoolDays.map((day) => html`<td>${findSlotsAt(slots, day, period).map(renderSlot)}</td>`)}
     </tr>`;
+  }
+
   const page = html`<h2>${title}</h2>
-    <table style="font-size: 9pt">
-      <tr>
-        <th></th>
-        ${schoolDays.map((day) => html`<th>${dayName(day)}</th>`)}
-      </tr>
+    <table>
+      <thead>
+        <tr>
+          <th></th>
+          ${schoolDays.map((day) => html`<th>${dayName(day)}</th>`)}
+        </tr>
+      </thead>
       ${listPeriods(slots).map(renderPeriod)}
     </table>`;
-  return printDocument(institution, { title, pages: [page] });
+  return printDocument(institution, { title, pages: [page], css });
 }
