@@ -1,6 +1,7 @@
-import { formatDay, formatShortDate } from '@chalkline/domain/dates';
+import { formatDay } from '@chalkline/domain/dates';
 import { deleteDiaryEntry, markSeen, type DiaryEntry } from '@chalkline/domain/diary';
 import { dotted } from '@chalkline/domain/words';
+import { themedStyles } from '@/contexts/appearance';
 import { useNav } from '@/hooks/useNav';
 import { useProfile } from '@/hooks/useProfile';
 import { Attachments } from '../files/Attachments';
@@ -10,28 +11,15 @@ import { Button, IconButton } from '../ui/Button';
 import { Card } from '../ui/Card';
 import { Row, Stack } from '../ui/Layout';
 import { Text } from '../ui/Text';
+import { getDueBadge } from './dueBadge';
 import { seenBadge } from './ReadersSheet';
 
-interface DiaryCardProps {
+interface EntryProps {
   entry: DiaryEntry;
   onShowReaders(): void;
 }
 
-function SeenControl({ entry, studentId }: { entry: DiaryEntry; studentId: string }) {
-  if (entry.seenBy.includes(studentId)) return <Badge {...seenBadge} />;
-  return (
-    <ActionButton
-      variant="secondary"
-      icon="checkmark"
-      label="Mark as seen"
-      endpoint={markSeen}
-      input={{ id: entry.id, studentId }}
-      successMessage="Marked as seen"
-    />
-  );
-}
-
-function StaffControls({ entry: { id, title, authorId, seenCount }, onShowReaders }: DiaryCardProps) {
+function StaffControls({ entry: { id, title, authorId, seenCount }, onShowReaders }: EntryProps) {
   const { user } = useProfile();
   const nav = useNav();
   const isAuthor = authorId === user.id;
@@ -61,10 +49,13 @@ function StaffControls({ entry: { id, title, authorId, seenCount }, onShowReader
   );
 }
 
-export function DiaryCard({ entry, onShowReaders }: DiaryCardProps) {
+export function DiaryCard({ entry, today, onShowReaders }: EntryProps & { today: string }) {
+  const styles = useStyles();
   const { student } = useProfile();
+  const isSeen = student !== undefined && entry.seenBy.includes(student.id);
+  const isUnseen = student !== undefined && !isSeen;
   return (
-    <Card>
+    <Card style={isUnseen && styles.unseen}>
       <Stack gap={4}>
         <Text variant="caption" muted>
           {dotted(formatDay(entry.date), !student && entry.sectionLabel, entry.authorName)}
@@ -74,15 +65,27 @@ export function DiaryCard({ entry, onShowReaders }: DiaryCardProps) {
         </Text>
         {entry.body ? <Text selectable>{entry.body}</Text> : null}
       </Stack>
-      {entry.dueDate ? (
-        <Badge tone="warning" icon="alarm" label={`Due ${formatShortDate(entry.dueDate)}`} />
-      ) : null}
       {entry.attachmentUrl ? <Attachments urls={[entry.attachmentUrl]} /> : null}
-      {student ? (
-        <SeenControl key={entry.id} entry={entry} studentId={student.id} />
-      ) : (
-        <StaffControls key={entry.id} entry={entry} onShowReaders={onShowReaders} />
+      {(entry.dueDate !== null || isSeen) && (
+        <Row wrap>
+          {entry.dueDate !== null && <Badge {...getDueBadge(entry.dueDate, today)} />}
+          {isSeen && <Badge {...seenBadge} />}
+        </Row>
       )}
+      {isUnseen && (
+        <ActionButton
+          key={entry.id}
+          variant="secondary"
+          icon="checkmark"
+          label="Mark as seen"
+          endpoint={markSeen}
+          input={{ id: entry.id, studentId: student.id }}
+          successMessage="Marked as seen"
+        />
+      )}
+      {!student && <StaffControls key={entry.id} entry={entry} onShowReaders={onShowReaders} />}
     </Card>
   );
 }
+
+const useStyles = themedStyles((colors) => ({ unseen: { borderColor: colors.fill.primary } }));

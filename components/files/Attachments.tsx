@@ -9,6 +9,9 @@ export const attachmentTopic: Topic = { icon: 'document-attach', tone: 'neutral'
 
 const openAttachment = async (url: string) => openFile(fileNameOf(url), await download(url));
 
+/** Adds a zero-width space after each underscore, so that a long name can wrap there. */
+const addBreakPoints = (fileName: string) => fileName.replaceAll('_', '_\u200b');
+
 export function Attachments({ urls }: { urls: string[] }) {
   if (urls.length === 0) return null;
   return (
@@ -19,7 +22,8 @@ export function Attachments({ urls }: { urls: string[] }) {
           compact
           variant="secondary"
           icon="download-outline"
-          label={fileNameOf(url)}
+          label={addBreakPoints(fileNameOf(url))}
+          accessibilityLabel={fileNameOf(url)}
           onPress={() => openAttachment(url)}
         />
       ))}

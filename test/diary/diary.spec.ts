@@ -3,9 +3,12 @@ import { createDiaryEntry, listDiary } from '@chalkline/domain/diary';
 import { recordLeaving } from '@chalkline/domain/leaving';
 import { assignTeacher } from '@chalkline/domain/sections';
 import { expect } from '@playwright/test';
+import { findOverflowingText } from '../screens/checks';
 import { fillFields, getButton, getField, getVisibleText, pressButton, test } from '../support/browserTest';
 
 const entryFields = { Section: 'Class 5 A', Title: 'Fractions' };
+
+const fileName = 'अभ्यास_on_fractions_and_decimals_for_the_first_term.txt';
 
 test('a draft queued offline is sent with its attachment on reconnection', async ({ school, signInAs }) => {
   const page = await signInAs(school.teacher, 'diary');
@@ -15,15 +18,16 @@ test('a draft queued offline is sent with its attachment on reconnection', async
   await pressButton(page, 'Attach a file');
   await (
     await fileChooser
-  ).setFiles({ name: 'अभ्यास.txt', mimeType: 'text/plain', buffer: Buffer.from('Question 1') });
+  ).setFiles({ name: fileName, mimeType: 'text/plain', buffer: Buffer.from('Question 1') });
   await page.context().setOffline(true);
   await pressButton(page, 'Post');
   await expect(getVisibleText(page, 'Waiting to send')).toBeVisible();
 
   await page.context().setOffline(false);
   const download = page.waitForEvent('download');
-  await pressButton(page, 'अभ्यास.txt');
+  await pressButton(page, fileName);
 
+  expect(await findOverflowingText(page)).toEqual([]);
   expect(readFileSync(await (await download).path(), 'utf8')).toBe('Question 1');
 });
 

@@ -54,10 +54,12 @@ export default function DiaryScreen({ date }: { date?: string }) {
               label={formatWeek(today, weekOffset)}
               onStep={(delta) => setWeekOffset(weekOffset + delta)}
             />
-            <DiaryDrafts />
+            {!family && <DiaryDrafts />}
           </>
         }
-        renderCard={(entry) => <DiaryCard entry={entry} onShowReaders={() => setReadersEntry(entry)} />}
+        renderCard={(entry) => (
+          <DiaryCard entry={entry} today={today} onShowReaders={() => setReadersEntry(entry)} />
+        )}
       />
       {readersEntry && <ReadersSheet entry={readersEntry} onClose={() => setReadersEntry(undefined)} />}
     </Screen>

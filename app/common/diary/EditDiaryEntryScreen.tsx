@@ -3,6 +3,7 @@ import { DiaryFields } from '@/components/diary/DiaryFields';
 import { FormScreen } from '@/components/form/Form';
 import { useForm } from '@/components/form/useForm';
 import { LoadedScreen } from '@/components/ui/Screen';
+import { Text } from '@/components/ui/Text';
 import { useNav } from '@/hooks/useNav';
 import { useRead } from '@/hooks/useRead';
 
@@ -16,6 +17,7 @@ function EditDiaryEntryForm({ entry }: { entry: DiaryEntry }) {
   });
   return (
     <FormScreen form={form}>
+      <Text muted>Posted to {entry.sectionLabel}</Text>
       <DiaryFields />
     </FormScreen>
   );
