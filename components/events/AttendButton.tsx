@@ -1,27 +1,39 @@
 import { attendEvent, type EventSummary } from '@chalkline/domain/events/events';
 import { useClock } from '@/hooks/useProfile';
 import { ActionButton } from '../form/ActionButton';
-import { Badge } from '../ui/Badge';
-import { Row } from '../ui/Layout';
+import type { BadgeProps } from '../ui/Badge';
 
-/** Marks or undoes attending, until the event is over. */
-export function AttendButton({ event: { id, title, attending, localEnd } }: { event: EventSummary }) {
+const endedBadge: BadgeProps = { label: 'Ended', tone: 'neutral', icon: 'time-outline' };
+const attendingBadge: BadgeProps = { label: 'Attending', tone: 'success', icon: 'checkmark-circle' };
+
+export function useEventStatus({ attending, localEnd }: EventSummary) {
   const { today, time } = useClock();
-  if (localEnd < `${today}T${time}`) return <Badge label="Ended" tone="neutral" icon="time-outline" />;
-  return (
-    <Row wrap>
-      {attending && <Badge label="Attending" tone="success" icon="checkmark-circle" />}
-      <ActionButton
-        key={`${id} ${attending}`}
-        compact
-        variant={attending ? 'text' : 'secondary'}
-        icon={attending ? undefined : 'add'}
-        label={attending ? 'Undo' : 'Attend'}
-        accessibilityLabel={attending ? `Undo attending ${title}` : `Attend ${title}`}
-        endpoint={attendEvent}
-        input={{ id, attending: !attending }}
-        successMessage={attending ? 'You are no longer attending' : 'You are attending'}
-      />
-    </Row>
+  const ended = localEnd < `${today}T${time}`;
+  return { ended, badge: ended ? endedBadge : attending && attendingBadge };
+}
+
+/** Marks or undoes attending. `compact` is for a card in a list. */
+export function AttendButton({ event, compact }: { event: EventSummary; compact?: boolean }) {
+  const { id, title, attending } = event;
+  const request = { compact, endpoint: attendEvent, input: { id, attending: !attending } };
+  return attending ? (
+    <ActionButton
+      key={`undo ${id}`}
+      {...request}
+      variant={compact ? 'text' : 'secondary'}
+      label="Undo"
+      accessibilityLabel={`Undo attending ${title}`}
+      successMessage="You are no longer attending"
+    />
+  ) : (
+    <ActionButton
+      key={id}
+      {...request}
+      variant={compact ? 'secondary' : 'primary'}
+      icon="add"
+      label="Attend"
+      accessibilityLabel={`Attend ${title}`}
+      successMessage="You are attending"
+    />
   );
 }

@@ -6,12 +6,13 @@ import { radius, tint } from '@/constants/theme';
 import { topics } from '@/constants/topics';
 import { themedStyles } from '@/contexts/appearance';
 import { useNav } from '@/hooks/useNav';
+import { Badge } from '../ui/Badge';
 import { Card } from '../ui/Card';
 import { Icon } from '../ui/Icon';
 import { Row, Stack } from '../ui/Layout';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
-import { AttendButton } from './AttendButton';
+import { AttendButton, useEventStatus } from './AttendButton';
 
 const { tone } = topics.events;
 
@@ -20,6 +21,7 @@ export function EventCard({ event }: { event: EventSummary }) {
   const nav = useNav();
   const { id, title, venue, localStart } = event;
   const period = formatEventPeriod(event);
+  const { ended, badge } = useEventStatus(event);
   return (
     <Card style={styles.card}>
       <Touchable label={`${title}, ${period}`} onPress={() => nav.go('Event', { id })} style={styles.summary}>
@@ -40,12 +42,13 @@ export function EventCard({ event }: { event: EventSummary }) {
           </Text>
         </Stack>
       </Touchable>
-      <Row gap={6}>
+      <Row wrap gap={6}>
         {venue ? <Icon name="location-outline" size={16} /> : null}
-        <Stack grow>
-          <Text muted>{venue}</Text>
-        </Stack>
-        <AttendButton event={event} />
+        <Text muted numberOfLines={1} style={styles.venue}>
+          {venue}
+        </Text>
+        {badge && <Badge {...badge} />}
+        {!ended && <AttendButton compact event={event} />}
       </Row>
     </Card>
   );
@@ -54,6 +57,7 @@ export function EventCard({ event }: { event: EventSummary }) {
 const useStyles = themedStyles((colors) => ({
   card: { gap: 8, paddingBottom: 12 },
   summary: { flexDirection: 'row', alignItems: 'center', gap: 12 },
+  venue: { flex: 1, minWidth: 96 },
   dateTile: {
     alignItems: 'center',
     minWidth: 52,

@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { useFormField, TextField } from '../form/fields';
 import { AudienceField } from '../messages/AudienceField';
 import { DateInput } from '../ui/DateInput';
@@ -35,22 +36,36 @@ function DateTimeInput({ label, value, error, onChange }: DateTimeInputProps) {
   );
 }
 
+/** Reads a wall-clock time as UTC, which has no daylight saving. NaN while the date or time is empty. */
+const parseWallClock = (value?: string | null) => Date.parse(`${value}:00Z`);
+
 export function EventFields() {
   const start = useFormField<string>('start');
   const end = useFormField<string>('end');
+  // Kept in state, because the start is incomplete while it is being typed.
+  const [durationMs, setDurationMs] = useState(parseWallClock(end.value) - parseWallClock(start.value));
 
   function changeStart(date: string, time: string) {
-    const [endDate, endTime] = end.value?.split('T') ?? [];
-    // A one-day event stays a one-day event.
-    if (start.value?.startsWith(`${endDate}T`)) end.setValue(`${date}T${endTime}`);
     start.setValue(`${date}T${time}`);
+    const startMs = parseWallClock(`${date}T${time}`);
+    if (Number.isNaN(startMs)) return;
+    const endMs = parseWallClock(end.value);
+    // The end follows the start to another day, or when the start overtakes it.
+    const movesEnd = durationMs >= 0 && (!start.value?.startsWith(date) || startMs >= endMs);
+    if (movesEnd) end.setValue(new Date(startMs + durationMs).toISOString().slice(0, 16));
+    else setDurationMs(endMs - startMs);
+  }
+
+  function changeEnd(date: string, time: string) {
+    setDurationMs(parseWallClock(`${date}T${time}`) - parseWallClock(start.value));
+    end.setValue(`${date}T${time}`);
   }
 
   return (
     <>
       <TextField name="title" label="Title" />
       <DateTimeInput label="Start" {...start} onChange={changeStart} />
-      <DateTimeInput label="End" {...end} onChange={(date, time) => end.setValue(`${date}T${time}`)} />
+      <DateTimeInput label="End" {...end} onChange={changeEnd} />
       <TextField optional name="venue" label="Venue" icon="location-outline" />
       <AudienceField label="Audience" />
       <TextField optional multiline name="description" label="Details" />

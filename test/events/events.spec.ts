@@ -1,7 +1,7 @@
 import { readFile } from 'node:fs/promises';
 import { createEvent } from '@chalkline/domain/events/events';
 import { expect } from '@playwright/test';
-import { fillFields, getVisibleText, pressButton, test } from '../support/browserTest';
+import { fillFields, getField, getVisibleText, pressButton, test } from '../support/browserTest';
 
 test('a parent attends the event that the office created, and is listed', async ({ school, signInAs }) => {
   const { parent } = await school.enrolStudent();
@@ -14,7 +14,8 @@ test('a parent attends the event that the office created, and is listed', async 
     'Add a class or group': 'Class 5 A',
   });
   await pressButton(adminPage, 'Save');
-  await expect(getVisibleText(adminPage, '15 Jul 2026, 1:00 pm')).toBeVisible();
+  await expect(getVisibleText(adminPage, 'Wednesday, 15 Jul 2026')).toBeVisible();
+  await expect(getVisibleText(adminPage, '9:00 am – 1:00 pm')).toBeVisible();
 
   const parentPage = await signInAs(parent);
   await pressButton(parentPage, 'Attend Sports day');
@@ -22,6 +23,16 @@ test('a parent attends the event that the office created, and is listed', async 
 
   await pressButton(adminPage, /^Attendees/);
   await expect(getVisibleText(adminPage, 'Parent of Sam Student')).toBeVisible();
+});
+
+test('the end of an event moves only when the start overtakes it', async ({ school, signInAs }) => {
+  const page = await signInAs(school.admin, 'events/new');
+
+  await fillFields(page, { 'Start time': '08:00' });
+  await expect(getField(page, 'End time')).toHaveValue('10:00');
+
+  await fillFields(page, { 'Start time': '14:30' });
+  await expect(getField(page, 'End time')).toHaveValue('16:30');
 });
 
 test('"Add to calendar" gives an .ics file', async ({ school, signInAs }) => {
