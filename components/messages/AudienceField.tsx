@@ -5,7 +5,8 @@ import { useSections } from '@/hooks/useChoices';
 import { useInstitution, useProfile } from '@/hooks/useProfile';
 import { useFormField } from '../form/fields';
 import { SheetButton } from '../form/Form';
-import { Chip, type Option } from '../ui/Choices';
+import { Button } from '../ui/Button';
+import type { Option } from '../ui/Choices';
 import { Labeled } from '../ui/Input';
 import { Row, Stack } from '../ui/Layout';
 import { Select } from '../ui/Select';
@@ -30,10 +31,12 @@ export function AudienceField({ label }: { label: string }) {
   const audience = value ?? [];
   const { preview, error: previewError } = useAudiencePreview(audience);
   const [chosenLabels, setChosenLabels] = useState<Record<string, string>>({});
+  const sectionsRead = useSections();
+  const sectionsError = sectionsRead.error && !sectionsRead.data ? 'Could not load the classes' : undefined;
   const groupOptions = [
     ...(user.role === 'admin' ? [{ value: 'all', label: 'Everyone' }] : []),
     { value: 'staff', label: 'All staff' },
-    ...getSectionOptions(useSections().data ?? [], currentYear),
+    ...getSectionOptions(sectionsRead.data ?? [], currentYear),
   ];
 
   function addEntry(option: Option) {
@@ -47,7 +50,7 @@ export function AudienceField({ label }: { label: string }) {
   return (
     <Labeled
       label={label}
-      error={error ?? previewError?.message}
+      error={error ?? previewError?.message ?? sectionsError}
       hint={preview && `Reaches ${counted(preview.recipientCount, 'person', 'people')}`}
     >
       <Row>
@@ -78,11 +81,12 @@ export function AudienceField({ label }: { label: string }) {
       {audience.length > 0 && (
         <Row wrap role="group" aria-label={label}>
           {audience.map((entry) => (
-            <Chip
+            <Button
               key={entry}
-              selected
-              role="checkbox"
+              compact
+              icon="close"
               label={getEntryLabel(entry)}
+              accessibilityLabel={`Remove ${getEntryLabel(entry)}`}
               onPress={() => setValue(audience.filter((other) => other !== entry))}
             />
           ))}

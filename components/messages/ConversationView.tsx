@@ -1,8 +1,10 @@
 import { useEffect, useRef } from 'react';
 import { ScrollView } from 'react-native';
 import type { Message } from '@chalkline/domain/messages/messages';
+import { useProfile } from '@/hooks/useProfile';
 import { Button } from '../ui/Button';
 import { contentStyles } from '../ui/Screen';
+import { Text } from '../ui/Text';
 import { MessageCard } from './MessageCard';
 import { ReplyBubble } from './ReplyBubble';
 
@@ -18,6 +20,8 @@ export function ConversationView({ firstMessage, replies, onLoadEarlier }: Conve
   const scrollView = useRef<ScrollView>(null);
   const followsLatest = useRef(false);
   const latestReplyId = replies[0]?.id;
+  const { user } = useProfile();
+  const isReceivedAnnouncement = firstMessage.kind === 'announcement' && firstMessage.senderId !== user.id;
 
   useEffect(() => {
     followsLatest.current = latestReplyId !== undefined;
@@ -42,6 +46,11 @@ export function ConversationView({ firstMessage, replies, onLoadEarlier }: Conve
       onContentSizeChange={scrollToLatest}
     >
       <MessageCard message={firstMessage} />
+      {isReceivedAnnouncement && (
+        <Text variant="caption" muted align="center">
+          Only {firstMessage.senderName} sees your replies
+        </Text>
+      )}
       {onLoadEarlier && <Button compact variant="text" label="Show earlier replies" onPress={loadEarlier} />}
       {[...replies].reverse().map((reply) => (
         <ReplyBubble key={reply.id} message={reply} />

@@ -11,17 +11,21 @@ import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
 import { IconCircle } from '../ui/Icon';
 import { Row, Stack } from '../ui/Layout';
+import { Loaded } from '../ui/States';
 import { Text } from '../ui/Text';
-import { DeliverySummary } from './DeliverySummary';
+import { DeliverySummary, useDelivery } from './DeliverySummary';
 import { getDisplayBody, topicsByKind } from './presentation';
 
 function SenderControls({ message: { id, withdrawn } }: { message: Message }) {
   const styles = useStyles();
   const nav = useNav();
+  const deliveryRead = useDelivery(id);
   return (
     <>
       <View style={styles.divider} />
-      <DeliverySummary messageId={id} />
+      <Loaded read={deliveryRead}>
+        {(delivery) => <DeliverySummary messageId={id} delivery={delivery} />}
+      </Loaded>
       <Row wrap>
         <Button
           compact
@@ -55,6 +59,7 @@ function SenderControls({ message: { id, withdrawn } }: { message: Message }) {
 
 /** The first message of a thread. */
 export function MessageCard({ message }: { message: Message }) {
+  const styles = useStyles();
   const { user } = useProfile();
   const { kind, subject, link, withdrawn } = message;
   const isOwn = message.senderId === user.id;
@@ -70,16 +75,18 @@ export function MessageCard({ message }: { message: Message }) {
               To {message.audienceLabel}
             </Text>
           )}
-          <Text variant="caption" muted>
-            {formatLocalTime(message.localSentAt)}
-          </Text>
         </Stack>
-        {!isOwn && message.read && <Badge label="Read" tone="success" icon="checkmark-done" />}
       </Row>
       {subject ? <Text variant="title">{subject}</Text> : null}
       <Text selectable variant="large" muted={withdrawn}>
         {getDisplayBody(message)}
       </Text>
+      <Row wrap style={styles.footer}>
+        <Text variant="caption" muted>
+          {formatLocalTime(message.localSentAt)}
+        </Text>
+        {!isOwn && message.read && <Badge label="Read" tone="success" icon="checkmark-done" />}
+      </Row>
       {linkTarget && (
         <Button
           label={`Open ${linkTarget.title.toLowerCase()}`}
@@ -91,4 +98,7 @@ export function MessageCard({ message }: { message: Message }) {
   );
 }
 
-const useStyles = themedStyles((colors) => ({ divider: { height: 1, backgroundColor: colors.border } }));
+const useStyles = themedStyles((colors) => ({
+  divider: { height: 1, backgroundColor: colors.border },
+  footer: { justifyContent: 'space-between' },
+}));

@@ -1,4 +1,4 @@
-import { StyleSheet } from 'react-native';
+import { Platform, StyleSheet } from 'react-native';
 import { replyToMessage } from '@chalkline/domain/messages/messages';
 import { useLeaveGuard } from '@/hooks/useLeaveGuard';
 import { TextField } from '../form/fields';
@@ -9,12 +9,11 @@ import { Row, Stack } from '../ui/Layout';
 
 interface ReplyBoxProps {
   messageId: string;
-  recipientName: string;
   /** Remount the box here, to clear it. */
   onSent(): void;
 }
 
-export function ReplyBox({ messageId, recipientName, onSent }: ReplyBoxProps) {
+export function ReplyBox({ messageId, onSent }: ReplyBoxProps) {
   const form = useForm({
     endpoint: replyToMessage,
     initialValues: { id: messageId, body: '' },
@@ -34,7 +33,7 @@ export function ReplyBox({ messageId, recipientName, onSent }: ReplyBoxProps) {
               hideLabel
               name="body"
               label="Reply"
-              placeholder={`Reply to ${recipientName}`}
+              placeholder="Write a reply"
               style={styles.input}
             />
           </Form>
@@ -52,4 +51,7 @@ export function ReplyBox({ messageId, recipientName, onSent }: ReplyBoxProps) {
   );
 }
 
-const styles = StyleSheet.create({ input: { minHeight: 46, maxHeight: 140 } });
+const styles = StyleSheet.create({
+  // A phone's multiline input grows with its text by default; a browser's needs `fieldSizing`.
+  input: { minHeight: 46, maxHeight: 140, ...Platform.select({ web: { fieldSizing: 'content' } }) },
+});

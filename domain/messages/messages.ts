@@ -148,6 +148,8 @@ const recipient = z.object({
   id: z.string(),
   name: z.string(),
   role: z.enum(roles),
+  /** Tells namesakes apart: a student's section and number, a parent's children, or a post. */
+  detail: z.string().nullable(),
   localReadAt: z.string().nullable(),
   /** Null for a channel that the sender did not ask for. */
   sms: copy.nullable(),

@@ -1,5 +1,6 @@
 import { getHome } from '@chalkline/domain/home';
 import * as api from '@chalkline/domain/messages/messages';
+import { moveStudent } from '@chalkline/domain/students';
 import { scopedTo } from '@chalkline/server/modules/institutions/records';
 import { sendNotice } from '@chalkline/server/modules/messages/notices';
 import { expect } from 'vitest';
@@ -41,6 +42,39 @@ test('only the sender sees who has read a message', async ({
     { id: parent.user.id, localReadAt: '2026-07-01T10:00:00' },
   ]);
   expect((await otherParent.call(api.getMessage, { id })).readBy).toEqual([]);
+});
+
+test("the recipients list names a parent's children only where the sender teaches them", async ({
+  school,
+}) => {
+  const otherSection = await school.addSection('Class 6', 'A');
+  const { guardianPhone } = await school.enrolStudent();
+  await school.enrolStudent({ name: 'Sid Sibling', guardianPhone, sectionId: otherSection.id });
+  const { id } = await school.teacher.call(api.sendMessage, {
+    audience: [`section:${school.section.id}`],
+    body: 'Bring lunch',
+  });
+
+  const { items } = await school.teacher.call(api.listRecipients, { id });
+
+  expect(items.find(({ role }) => role === 'parent').detail).toBe('Parent of Sam Student');
+});
+
+test('the recipients list hides the new section of a student who moved away from the sender', async ({
+  school,
+}) => {
+  const otherSection = await school.addSection('Class 6', 'A');
+  const student = await school.enrolStudent();
+  const { id } = await school.teacher.call(api.sendMessage, {
+    audience: [`user:${student.client.user.id}`],
+    body: 'Bring lunch',
+  });
+  const getDetail = async () => (await school.teacher.call(api.listRecipients, { id })).items[0].detail;
+  expect(await getDetail()).toBe(`Class 5 A · No. ${student.admissionNo}`);
+
+  await school.admin.call(moveStudent, { id: student.id, sectionId: otherSection.id });
+
+  expect(await getDetail()).toBeNull();
 });
 
 test('a member of staff who received a message cannot list its recipients', async ({ school }) => {

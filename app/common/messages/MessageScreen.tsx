@@ -36,12 +36,7 @@ export default function MessageScreen({ id }: { id: string }) {
           title={replyToName ?? capitalised(firstMessage.kind)}
           footer={
             replyToName !== null && (
-              <ReplyBox
-                key={sentCount}
-                messageId={id}
-                recipientName={replyToName}
-                onSent={() => setSentCount(sentCount + 1)}
-              />
+              <ReplyBox key={sentCount} messageId={id} onSent={() => setSentCount(sentCount + 1)} />
             )
           }
         >

@@ -9,6 +9,8 @@ import type {
 import type { Member } from '../../context';
 import { page } from '../../http/paging';
 import { localTime } from '../../time';
+import { maySeeStudent } from '../students/scope';
+import { buildPersonDetailSql } from '../users/records';
 import { channelSql } from './copies';
 import { getSentMessage } from './mailbox';
 
@@ -34,6 +36,11 @@ function buildCopyColumn(channel: CopyChannel): string {
       WHEN EXISTS (SELECT 1 FROM pendingCopies WHERE messageKey = @key) THEN 'About to be queued' END))`;
 }
 
+/** NULL for a student whom the sender no longer teaches. */
+const buildDetailColumn = (ctx: Member) =>
+  `iif(u.role <> 'student' OR EXISTS (SELECT 1 FROM students s WHERE s.userId = u.id AND ${maySeeStudent(ctx)}),
+    ${buildPersonDetailSql(maySeeStudent(ctx))}, NULL)`;
+
 const conditionsByFilter: Record<RecipientFilter, string> = {
   read: 'x.readAtMs IS NOT NULL',
   unread: 'x.readAtMs IS NULL',
@@ -54,10 +61,11 @@ export function listMessageRecipients(ctx: Member, query: Checked<typeof listRec
   const selectCopy = (channel: CopyChannel) =>
     channels.includes(channel) ? buildCopyColumn(channel) : 'NULL';
   const rows = ctx.db.all<Omit<Recipient, 'localReadAt'> & { readAtMs: number | null }>(
-    `SELECT u.id, u.name, u.role, x.readAtMs, ${selectCopy('sms')} AS "sms:json", ${selectCopy('email')} AS "email:json"
+    `SELECT u.id, u.name, u.role, ${buildDetailColumn(ctx)} AS detail, x.readAtMs,
+       ${selectCopy('sms')} AS "sms:json", ${selectCopy('email')} AS "email:json"
      FROM json_each(@userKeys) keys CROSS JOIN users u ON u.searchId = keys.value
      CROSS JOIN mailboxEntries x ON x.userKey = u.searchId AND x.messageKey = @key ORDER BY keys.key`,
-    { id, key, userKeys: JSON.stringify(items.map(({ userKey }) => userKey)) },
+    { id, key, me: ctx.user.id, userKeys: JSON.stringify(items.map(({ userKey }) => userKey)) },
   );
   return {
     items: rows.map((row) => ({
