@@ -1,16 +1,22 @@
-import { formatDate } from '@chalkline/domain/dates';
+import { useState } from 'react';
 import type { Book } from '@chalkline/domain/library/books';
 import { createHold, type Hold } from '@chalkline/domain/library/holds';
+import type { Loan } from '@chalkline/domain/library/loans';
 import { holdHours } from '@chalkline/domain/library/rules';
 import { useOnline } from '@/hooks/useOnline';
 import { ActionButton } from '../form/ActionButton';
 import { ChildSwitcher } from '../students/ChildSwitcher';
 import { Banner } from '../ui/Banner';
+import { RowGroup } from '../ui/Card';
+import { ListRow } from '../ui/ListRow';
 import { Screen } from '../ui/Screen';
+import { Loaded } from '../ui/States';
 import { Text } from '../ui/Text';
 import { describeHoldTiming, getHoldBadge } from './badges';
 import { BookSummary } from './BookSummary';
 import { CancelHoldButton } from './CancelHoldButton';
+import { LoanSheet } from './LoanSheet';
+import { useLoanRow } from './useLoanRow';
 import { useOwnAccount } from './useOwnAccount';
 
 const noticePromise = 'You get a message when a copy is ready.';
@@ -24,6 +30,23 @@ function HoldBanner({ hold }: { hold: Hold }) {
   );
 }
 
+function OpenLoanRow({ loan }: { loan: Loan }) {
+  const getLoanRow = useLoanRow();
+  const [sheetOpen, setSheetOpen] = useState(false);
+  return (
+    <>
+      <RowGroup>
+        <ListRow
+          {...getLoanRow(loan)}
+          title={`On loan to ${loan.borrowerName}`}
+          onPress={() => setSheetOpen(true)}
+        />
+      </RowGroup>
+      {sheetOpen && <LoanSheet loan={loan} onClose={() => setSheetOpen(false)} />}
+    </>
+  );
+}
+
 function explainHold({ available }: Book, online: boolean): string {
   if (!online) return 'Placing a hold needs a connection.';
   return available > 0
@@ -32,7 +55,8 @@ function explainHold({ available }: Book, online: boolean): string {
 }
 
 export function BorrowerBookView({ book }: { book: Book }) {
-  const { userId, account } = useOwnAccount();
+  const { userId, accountRead } = useOwnAccount();
+  const account = accountRead.data;
   const online = useOnline();
   const hold = account?.holds.find(({ bookId }) => bookId === book.id);
   const loan = account?.openLoans.find(({ bookId }) => bookId === book.id);
@@ -51,15 +75,11 @@ export function BorrowerBookView({ book }: { book: Book }) {
     <Screen narrow footer={account && (hold ? <CancelHoldButton hold={hold} /> : placeHoldButton)}>
       <ChildSwitcher />
       <BookSummary book={book} />
-      {loan && (
-        <Banner
-          tone={loan.daysLate > 0 ? 'warning' : 'primary'}
-          message={`On loan to ${loan.borrowerName}`}
-          detail={`Due ${formatDate(loan.dueAt)}`}
-        />
-      )}
+      {loan && <OpenLoanRow loan={loan} />}
       {hold && <HoldBanner hold={hold} />}
-      {account && !hold && !loan && <Text muted>{explainHold(book, online)}</Text>}
+      <Loaded read={accountRead}>
+        {() => !hold && !loan && <Text muted>{explainHold(book, online)}</Text>}
+      </Loaded>
     </Screen>
   );
 }

@@ -15,7 +15,10 @@ export function CancelHoldButton({ hold, iconOnly }: { hold: Hold; iconOnly?: bo
       input={{ id: hold.id }}
       confirmation={{
         title: 'Give up this hold?',
-        message: `${hold.borrowerName} will no longer be in line for “${hold.title}”.`,
+        message:
+          hold.status === 'ready'
+            ? `“${hold.title}” will no longer be set aside for ${hold.borrowerName}.`
+            : `${hold.borrowerName} will no longer be in line for “${hold.title}”.`,
         action: 'Give up hold',
         destructive: true,
       }}

@@ -1,16 +1,16 @@
+import { formatDate } from '@chalkline/domain/dates';
 import { deleteCopy, reportCopyFound, updateCopy, type Copy } from '@chalkline/domain/library/books';
 import { ActionButton, DeleteButton } from '../form/ActionButton';
 import { TextField } from '../form/fields';
 import { EndpointSheet } from '../form/Form';
 import { Badge } from '../ui/Badge';
 import { ButtonRow } from '../ui/Button';
-import { Row } from '../ui/Layout';
-import { Text } from '../ui/Text';
+import { DetailRow } from '../ui/Details';
 import { copyBadges } from './badges';
 import { LostCopyButton } from './LostCopyButton';
 
 export function CopySheet({ copy, onClose }: { copy: Copy; onClose(): void }) {
-  const { id, barcode, status, borrowerName, version } = copy;
+  const { id, barcode, status, borrowerName, dueAt, version } = copy;
   return (
     <EndpointSheet
       title="Copy"
@@ -19,10 +19,9 @@ export function CopySheet({ copy, onClose }: { copy: Copy; onClose(): void }) {
       successMessage="Copy saved"
       onClose={onClose}
     >
-      <Row wrap>
-        <Badge {...copyBadges[status]} />
-        {borrowerName ? <Text muted>{borrowerName}</Text> : null}
-      </Row>
+      <Badge {...copyBadges[status]} />
+      <DetailRow label={status === 'held' ? 'Set aside for' : 'Borrower'} value={borrowerName} />
+      <DetailRow label="Due" value={dueAt && formatDate(dueAt)} />
       <TextField name="barcode" label="Barcode" autoCapitalize="characters" autoCorrect={false} />
       <ButtonRow>
         {status === 'lost' ? (
@@ -35,7 +34,7 @@ export function CopySheet({ copy, onClose }: { copy: Copy; onClose(): void }) {
             onSuccess={onClose}
           />
         ) : (
-          <LostCopyButton copyId={id} onSuccess={onClose} />
+          <LostCopyButton label="Mark as lost" copyId={id} onSuccess={onClose} />
         )}
         {status !== 'onLoan' && (
           <DeleteButton

@@ -12,12 +12,14 @@ interface FineButtonsProps {
 export function FineButtons({ loan, onSuccess }: FineButtonsProps) {
   const formatAmount = useMoney();
   if (!loan.fineStatus) return null;
+  const description = `${loan.borrowerName}'s fine of ${formatAmount(loan.fine)} for “${loan.title}”`;
   if (loan.fineStatus !== 'unpaid') {
     return (
       <ReasonButton
         variant="secondary"
         input={{ id: loan.id }}
         label="Reopen fine"
+        hint={description}
         endpoint={reopenFine}
         successMessage="Fine reopened"
         onSuccess={onSuccess}
@@ -30,6 +32,7 @@ export function FineButtons({ loan, onSuccess }: FineButtonsProps) {
         variant="secondary"
         input={{ id: loan.id }}
         label="Waive fine"
+        hint={description}
         endpoint={waiveFine}
         successMessage="Fine waived"
         onSuccess={onSuccess}

@@ -11,6 +11,7 @@ import { Button, ButtonRow } from '../ui/Button';
 import { Section } from '../ui/Layout';
 import { List } from '../ui/List';
 import { Screen } from '../ui/Screen';
+import { ErrorState } from '../ui/States';
 import { createStatusColumn } from '../ui/statusColumn';
 import { Table, type Column } from '../ui/Table';
 import { AddCopiesSheet } from './AddCopiesSheet';
@@ -31,7 +32,9 @@ const copyColumns: Column<Copy>[] = [
 export function LibrarianBookView({ book }: { book: Book }) {
   const nav = useNav();
   const copiesRead = usePaged(listCopies, { bookId: book.id });
-  const holds = useAll(listHolds, { bookId: book.id }).data ?? [];
+  const holdsRead = useAll(listHolds, { bookId: book.id });
+  const holds = holdsRead.data ?? [];
+  const isInUse = holds.length > 0 || book.copies.some(({ status }) => status === 'onLoan');
   const [openSheet, setOpenSheet] = useState<'edit' | 'addCopies' | 'placeHold'>();
   const [selectedCopy, setSelectedCopy] = useState<Copy>();
   const closeSheet = () => setOpenSheet(undefined);
@@ -54,15 +57,22 @@ export function LibrarianBookView({ book }: { book: Book }) {
             label="Place hold"
             onPress={() => setOpenSheet('placeHold')}
           />
-          <DeleteButton
-            iconOnly
-            endpoint={deleteBook}
-            input={{ id: book.id }}
-            recordName="this book and its copies"
-            onSuccess={() => nav.back()}
-          />
+          {!isInUse && (
+            <DeleteButton
+              iconOnly
+              endpoint={deleteBook}
+              input={{ id: book.id }}
+              recordName="this book and its copies"
+              onSuccess={() => nav.back()}
+            />
+          )}
         </ButtonRow>
       </BookSummary>
+      {holdsRead.error && !holdsRead.data && (
+        <Section title="Holds">
+          <ErrorState error={holdsRead.error} onRetry={() => holdsRead.refetch()} />
+        </Section>
+      )}
       {holds.length > 0 && (
         <Section title="Holds">
           <Table items={holds} {...bookQueueLayout} />

@@ -14,11 +14,18 @@ const borrowerColumns: Column<Loan>[] = [
   { title: 'Class or post', flex: 1.4, getValue: (loan) => loan.borrowerDetail },
 ];
 
-const getColumns = (showBorrower: boolean): Column<Loan>[] => [
+const closingDateColumn: Column<Loan> = {
+  title: 'Closed',
+  format: 'date',
+  getValue: (loan) => loan.returnedAt,
+};
+
+const getColumns = (showBorrower: boolean, showClosingDate: boolean): Column<Loan>[] => [
   { title: 'Title', flex: 2, getValue: (loan) => loan.title },
   ...(showBorrower ? borrowerColumns : []),
   { title: 'Barcode', getValue: (loan) => loan.barcode },
   { title: 'Due', format: 'date', getValue: (loan) => loan.dueAt },
+  ...(showClosingDate ? [closingDateColumn] : []),
   { title: 'Fine', flex: 0.5, format: 'money', getValue: (loan) => loan.fine || null },
   createStatusColumn(getLoanBadge, { flex: 1.2 }),
 ];
@@ -27,10 +34,18 @@ interface LoanListProps {
   read: PagedRead<Loan>;
   emptyMessage: string;
   showBorrower?: boolean;
+  /** For closed loans: the day of the return, renewal or loss. */
+  showClosingDate?: boolean;
   header?: ReactNode;
 }
 
-export function LoanList({ read, emptyMessage, showBorrower = false, header }: LoanListProps) {
+export function LoanList({
+  read,
+  emptyMessage,
+  showBorrower = false,
+  showClosingDate = false,
+  header,
+}: LoanListProps) {
   const getRow = useLoanRow(showBorrower);
   const [selectedLoan, setSelectedLoan] = useState<Loan>();
   return (
@@ -39,7 +54,7 @@ export function LoanList({ read, emptyMessage, showBorrower = false, header }: L
         read={read}
         header={header}
         empty={{ topic: topics.library, message: emptyMessage }}
-        columns={getColumns(showBorrower)}
+        columns={getColumns(showBorrower, showClosingDate)}
         getRow={getRow}
         onItemPress={setSelectedLoan}
       />

@@ -26,7 +26,7 @@ function OpenLoanButtons({ loan, onClose }: LoanSheetProps) {
   const closeUnlessFined = () => void (loan.fine === 0 && onClose());
   return (
     <>
-      {isLibrarian && <LostCopyButton copyId={loan.copyId} onSuccess={closeUnlessFined} />}
+      {isLibrarian && <LostCopyButton label="Lost" copyId={loan.copyId} onSuccess={closeUnlessFined} />}
       {loan.daysLate === 0 && (
         <ActionButton
           variant={isLibrarian ? 'secondary' : 'primary'}

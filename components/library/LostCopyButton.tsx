@@ -1,11 +1,17 @@
 import { reportCopyLost } from '@chalkline/domain/library/books';
 import { ActionButton } from '../form/ActionButton';
 
-export function LostCopyButton({ copyId, onSuccess }: { copyId: string; onSuccess(): void }) {
+interface LostCopyButtonProps {
+  label: string;
+  copyId: string;
+  onSuccess(): void;
+}
+
+export function LostCopyButton({ label, copyId, onSuccess }: LostCopyButtonProps) {
   return (
     <ActionButton
       variant="danger"
-      label="Lost"
+      label={label}
       endpoint={reportCopyLost}
       input={{ id: copyId }}
       confirmation={{

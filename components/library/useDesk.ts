@@ -105,7 +105,11 @@ export function useDesk() {
     const meaning = interpretScan(await request(lookUpCode, { code }), stage, borrower?.id);
     switch (meaning.kind) {
       case 'unknown':
-        return { tone: 'danger', message: 'Unknown barcode', detail: `No copy or borrower matches ${code}.` };
+        return {
+          tone: 'danger',
+          message: 'Unknown barcode',
+          detail: `No copy or borrower matches “${code}”.`,
+        };
       case 'borrower':
         return selectBorrower(meaning.borrower);
       case 'ambiguous':

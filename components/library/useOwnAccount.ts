@@ -6,5 +6,5 @@ import { useRead } from '@/hooks/useRead';
 export function useOwnAccount() {
   const { user, student } = useProfile();
   const userId = student?.userId ?? user.id;
-  return { userId, account: useRead(getLibraryAccount, { userId }).data };
+  return { userId, accountRead: useRead(getLibraryAccount, { userId }) };
 }

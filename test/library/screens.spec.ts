@@ -20,6 +20,18 @@ test('a parent finds a book and places a hold for their child', async ({ school,
   await expect(getVisibleText(page, '1 of 2 available')).toBeVisible();
 });
 
+test("a student renews a loan from the book's page", async ({ server, school, signInAs }) => {
+  const { student } = await lendOnlyCopy(school);
+  server.clock.advanceBy(days(10));
+  const page = await signInAs(student.client, 'library');
+  await pressButton(page, /^Matilda/);
+
+  await pressButton(page, /^On loan to Sam Student/);
+  await pressButton(page, 'Renew');
+
+  await expect(getButton(page, /^On loan to Sam Student.*Due 25 Jul$/)).toBeVisible();
+});
+
 test('offline, a student still sees their loans and fines', async ({ server, school, signInAs }) => {
   const { student } = await lendOnlyCopy(school);
   server.clock.advanceBy(days(17));

@@ -10,6 +10,7 @@ import { Screen } from '@/components/ui/Screen';
 import { SearchBox } from '@/components/ui/SearchBox';
 import { gutter } from '@/constants/theme';
 import { topics } from '@/constants/topics';
+import { useNav } from '@/hooks/useNav';
 import { usePaged } from '@/hooks/useRead';
 
 const viewOptions: Option<LoanFilter | 'holds'>[] = [
@@ -33,6 +34,7 @@ function FilteredLoans({ status }: { status: LoanFilter }) {
   return (
     <LoanList
       showBorrower
+      showClosingDate={status === 'closed' || status === 'unpaid'}
       read={read}
       emptyMessage={query ? 'No loans match' : emptyMessages[status]}
       header={<SearchBox label="Search by name or number" onSearch={setQuery} />}
@@ -41,9 +43,15 @@ function FilteredLoans({ status }: { status: LoanFilter }) {
 }
 
 function OpenHolds() {
+  const nav = useNav();
   const read = usePaged(listHolds, {});
   return (
-    <List read={read} empty={{ topic: topics.library, message: 'No one has a hold' }} {...allHoldsLayout} />
+    <List
+      {...allHoldsLayout}
+      read={read}
+      empty={{ topic: topics.library, message: 'Nobody has a hold' }}
+      onItemPress={({ bookId }) => nav.go('Book', { id: bookId })}
+    />
   );
 }
 
@@ -62,5 +70,5 @@ export default function CirculationScreen({ view: initialView }: { view?: string
 }
 
 const styles = StyleSheet.create({
-  viewChips: { paddingLeft: gutter, paddingTop: gutter, paddingBottom: 4 },
+  viewChips: { paddingHorizontal: gutter, paddingTop: gutter, paddingBottom: 4 },
 });

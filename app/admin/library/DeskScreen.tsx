@@ -152,7 +152,8 @@ export default function DeskScreen() {
             {wide && earlierScans}
           </Stack>
           <Stack>
-            {borrower ? <BorrowerAccount key={borrower.id} userId={borrower.id} /> : <DeskTotals />}
+            {borrower && <BorrowerAccount key={borrower.id} userId={borrower.id} />}
+            {!borrower && online && <DeskTotals />}
             {!wide && earlierScans}
           </Stack>
         </Grid>

@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 import { listCopies, type Copy } from '@chalkline/domain/library/books';
 import { labelsPerSheet } from '@chalkline/domain/library/rules';
 import { counted } from '@chalkline/domain/words';
+import { copyBadges } from '@/components/library/badges';
 import { Button, ButtonRow } from '@/components/ui/Button';
 import { Icon } from '@/components/ui/Icon';
 import { List } from '@/components/ui/List';
@@ -10,6 +11,7 @@ import { Screen } from '@/components/ui/Screen';
 import { Select } from '@/components/ui/Select';
 import { Touchable } from '@/components/ui/Touchable';
 import { topics } from '@/constants/topics';
+import { useNav } from '@/hooks/useNav';
 import { useInstitution } from '@/hooks/useProfile';
 import { usePaged } from '@/hooks/useRead';
 import { printLabels } from '@/services/library/printLabels';
@@ -22,6 +24,7 @@ const positionOptions = Array.from({ length: labelsPerSheet }, (_, index) => ({
 /** `newest` is the number of most recently added copies that start selected. */
 export default function LabelsScreen({ bookId, newest }: { bookId?: string; newest?: string }) {
   const institution = useInstitution();
+  const nav = useNav();
   const read = usePaged(listCopies, { bookId, limit: 200 }, { snapshot: true });
   const copies = read.data ?? [];
   const [startPosition, setStartPosition] = useState(1);
@@ -75,21 +78,35 @@ export default function LabelsScreen({ bookId, newest }: { bookId?: string; newe
       narrow
       scrollable={false}
       footer={
-        <Button
-          icon="print-outline"
-          label={
-            selectedIds.size > 0 ? `Print ${counted(selectedIds.size, 'label')}` : 'Select copies to print'
-          }
-          disabled={selectedIds.size === 0}
-          onPress={printSelection}
-        />
+        copies.length > 0 && (
+          <Button
+            icon="print-outline"
+            label={
+              selectedIds.size > 0 ? `Print ${counted(selectedIds.size, 'label')}` : 'Select copies to print'
+            }
+            disabled={selectedIds.size === 0}
+            onPress={printSelection}
+          />
+        )
       }
     >
       <List
         read={read}
         header={header}
-        empty={{ topic: topics.libraryDesk, message: 'Add copies to a book, then print their labels here' }}
-        getRow={({ barcode, title }) => ({ title: barcode, subtitle: title })}
+        empty={{
+          topic: topics.libraryDesk,
+          message: 'Add copies to a book, then print their labels here',
+          action: {
+            label: 'Open the catalogue',
+            icon: 'library-outline',
+            onPress: () => nav.replace('Library'),
+          },
+        }}
+        getRow={({ barcode, title, status }) => ({
+          title: barcode,
+          subtitle: title,
+          badge: status === 'lost' && copyBadges.lost,
+        })}
         onItemPress={toggleCopy}
         renderActions={(copy) => (
           <Touchable

@@ -22,14 +22,14 @@ export default function LibraryScreen({ view, studentId }: { view?: string; stud
   const online = useOnline();
   const pullToRefresh = usePullToRefresh();
   // Read in both views, so that any visit saves the account for offline use.
-  const { userId, account } = useOwnAccount();
+  const { userId, accountRead } = useOwnAccount();
   const [showAccount, setShowAccount] = useState(view === 'loans' || !online);
   const [creating, setCreating] = useState(false);
   useLinkedChild(studentId);
 
   const createAction = can(createBook) && { label: 'New book', onPress: () => setCreating(true) };
   const accountLabel = user.role === 'parent' ? 'Loans' : 'My loans';
-  const loanCount = account?.openLoans.length ?? 0;
+  const loanCount = accountRead.data?.openLoans.length ?? 0;
   const viewOptions = [
     { value: false, label: 'Catalogue' },
     { value: true, label: loanCount > 0 ? `${accountLabel} (${loanCount})` : accountLabel },

@@ -10,6 +10,7 @@ export default function PastLoansScreen({ userId }: { userId: string }) {
   return (
     <Screen scrollable={false}>
       <LoanList
+        showClosingDate
         read={read}
         emptyMessage="No past loans yet"
         header={
