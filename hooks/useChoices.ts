@@ -43,10 +43,12 @@ function choicesOf<Item>(
   whenNone: string,
   describe: (item: Item) => [value: string, label: string],
 ) {
+  const error = read.data ? null : read.error;
   return {
     options: [...new Map(read.data?.map(describe))].map(([value, label]) => ({ value, label })),
     hint: read.data?.length === 0 ? whenNone : undefined,
-    error: read.data ? undefined : read.error?.message,
+    error: error?.message,
+    onRetry: error ? () => read.refetch() : undefined,
   };
 }
 

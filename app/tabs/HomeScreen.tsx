@@ -8,6 +8,7 @@ import { getFeesPart } from '@/components/fees/home';
 import { getDiaryPart, getOfficePart, getStaffPart } from '@/components/home/coreParts';
 import { FirstSteps } from '@/components/home/FirstSteps';
 import { Greeting } from '@/components/home/Greeting';
+import { RowGrid } from '@/components/home/RowGrid';
 import { Shortcuts } from '@/components/home/Shortcuts';
 import { TodayLessons } from '@/components/home/TodayLessons';
 import { getLibraryPart } from '@/components/library/home';
@@ -15,7 +16,6 @@ import { getMessagesPart } from '@/components/messages/home';
 import { getPayrollPart } from '@/components/payroll/home';
 import { StudentSearch } from '@/components/students/StudentSearch';
 import { Banner } from '@/components/ui/Banner';
-import { RowGroup } from '@/components/ui/Card';
 import { Section } from '@/components/ui/Layout';
 import { ListRow } from '@/components/ui/ListRow';
 import { Screen } from '@/components/ui/Screen';
@@ -62,11 +62,11 @@ function HomeContent({ home }: { home: Home }) {
       <StatGrid stats={stats.slice(0, maxStatCount)} gradient={home.headcount !== undefined} />
       {tasks.length > 0 && (
         <Section title="To do">
-          <RowGroup>
-            {tasks.map((task, index) => (
+          <RowGrid
+            rows={tasks.map((task, index) => (
               <ListRow key={index} {...task} />
             ))}
-          </RowGroup>
+          />
         </Section>
       )}
       <Shortcuts />
@@ -87,6 +87,8 @@ export default function HomeScreen() {
       <Greeting />
       <UnsentRegisters />
       <Loaded read={read}>{(home) => <HomeContent home={home} />}</Loaded>
+      {/* On a phone these are the only way to most screens, so they do not depend on this read. */}
+      {read.error && !read.data && <Shortcuts />}
     </Screen>
   );
 }

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import type { Endpoint, Reply } from '@chalkline/domain/endpoint';
 import { RevealErrorContext } from '@/contexts/scrolling';
 import { useLeaveGuard } from '@/hooks/useLeaveGuard';
+import { statusOf } from '@/services/api/http';
 import { confirmDiscard, couldNotSave, reasonOf } from '@/services/feedback';
 import { Banner } from '../ui/Banner';
 import { Button, type ButtonProps } from '../ui/Button';
@@ -27,12 +28,14 @@ export function Form({ form, submitDisabled, children }: PropsWithChildren<Submi
   );
 }
 
-export function SubmitError({ form }: { form: FormController }) {
+export function SubmitError({ form, refusalMessage }: Pick<SubmitProps, 'form' | 'refusalMessage'>) {
   if (!form.submitError && !form.hasFieldErrors) return null;
+  const status = statusOf(form.submitError) ?? 0;
+  const message = refusalMessage && status >= 400 && status < 500 ? refusalMessage : couldNotSave;
   return (
     <View style={styles.fullWidth}>
       {form.submitError ? (
-        <Banner tone="danger" message={couldNotSave} detail={reasonOf(form.submitError)} />
+        <Banner tone="danger" message={message} detail={reasonOf(form.submitError)} />
       ) : (
         <Banner tone="danger" message="Check the fields marked in red" />
       )}
@@ -44,15 +47,23 @@ interface SubmitProps {
   form: FormController;
   submitLabel?: string;
   submitDisabled?: boolean;
+  /** Replaces "Could not save" for a 4xx reply, on a form that saves nothing. */
+  refusalMessage?: string;
   /** Further buttons, shown before the submit button. */
   extraButtons?: ReactNode;
 }
 
 /** The submit button, below the error of the last attempt. */
-export function SubmitControls({ form, submitLabel = 'Save', submitDisabled, extraButtons }: SubmitProps) {
+export function SubmitControls({
+  form,
+  submitLabel = 'Save',
+  submitDisabled,
+  refusalMessage,
+  extraButtons,
+}: SubmitProps) {
   return (
     <>
-      <SubmitError form={form} />
+      <SubmitError form={form} refusalMessage={refusalMessage} />
       {extraButtons}
       <Button label={submitLabel} loading={form.submitting} disabled={submitDisabled} onPress={form.submit} />
     </>

@@ -20,7 +20,7 @@ const steps: { key: keyof Progress; title: string; topic: Topic; screen: ScreenN
   { key: 'sections', title: 'Create classes and sections', topic: topics.sections, screen: 'Sections' },
   { key: 'courses', title: 'Add the courses you teach', topic: topics.curriculum, screen: 'Curriculum' },
   { key: 'teachers', title: 'Add your teachers', topic: topics.people, screen: 'People' },
-  { key: 'students', title: 'Enrol your students', topic: topics.admissions, screen: 'Admissions' },
+  { key: 'students', title: 'Enrol or import your students', topic: topics.students, screen: 'Students' },
   { key: 'timetable', title: 'Fill in the timetable', topic: topics.timetable, screen: 'Timetable' },
 ];
 

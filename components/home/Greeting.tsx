@@ -15,10 +15,12 @@ function getSalutation(time: string): string {
 }
 
 export function Greeting() {
-  const { user, family, student, profiles } = useProfile();
+  const { user, family, student, students, profiles } = useProfile();
   const { today, time } = useClock();
   const wide = useWide();
   const organizationName = profiles.find(({ userId }) => userId === user.id)?.organizationName;
+  // With several children, the switcher names the selected one.
+  const onlyChildName = user.role === 'parent' && students.length === 1 && student?.name;
   return (
     <GradientCard
       gradient={family ? 'indigo' : 'primary'}
@@ -26,12 +28,10 @@ export function Greeting() {
     >
       <Stack gap={2}>
         <Text color={onGradient}>{dotted(getSalutation(time), formatDay(today))}</Text>
-        <Text variant="heading" color={onGradient}>
+        <Text variant="heading" color={onGradient} numberOfLines={2}>
           {user.name}
         </Text>
-        <Text color={onGradient}>
-          {dotted(user.role === 'parent' && student?.name, student?.sectionLabel, organizationName)}
-        </Text>
+        <Text color={onGradient}>{dotted(onlyChildName, student?.sectionLabel, organizationName)}</Text>
       </Stack>
       <ChildSwitcher onGradient />
     </GradientCard>

@@ -1,14 +1,14 @@
 import type { Slot } from '@chalkline/domain/timetable';
 import { topics } from '@/constants/topics';
-import { useWide } from '@/contexts/appearance';
 import { useNav } from '@/hooks/useNav';
 import { useProfile } from '@/hooks/useProfile';
 import { LessonAttendanceButton } from '../attendance/LessonAttendanceButton';
 import { LessonRow } from '../timetable/LessonRow';
 import { Button, IconButton } from '../ui/Button';
-import { Card, RowGroup } from '../ui/Card';
-import { Grid, Section } from '../ui/Layout';
+import { Card } from '../ui/Card';
+import { Section } from '../ui/Layout';
 import { Text } from '../ui/Text';
+import { RowGrid } from './RowGrid';
 
 function LessonActions({ lesson }: { lesson: Slot }) {
   const { sectionId, sectionLabel } = lesson;
@@ -28,7 +28,6 @@ function LessonActions({ lesson }: { lesson: Slot }) {
 
 export function TodayLessons({ lessons }: { lessons: Slot[] }) {
   const nav = useNav();
-  const wide = useWide();
   const { user, family } = useProfile();
   if (user.role === 'admin' && lessons.length === 0) return null;
   const rows = lessons.map((lesson) => (
@@ -44,21 +43,13 @@ export function TodayLessons({ lessons }: { lessons: Slot[] }) {
       title="Today's lessons"
       action={<Button compact variant="text" label="Full week" onPress={() => nav.go('Timetable')} />}
     >
-      {rows.length === 0 && (
+      {rows.length === 0 ? (
         <Card>
           <Text muted>No lessons today</Text>
         </Card>
+      ) : (
+        <RowGrid rows={rows} />
       )}
-      {rows.length > 0 &&
-        (wide ? (
-          <Grid columnCount={2} gap={8}>
-            {rows.map((row) => (
-              <RowGroup key={row.key}>{row}</RowGroup>
-            ))}
-          </Grid>
-        ) : (
-          <RowGroup>{rows}</RowGroup>
-        ))}
     </Section>
   );
 }

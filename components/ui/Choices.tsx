@@ -1,4 +1,5 @@
-import { ScrollView, Switch } from 'react-native';
+import { useRef } from 'react';
+import { Dimensions, ScrollView, Switch, type LayoutChangeEvent } from 'react-native';
 import { gutter, narrowWidth, onGradient, palettes, radius, touchSize, type Colors } from '@/constants/theme';
 import { themedStyles, useColors, useWide } from '@/contexts/appearance';
 import { IconButton } from './Button';
@@ -27,6 +28,7 @@ interface ChipProps {
   /** For use on a GradientCard. */
   inverse?: boolean;
   onPress(): void;
+  onLayout?(event: LayoutChangeEvent): void;
 }
 
 function getChipColors(colors: Colors, { selected, inverse }: Pick<ChipProps, 'selected' | 'inverse'>) {
@@ -37,7 +39,7 @@ function getChipColors(colors: Colors, { selected, inverse }: Pick<ChipProps, 's
   return { color: colors.text, backgroundColor: colors.card, borderColor: colors.border };
 }
 
-export function Chip({ label, selected, role, inverse, onPress }: ChipProps) {
+export function Chip({ label, selected, role, inverse, onPress, onLayout }: ChipProps) {
   const styles = useStyles();
   const { color, ...surfaceColors } = getChipColors(useColors(), { selected, inverse });
   return (
@@ -46,6 +48,7 @@ export function Chip({ label, selected, role, inverse, onPress }: ChipProps) {
       role={role}
       aria-checked={selected}
       onPress={onPress}
+      onLayout={onLayout}
       style={[styles.chip, surfaceColors]}
     >
       {selected && role === 'checkbox' && <Icon name="checkmark" size={16} color={color} />}
@@ -66,9 +69,17 @@ export function Chips<Value>({
 }: ChoiceProps<Value> & Pick<ChipProps, 'inverse'>) {
   const styles = useStyles();
   const wide = useWide();
+  const scrollViewRef = useRef<ScrollView>(null);
+
+  /** A screen can open with a chip selected that is past the right edge. */
+  function scrollChipIntoView({ nativeEvent: { layout } }: LayoutChangeEvent) {
+    const overflow = layout.x + layout.width + 2 * gutter - Dimensions.get('window').width;
+    if (overflow > 0) scrollViewRef.current?.scrollTo({ x: overflow + gutter, animated: false });
+  }
+
   const chips = (
     <Row role="radiogroup" aria-label={label} wrap={wide}>
-      {options.map((option) => (
+      {options.map((option, index) => (
         <Chip
           key={String(option.value)}
           inverse={inverse}
@@ -76,6 +87,7 @@ export function Chips<Value>({
           label={option.label}
           selected={option.value === value}
           onPress={() => onChange(option.value)}
+          onLayout={index > 0 && option.value === value ? scrollChipIntoView : undefined}
         />
       ))}
     </Row>
@@ -83,6 +95,7 @@ export function Chips<Value>({
   if (wide) return chips;
   return (
     <ScrollView
+      ref={scrollViewRef}
       horizontal
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"
@@ -211,8 +224,11 @@ const useStyles = themedStyles((colors) => ({
     paddingHorizontal: 4,
     justifyContent: 'center',
     borderRadius: radius.control - 2,
+    borderWidth: 1,
+    borderColor: colors.border,
   },
-  selectedSegment: { backgroundColor: colors.card },
+  // In the dark theme the card colour is darker than the track, so it alone would read as unselected.
+  selectedSegment: { backgroundColor: colors.card, borderColor: colors.fill.primary },
   stepper: {
     maxWidth: maxControlWidth,
     borderRadius: radius.control,

@@ -1,5 +1,6 @@
 import { notifyManager } from '@tanstack/react-query';
 import { useSyncExternalStore } from 'react';
+import { getInboxStatus } from '@chalkline/domain/messages/messages';
 import { gutter, tint } from '@/constants/theme';
 import { themedStyles, useColors } from '@/contexts/appearance';
 import { useOnline } from '@/hooks/useOnline';
@@ -20,17 +21,29 @@ const hasStaleData = () =>
     .findAll({ type: 'active' })
     .some(({ state }) => state.error && state.data !== undefined && !isRefusal(state.error));
 
+/** Whether the screen has queries and none of them has data. The tab bar's query is not the screen's. */
+function hasOnlyEmptyQueries() {
+  const queries = queryClient
+    .getQueryCache()
+    .findAll({ type: 'active', predicate: ({ queryKey }) => queryKey[0] !== getInboxStatus.path });
+  return queries.length > 0 && queries.every(({ state }) => state.data === undefined);
+}
+
+const getOfflineMessage = () => (hasOnlyEmptyQueries() ? 'Offline' : 'Offline – showing saved data');
+
+const getOnlineMessage = () => (hasStaleData() ? 'Could not refresh – showing saved data' : null);
+
 export function ConnectionBanner() {
   const styles = useStyles();
   const colors = useColors();
   const online = useOnline();
-  const stale = useSyncExternalStore(subscribeToQueries, hasStaleData);
-  if (online && !stale) return null;
+  const message = useSyncExternalStore(subscribeToQueries, online ? getOnlineMessage : getOfflineMessage);
+  if (!message) return null;
   return (
     <Row role="status" aria-live="polite" style={styles.banner}>
       <Icon name="cloud-offline" size={16} color={colors.ink.warning} />
       <Text weight="semibold" tone="warning" style={styles.message}>
-        {online ? 'Could not refresh – showing saved data' : 'Offline – showing saved data'}
+        {message}
       </Text>
       {online && <Button compact variant="text" label="Retry" onPress={reloadReads} />}
     </Row>

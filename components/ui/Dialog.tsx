@@ -102,5 +102,5 @@ const useStyles = themedStyles((colors) => ({
   widePanel: { width: 560, borderRadius: radius.sheet },
   header: { paddingLeft: gutter, paddingRight: 8, paddingTop: 8 },
   content: { padding: gutter, paddingTop: 8, gap: gutter },
-  footer: { padding: gutter, paddingTop: 8 },
+  footer: { padding: gutter, paddingTop: 12, borderTopWidth: 1, borderColor: colors.border },
 }));

@@ -12,6 +12,8 @@ import { Row } from './Layout';
 import { Text } from './Text';
 
 const toastDurationMs = { success: 3000, failure: 7000 };
+/** Extends the duration for a long message. */
+const readingMsPerCharacter = 90;
 /** Clears the tab bar and a screen's footer. */
 const toastBottomOffset = 136;
 
@@ -23,20 +25,32 @@ function registerHost(hostId: string): () => void {
     useMountedHosts.setState(({ hostIds }) => ({ hostIds: hostIds.filter((id) => id !== hostId) }));
 }
 
-function Toast() {
+interface FeedbackHostProps {
+  /** Shows toasts at the top of the window, where they cover none of the sheet's fields. */
+  inSheet?: boolean;
+}
+
+function Toast({ inSheet }: FeedbackHostProps) {
   const styles = useStyles();
   const colors = useColors();
-  const { bottom } = useSafeAreaInsets();
+  const { top, bottom } = useSafeAreaInsets();
   const toast = useFeedback((state) => state.toast);
   useEffect(() => {
     if (!toast) return undefined;
     AccessibilityInfo.announceForAccessibility(toast.message);
-    const timer = setTimeout(hideToast, toast.failed ? toastDurationMs.failure : toastDurationMs.success);
+    const minDurationMs = toast.failed ? toastDurationMs.failure : toastDurationMs.success;
+    const timer = setTimeout(
+      hideToast,
+      Math.max(minDurationMs, toast.message.length * readingMsPerCharacter),
+    );
     return () => clearTimeout(timer);
   }, [toast]);
 
   return (
-    <View role="status" style={[styles.toastArea, { bottom: bottom + toastBottomOffset }]}>
+    <View
+      role="status"
+      style={[styles.toastArea, inSheet ? { top: top + 8 } : { bottom: bottom + toastBottomOffset }]}
+    >
       {toast && (
         <Row style={[styles.toast, toast.failed && styles.failedToast]}>
           <Icon name={toast.failed ? 'alert-circle' : 'checkmark-circle'} color={colors.card} />
@@ -71,14 +85,14 @@ function ConfirmationDialog() {
 }
 
 /** Renders toasts and confirmations. Only the most recently mounted host is active. */
-export function FeedbackHost() {
+export function FeedbackHost({ inSheet }: FeedbackHostProps) {
   const hostId = useId();
   const active = useMountedHosts(({ hostIds }) => hostIds.at(-1) === hostId);
   useEffect(() => registerHost(hostId), [hostId]);
   if (!active) return null;
   return (
     <>
-      <Toast />
+      <Toast inSheet={inSheet} />
       <ConfirmationDialog />
     </>
   );

@@ -3,6 +3,7 @@ import { Platform, TextInput, View, type TextInputProps } from 'react-native';
 import { radius } from '@/constants/theme';
 import { themedStyles, useColors } from '@/contexts/appearance';
 import { RevealErrorContext } from '@/contexts/scrolling';
+import { Button } from './Button';
 import { Icon, type IconName } from './Icon';
 import { Row } from './Layout';
 import { fontStyles, Text } from './Text';
@@ -15,6 +16,8 @@ export interface LabelProps {
   optional?: boolean;
   hint?: string;
   error?: string;
+  /** Set when the control's options failed to load. */
+  onRetry?(): unknown;
 }
 
 /** A label above a control, and its hint or error below. */
@@ -24,6 +27,7 @@ export function Labeled({
   optional,
   hint,
   error,
+  onRetry,
   children,
 }: PropsWithChildren<LabelProps>) {
   const styles = useInputStyles();
@@ -51,6 +55,18 @@ export function Labeled({
           {hint}
         </Text>
       ) : null}
+      {onRetry && (
+        <Row>
+          <Button
+            compact
+            variant="secondary"
+            icon="refresh"
+            label="Retry"
+            accessibilityLabel={`Retry loading ${label}`}
+            onPress={onRetry}
+          />
+        </Row>
+      )}
     </View>
   );
 }

@@ -7,5 +7,5 @@ import { FeedbackHost } from './FeedbackHost';
 export function Sheet(props: DialogProps) {
   // A modal would also cover the screen that a push or a link opens. The caller keeps the form's state.
   if (!use(ScreenContext).focused) return null;
-  return <Dialog {...props} overlay={<FeedbackHost />} />;
+  return <Dialog {...props} overlay={<FeedbackHost inSheet />} />;
 }

@@ -5,7 +5,8 @@ import { callEndpointAs, launchAndSignIn, waitUntilIdle } from '../support/phone
 import { resolveScreenExamples } from '../support/screenExamples';
 
 const logins = ['parent', 'student', 'teacher', 'admin', 'trust'] as const;
-const errorTextPattern = /^(Could not (load|refresh)|Something went wrong)|undefined|NaN|\[object /;
+const errorTextPattern =
+  /^(Could not (load|refresh)|Something went wrong|Not (found|allowed)$)|undefined|NaN|\[object /;
 let examples;
 
 beforeAll(async () => {

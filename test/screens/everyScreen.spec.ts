@@ -46,7 +46,9 @@ for (const { login, layout, contextOptions } of sweeps) {
       await expect(page).toHaveTitle(`${name === 'Checkout' ? 'Payment' : title} · Chalkline`);
       await waitUntilIdle();
 
-      const errorState = page.getByText(/^(Could not load|Something went wrong)/).filter({ visible: true });
+      const errorState = page
+        .getByText(/^(Could not load|Something went wrong|Not (found|allowed)$)/)
+        .filter({ visible: true });
       expect.soft(await errorState.count(), `${name}: error state`).toBe(0);
       expect.soft(await findOverflowingText(page), `${name}: overflow`).toEqual([]);
       expect.soft(await findButtonsOverTitle(page), `${name}: header`).toEqual([]);

@@ -102,6 +102,12 @@ test('offline, a week that was never loaded says that it is not available', asyn
   await expect(getVisibleText(page, 'Not available offline')).toBeVisible();
 });
 
+test('a screen opens with its selected chip in view', async ({ school, signInAs }) => {
+  const page = await signInAs(school.admin, 'imports?kind=marks');
+
+  await expect(page.getByRole('radio', { name: 'Marks', checked: true })).toBeInViewport({ ratio: 1 });
+});
+
 test('Space selects the focused radio button', async ({ school, signInAs }) => {
   const page = await signInAs(school.teacher, 'timetable');
   const dayOption = page.getByRole('radio', { name: 'Day' });
