@@ -36,7 +36,7 @@ function VerifyCodeForm({
         autoComplete="one-time-code"
         autoFocus
       />
-      <SubmitControls form={form} submitLabel="Sign in" />
+      <SubmitControls form={form} submitLabel="Sign in" refusalMessage="Could not sign in" />
       <ButtonRow>
         <Button variant="text" label="Change number" onPress={onChangePhone} />
         <ActionButton
@@ -74,7 +74,7 @@ export function CodeSignInForm() {
         hint="The number that your school or college has for you."
         autoComplete="tel"
       />
-      <SubmitControls form={form} submitLabel="Send code" />
+      <SubmitControls form={form} submitLabel="Send code" refusalMessage="Could not send a code" />
     </Form>
   );
 }

@@ -21,7 +21,7 @@ export function PasswordSignInForm() {
         returnKeyType="go"
         onSubmitEditing={form.submit}
       />
-      <SubmitControls form={form} submitLabel="Sign in" />
+      <SubmitControls form={form} submitLabel="Sign in" refusalMessage="Could not sign in" />
       <SheetButton
         variant="text"
         label="Forgot your password?"
@@ -29,6 +29,7 @@ export function PasswordSignInForm() {
           <EndpointSheet
             title="Reset your password"
             submitLabel="Send link"
+            refusalMessage="Could not send a link"
             endpoint={forgotPassword}
             initialValues={{ email: form.values.email }}
             successMessage="If that address has an account, a link is on its way"

@@ -26,6 +26,15 @@ test('a failed refresh returns to Sign in', async ({ school, signInAs }) => {
   await expect(getVisibleText(page, 'Welcome to Chalkline')).toBeVisible();
 });
 
+test('a wrong password is reported as a failed sign-in', async ({ server, openPage }) => {
+  const page = await openPage(server.settings.PUBLIC_URL);
+
+  await fillFields(page, { 'E-mail address': 'nobody@example.test', Password: 'wrong-password' });
+  await pressButton(page, 'Sign in');
+
+  await expect(page.getByRole('alert')).toContainText('Could not sign inWrong e-mail address or password.');
+});
+
 test('a person with two roles switches between them', async ({ school, signInAs }) => {
   await school.addStaff({ role: 'admin', duties: ['admissions'], email: school.teacher.user.email });
   const page = await signInAs(school.teacher);
