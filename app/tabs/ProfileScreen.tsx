@@ -61,6 +61,7 @@ function OtherProfiles() {
         {otherProfiles.map(({ userId, role, organizationName }) => (
           <ListRow
             key={userId}
+            topic={topics.institutions}
             title={roleNames[role]}
             subtitle={organizationName}
             trailing={

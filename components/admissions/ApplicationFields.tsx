@@ -1,15 +1,29 @@
 import { useClassChoices } from '@/hooks/useChoices';
-import { EmailField, PhoneField, TextField } from '../form/fields';
+import { EmailField, PhoneField, SelectField, TextField, useFormField } from '../form/fields';
 import { FileField } from '../form/FileField';
-import { ClassField } from '../form/recordFields';
+
+/** Applications can arrive before any section exists. The class is then typed, and stays an option later. */
+function AppliedClassField() {
+  const { options, ...choices } = useClassChoices();
+  const className = useFormField<string>('className').value;
+  const hasNoClasses = choices.hint !== undefined;
+  if (hasNoClasses) return <TextField name="className" label="Class" hint="Such as Class 5 or B.Sc. I." />;
+  const isUnlisted = className && !options.some(({ value }) => value === className);
+  return (
+    <SelectField
+      name="className"
+      label="Class"
+      {...choices}
+      options={isUnlisted ? [{ value: className, label: className }, ...options] : options}
+    />
+  );
+}
 
 export function ApplicationFields() {
-  // The hint is set only when no section exists yet; applications can arrive before then.
-  const hasNoClasses = useClassChoices().hint !== undefined;
   return (
     <>
       <TextField name="applicantName" label="Applicant's name" autoCapitalize="words" />
-      {hasNoClasses ? <TextField name="className" label="Class" /> : <ClassField />}
+      <AppliedClassField />
       <PhoneField
         name="guardianPhone"
         label="Guardian's phone"

@@ -1,8 +1,35 @@
 import { enrolApplicant, type Application } from '@chalkline/domain/admissions';
-import { DateField, EmailField, PhoneField } from '../form/fields';
-import { EndpointSheet } from '../form/Form';
-import { SectionField } from '../form/recordFields';
+import { useSectionChoices, useSections } from '@/hooks/useChoices';
+import { DateField, EmailField, PhoneField, SelectField } from '../form/fields';
+import { EndpointSheet, SheetButton } from '../form/Form';
+import { SectionSheet } from '../sections/SectionSheet';
 import { ExistingParentNotice, useExistingParent } from '../students/ExistingParentNotice';
+
+/** Applications can arrive before their class has a section, so the field offers to create one. */
+function ApplicantSectionField({ className }: { className: string }) {
+  const choices = useSectionChoices();
+  const hasNoSection = useSections().data?.every(
+    (section) => section.className.toLowerCase() !== className.toLowerCase(),
+  );
+  return (
+    <>
+      <SelectField
+        name="sectionId"
+        label="Section"
+        {...choices}
+        hint={`Applied for ${className}${hasNoSection ? ', which has no section yet' : ''}.`}
+      />
+      {hasNoSection && (
+        <SheetButton
+          variant="secondary"
+          icon="add"
+          label="New section"
+          renderSheet={(close) => <SectionSheet className={className} onClose={close} />}
+        />
+      )}
+    </>
+  );
+}
 
 export function EnrolSheet({ application, onClose }: { application: Application; onClose(): void }) {
   const { parent, pending } = useExistingParent(application.guardianPhone);
@@ -17,7 +44,7 @@ export function EnrolSheet({ application, onClose }: { application: Application;
       onClose={onClose}
     >
       <ExistingParentNotice parent={parent} />
-      <SectionField />
+      <ApplicantSectionField className={application.className} />
       <DateField name="dob" label="Date of birth" />
       <DateField
         name="startsOn"

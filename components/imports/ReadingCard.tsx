@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import {
   recheckImport,
   type DateOrder,
@@ -15,7 +14,6 @@ import { Icon } from '../ui/Icon';
 import { Row, Stack } from '../ui/Layout';
 import { Select } from '../ui/Select';
 import { Text } from '../ui/Text';
-import { ColumnsSheet } from './ColumnsSheet';
 
 const dateOrderOptions: Option<DateOrder>[] = [
   { value: 'dayFirst', label: '01/02 is 1 Feb' },
@@ -23,9 +21,8 @@ const dateOrderOptions: Option<DateOrder>[] = [
 ];
 
 /** States how the file was read, and lets the user correct that before the commit. */
-export function ReadingCard({ record }: { record: ImportRecord }) {
+export function ReadingCard({ record, onMatchColumns }: { record: ImportRecord; onMatchColumns(): void }) {
   const { id, status, notes, columns, fields, sheetName, sheetNames, assumedDateOrder } = record;
-  const [sheetOpen, setSheetOpen] = useState(false);
   const recheck = useWrite(recheckImport);
   const recheckWith = (options: ReadOptions) => void recheck({ id, ...options }).catch(toastSaveFailure);
   const editable = status !== 'done';
@@ -44,9 +41,7 @@ export function ReadingCard({ record }: { record: ImportRecord }) {
             {`${counted(matches.length, 'column')} read`}
           </Text>
         </Stack>
-        {editable && (
-          <Button compact variant="secondary" label="Match columns" onPress={() => setSheetOpen(true)} />
-        )}
+        {editable && <Button compact variant="secondary" label="Match columns" onPress={onMatchColumns} />}
       </Row>
       {matches.length > 0 && (
         <Text variant="caption" muted>
@@ -77,7 +72,6 @@ export function ReadingCard({ record }: { record: ImportRecord }) {
           onChange={(name) => recheckWith({ sheetName: name })}
         />
       )}
-      {sheetOpen && <ColumnsSheet record={record} onClose={() => setSheetOpen(false)} />}
     </Card>
   );
 }

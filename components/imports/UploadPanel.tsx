@@ -76,7 +76,7 @@ export function UploadPanel({ target, children }: PropsWithChildren<{ target: Im
             <>
               <IconCircle {...topics.imports} size={56} />
               <Text variant="large" weight="semibold" tone="primary">
-                Choose a file
+                {incomplete ? 'Choose the exam first' : 'Choose a file'}
               </Text>
               <Text muted align="center">
                 Your own spreadsheet or the template. You see a preview before anything is stored.

@@ -21,7 +21,7 @@ export const kindDescriptions: Record<ImportKind, string> = {
 
 export const statusBadges: Record<ImportSummary['status'], BadgeProps> = {
   checking: { label: 'Checking', tone: 'info', icon: 'hourglass' },
-  ready: { label: 'Not imported yet', tone: 'warning', icon: 'eye' },
+  ready: { label: 'Not imported', tone: 'warning', icon: 'eye' },
   importing: { label: 'Importing', tone: 'info', icon: 'hourglass' },
   done: { label: 'Imported', tone: 'success', icon: 'checkmark-circle' },
   failed: { label: 'Failed', tone: 'danger', icon: 'alert-circle' },

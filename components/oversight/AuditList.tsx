@@ -1,5 +1,5 @@
 import { useState, type ReactNode } from 'react';
-import { formatLocalTime } from '@chalkline/domain/dates';
+import { formatLocalTime, formatShortDate, formatTime } from '@chalkline/domain/dates';
 import {
   auditTopics,
   listAuditEntries,
@@ -17,6 +17,7 @@ import { Row, Stack } from '../ui/Layout';
 import { List } from '../ui/List';
 import { SearchBox } from '../ui/SearchBox';
 import type { Column } from '../ui/Table';
+import { Text } from '../ui/Text';
 import { auditTopicIcons, getActorName } from './auditDisplay';
 import { AuditEntrySheet } from './AuditEntrySheet';
 
@@ -25,13 +26,22 @@ const topicOptions: Option<AuditTopic | undefined>[] = [
   ...auditTopics.map((value) => ({ value, label: capitalised(value) })),
 ];
 
+const describeChanges = ({ summary, reason }: AuditEntry) => dotted(summary, reason && `Reason: ${reason}`);
+
+/** Leaves out the current year, so that the time and a name fit one line of a phone. */
+function formatEntryTime({ localAt }: AuditEntry, today: string) {
+  if (localAt.slice(0, 4) !== today.slice(0, 4)) return formatLocalTime(localAt);
+  return `${formatShortDate(localAt)}, ${formatTime(localAt.slice(11))}`;
+}
+
 const columns: Column<AuditEntry>[] = [
   { title: 'What', flex: 2, getValue: ({ title }) => title },
   { title: 'Record', flex: 2.6, getValue: ({ subject }) => subject },
   {
     title: 'Changes',
     flex: 4,
-    getValue: ({ summary, reason }) => dotted(summary, reason && `Reason: ${reason}`),
+    getValue: describeChanges,
+    renderCell: (entry) => <Text numberOfLines={3}>{describeChanges(entry) || '–'}</Text>,
   },
   { title: 'By', flex: 1.9, getValue: getActorName },
   { title: 'When', flex: 2.3, getValue: ({ localAt }) => formatLocalTime(localAt) },
@@ -79,7 +89,7 @@ export function AuditList({ header }: { header: ReactNode }) {
         getRow={(entry) => ({
           title: entry.title,
           topic: auditTopicIcons[entry.topic],
-          subtitle: `${entry.subject}\n${dotted(formatLocalTime(entry.localAt), getActorName(entry))}`,
+          subtitle: `${entry.subject}\n${dotted(formatEntryTime(entry, today), getActorName(entry))}`,
         })}
         onItemPress={setSelectedEntry}
       />

@@ -45,7 +45,13 @@ export function AccountSheet({ user, institutionId, onClose }: AccountSheetProps
   return (
     <FormSheet form={form} title={user ? 'Edit account' : 'New staff account'} onClose={onClose}>
       {!user && !institutionId && <SegmentsField name="role" label="Role" options={staffRoleOptions} />}
-      <TextField name="name" label="Full name" autoFocus={!user} />
+      <TextField name="name" label="Full name" autoCapitalize="words" autoFocus={!user} />
+      {role === 'admin' && (
+        <ToggleField name="fullAccess" label="Full access" hint="Every duty, accounts and settings." />
+      )}
+      {role === 'admin' && !fullAccess && (
+        <MultiSelectField name="duties" label="Duties" options={dutyOptions} />
+      )}
       <EmailField name="email" label="E-mail address" optional />
       <PhoneField
         name="phone"
@@ -58,12 +64,6 @@ export function AccountSheet({ user, institutionId, onClose }: AccountSheetProps
           <TextField name="designation" label="Designation" optional />
           <TextField name="staffNo" label="Staff number" optional />
         </>
-      )}
-      {role === 'admin' && (
-        <ToggleField name="fullAccess" label="Full access" hint="Every duty, accounts and settings." />
-      )}
-      {role === 'admin' && !fullAccess && (
-        <MultiSelectField name="duties" label="Duties" options={dutyOptions} />
       )}
     </FormSheet>
   );

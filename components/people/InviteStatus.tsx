@@ -2,7 +2,7 @@ import { listInvites, sendInvite, type Invite } from '@chalkline/domain/users';
 import { useRead } from '@/hooks/useRead';
 import { ActionButton } from '../form/ActionButton';
 import { Badge, type BadgeProps } from '../ui/Badge';
-import { Row } from '../ui/Layout';
+import { Row, Stack } from '../ui/Layout';
 
 const pollIntervalMs = 3000;
 const channelNames = { sms: 'SMS', email: 'e-mail' };
@@ -24,18 +24,26 @@ function getInviteBadge({ channel, status }: Invite): BadgeProps {
 }
 
 export function InviteStatus({ userId }: { userId: string }) {
-  const invites = useRead(listInvites, { id: userId }, { everyMs: pollIntervalMs }).data?.items ?? [];
+  const invites = useRead(listInvites, { id: userId }).data?.items ?? [];
+  const isSending = invites.some(({ status }) => status === 'waiting');
+  // Shares the query above, and polls it only while a status can still change.
+  useRead(listInvites, isSending && { id: userId }, { everyMs: pollIntervalMs });
   if (invites.length === 0) return null;
+  const isUninvited = invites.every(({ status }) => status === 'none');
   return (
-    <Row wrap>
-      {invites.map((invite) => (
-        <Badge key={invite.channel} {...getInviteBadge(invite)} />
-      ))}
+    <Row>
+      <Stack grow gap={4}>
+        {isUninvited ? (
+          <Badge label="Not invited yet" tone="neutral" icon="remove-circle" />
+        ) : (
+          invites.map((invite) => <Badge key={invite.channel} {...getInviteBadge(invite)} />)
+        )}
+      </Stack>
       {invites.some(({ status }) => status !== 'off') && (
         <ActionButton
           compact
           variant="text"
-          label={invites.every(({ status }) => status === 'none') ? 'Send invite' : 'Invite again'}
+          label={isUninvited ? 'Send invite' : 'Invite again'}
           endpoint={sendInvite}
           input={{ id: userId }}
           successMessage="Invite on its way"

@@ -3,21 +3,21 @@ import { useInstitution } from '@/hooks/useProfile';
 import { NumberField, TextField } from '../form/fields';
 import { EndpointSheet } from '../form/Form';
 
-export function SectionSheet({
-  section,
-  year,
-  onClose,
-}: {
+interface SectionSheetProps {
+  /** Omit to create a section, whose form starts with `className` and `year`. */
   section?: Section;
+  className?: string;
   year?: number;
   onClose(): void;
-}) {
+}
+
+export function SectionSheet({ section, className = '', year, onClose }: SectionSheetProps) {
   const { currentYear } = useInstitution();
   return (
     <EndpointSheet
       title={section ? 'Edit section' : 'New section'}
       endpoint={section ? updateSection : createSection}
-      initialValues={{ className: '', name: '', year: year ?? currentYear, ...section }}
+      initialValues={{ className, name: '', year: year ?? currentYear, ...section }}
       successMessage="Section saved"
       onClose={onClose}
     >

@@ -5,7 +5,7 @@ import {
   type Application,
   type ApplicationStatus,
 } from '@chalkline/domain/admissions';
-import { formatShortDate } from '@chalkline/domain/dates';
+import { formatDate } from '@chalkline/domain/dates';
 import { dotted } from '@chalkline/domain/words';
 import { applicationBadges } from '@/components/admissions/applicationBadges';
 import { createPhoneColumn } from '@/components/people/PhoneNumber';
@@ -20,9 +20,9 @@ import { useNav } from '@/hooks/useNav';
 import { usePaged } from '@/hooks/useRead';
 
 const columns: Column<Application>[] = [
-  { title: 'Applicant', flex: 1.6, getValue: (application) => application.applicantName },
+  { title: 'Applicant', flex: 1.8, getValue: (application) => application.applicantName },
   { title: 'Class', getValue: (application) => application.className },
-  { title: 'Guardian', flex: 1.4, getValue: (application) => application.guardianName },
+  { title: 'Guardian', flex: 1.8, getValue: (application) => application.guardianName },
   createPhoneColumn({ title: 'Phone', flex: 1.2, getValue: (application) => application.guardianPhone }),
   { title: 'Applied', format: 'date', getValue: (application) => application.appliedOn },
   createStatusColumn(({ status }) => applicationBadges[status]),
@@ -34,11 +34,12 @@ export default function AdmissionsScreen() {
   const [query, setQuery] = useState('');
   const read = usePaged(listApplications, { status, q: query }, { keepPrevious: true });
   const createAction = { label: 'New application', onPress: () => nav.go('NewApplication') };
+  const counts = read.first?.counts;
   const statusOptions: Option<ApplicationStatus | undefined>[] = [
     { value: undefined, label: 'All' },
     ...applicationStatus.options.map((value) => ({
       value,
-      label: `${applicationBadges[value].label} (${read.first?.counts[value] ?? 0})`,
+      label: applicationBadges[value].label + (counts ? ` (${counts[value] ?? 0})` : ''),
     })),
   ];
   return (
@@ -59,8 +60,7 @@ export default function AdmissionsScreen() {
         columns={columns}
         getRow={(application) => ({
           title: application.applicantName,
-          avatarName: application.applicantName,
-          subtitle: dotted(application.className, formatShortDate(application.appliedOn)),
+          subtitle: dotted(application.className, formatDate(application.appliedOn)),
           badge: applicationBadges[application.status],
         })}
         onItemPress={({ id }) => nav.go('Application', { id })}

@@ -1,7 +1,8 @@
 import { useState } from 'react';
-import { roleNames } from '@chalkline/domain/access';
+import { isFamily, roleNames } from '@chalkline/domain/access';
 import { listUsers, type User } from '@chalkline/domain/users';
 import { dotted } from '@chalkline/domain/words';
+import { ImportButton } from '@/components/imports/ImportButton';
 import { deactivatedBadge } from '@/components/people/AccountCard';
 import { AccountSheet } from '@/components/people/AccountSheet';
 import { createPhoneColumn } from '@/components/people/PhoneNumber';
@@ -22,12 +23,15 @@ const roleOptions = [
 ] as const;
 
 const columns: Column<User>[] = [
-  { title: 'Name', flex: 3, getValue: (user) => user.name },
-  { title: 'Role', flex: 3, getValue: (user) => dotted(roleNames[user.role], user.designation) },
-  { title: 'E-mail', flex: 4, getValue: (user) => user.email },
+  { title: 'Name', flex: 3.6, getValue: (user) => user.name },
+  { title: 'Role', flex: 3.8, getValue: (user) => dotted(roleNames[user.role], user.designation) },
+  { title: 'E-mail', flex: 3.6, getValue: (user) => user.email },
   createPhoneColumn({ title: 'Phone', flex: 2.4, getValue: (user) => user.phone }),
   { title: 'Status', flex: 1.6, getValue: (user) => (user.active ? 'Active' : 'Deactivated') },
 ];
+
+/** A family member has none: the selected chip already names their role. */
+const getJobTitle = (user: User) => !isFamily(user) && (user.designation ?? roleNames[user.role]);
 
 export default function PeopleScreen() {
   const nav = useNav();
@@ -38,7 +42,7 @@ export default function PeopleScreen() {
   const read = usePaged(listUsers, { role, q: query }, { keepPrevious: true });
   const createAction = { label: 'Add staff', onPress: () => setCreating(true) };
   return (
-    <Screen scrollable={false} createAction={createAction}>
+    <Screen scrollable={false} createAction={createAction} headerActions={<ImportButton kind="staff" />}>
       <List
         read={read}
         empty={{
@@ -56,7 +60,7 @@ export default function PeopleScreen() {
         getRow={(user) => ({
           title: user.name,
           avatarName: user.name,
-          subtitle: dotted(user.designation ?? roleNames[user.role], formatPhone(user.phone) ?? user.email),
+          subtitle: [getJobTitle(user), formatPhone(user.phone) ?? user.email].filter(Boolean).join('\n'),
           badge: !user.active && deactivatedBadge,
         })}
         onItemPress={({ id }) => nav.go('Person', { id })}

@@ -1,3 +1,4 @@
+import { createApplication } from '@chalkline/domain/admissions';
 import {
   assignTeacher,
   deleteSection,
@@ -11,7 +12,7 @@ import { DeleteButton } from '@/components/form/ActionButton';
 import { EndpointSheet, SheetButton } from '@/components/form/Form';
 import { CourseField, TeacherField } from '@/components/form/recordFields';
 import { SectionSheet } from '@/components/sections/SectionSheet';
-import { getStudentRow } from '@/components/students/studentLayout';
+import { getStudentRow, studentColumns } from '@/components/students/studentLayout';
 import { ButtonRow } from '@/components/ui/Button';
 import { SummaryCard } from '@/components/ui/Details';
 import { Section } from '@/components/ui/Layout';
@@ -83,6 +84,10 @@ function SectionTeachers({ sectionId }: { sectionId: string }) {
 
 export default function SectionScreen({ id }: { id: string }) {
   const nav = useNav();
+  const createAction = useProfile().can(createApplication) && {
+    label: 'New application',
+    onPress: () => nav.go('NewApplication'),
+  };
   const sectionRead = useRead(getSection, { id });
   const studentsRead = usePaged(listStudents, { sectionId: id });
   return (
@@ -91,7 +96,7 @@ export default function SectionScreen({ id }: { id: string }) {
         <Screen narrow scrollable={false}>
           <List
             read={studentsRead}
-            empty={{ topic: topics.students, message: 'No students in this section' }}
+            empty={{ topic: topics.students, message: 'No students in this section', action: createAction }}
             header={
               <>
                 <SummaryCard
@@ -106,19 +111,22 @@ export default function SectionScreen({ id }: { id: string }) {
                       label="Edit"
                       renderSheet={(close) => <SectionSheet section={section} onClose={close} />}
                     />
-                    <DeleteButton
-                      endpoint={deleteSection}
-                      input={{ id }}
-                      recordName={section.label}
-                      onSuccess={() => nav.back()}
-                    />
+                    {section.studentCount === 0 && (
+                      <DeleteButton
+                        endpoint={deleteSection}
+                        input={{ id }}
+                        recordName={section.label}
+                        onSuccess={() => nav.back()}
+                      />
+                    )}
                   </ButtonRow>
                 </SummaryCard>
                 <SectionTeachers sectionId={id} />
                 <Section title="Students" />
               </>
             }
-            getRow={getStudentRow}
+            exportColumns={studentColumns}
+            getRow={(student) => ({ ...getStudentRow(student), subtitle: `No. ${student.admissionNo}` })}
             onItemPress={(student) => nav.go('Student', { id: student.id })}
           />
         </Screen>

@@ -24,7 +24,7 @@ export default function SectionsScreen() {
   const read = usePaged(listSections, { year });
   const createAction = { label: 'New section', onPress: () => setCreating(true) };
   return (
-    <Screen scrollable={false} createAction={createAction}>
+    <Screen narrow scrollable={false} createAction={createAction}>
       <List
         read={read}
         empty={{ topic: topics.sections, message: `No sections for ${year}`, action: createAction }}
@@ -37,7 +37,7 @@ export default function SectionsScreen() {
         })}
         onItemPress={({ id }) => nav.go('Section', { id })}
       />
-      {creating && <SectionSheet onClose={() => setCreating(false)} />}
+      {creating && <SectionSheet year={year} onClose={() => setCreating(false)} />}
     </Screen>
   );
 }

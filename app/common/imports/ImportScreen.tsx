@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import {
   commitImport,
   deleteImport,
@@ -11,6 +12,7 @@ import { kindDefinitions } from '@chalkline/domain/imports/kinds';
 import { counted } from '@chalkline/domain/words';
 import { ProgressBar } from '@/components/charts/ProgressBar';
 import { ActionButton } from '@/components/form/ActionButton';
+import { ColumnsSheet } from '@/components/imports/ColumnsSheet';
 import { PendingInvites } from '@/components/imports/PendingInvites';
 import { kindTopics, outcomeBadges, statusBadges } from '@/components/imports/presentation';
 import { PreviewList } from '@/components/imports/PreviewList';
@@ -64,7 +66,7 @@ function ImportActions({ record }: { record: ImportRecord }) {
   return (
     <>
       <ActionButton
-        variant="secondary"
+        variant="danger"
         label="Discard"
         endpoint={deleteImport}
         input={{ id }}
@@ -95,7 +97,7 @@ function ImportActions({ record }: { record: ImportRecord }) {
   );
 }
 
-function ImportDetails({ record }: { record: ImportRecord }) {
+function ImportDetails({ record, onMatchColumns }: { record: ImportRecord; onMatchColumns(): void }) {
   const { kind, status, fileName, problems } = record;
   const title = `Import ${kindDefinitions[kind].title.toLowerCase()}`;
   const fileCard = (
@@ -111,7 +113,7 @@ function ImportDetails({ record }: { record: ImportRecord }) {
       <Screen title={title} footer={footer}>
         {fileCard}
         <Banner tone="danger" message="Nothing was imported" detail={problems[0]?.message} />
-        <ReadingCard record={record} />
+        <ReadingCard record={record} onMatchColumns={onMatchColumns} />
       </Screen>
     );
   }
@@ -131,7 +133,7 @@ function ImportDetails({ record }: { record: ImportRecord }) {
             {fileCard}
             {status === 'done' && <PendingInvites kind={kind} />}
             <StatGrid stats={stats} />
-            <ReadingCard record={record} />
+            <ReadingCard record={record} onMatchColumns={onMatchColumns} />
           </>
         }
       />
@@ -141,5 +143,16 @@ function ImportDetails({ record }: { record: ImportRecord }) {
 
 export default function ImportScreen({ id }: { id: string }) {
   const read = useRead(getImport, { id });
-  return <LoadedScreen read={read}>{(record) => <ImportDetails record={record} />}</LoadedScreen>;
+  // The sheet is outside the list, whose header remounts when a tablet rotates.
+  const [matchingColumns, setMatchingColumns] = useState(false);
+  return (
+    <LoadedScreen read={read}>
+      {(record) => (
+        <>
+          <ImportDetails record={record} onMatchColumns={() => setMatchingColumns(true)} />
+          {matchingColumns && <ColumnsSheet record={record} onClose={() => setMatchingColumns(false)} />}
+        </>
+      )}
+    </LoadedScreen>
+  );
 }

@@ -6,6 +6,7 @@ import {
   type OwnSession,
 } from '@chalkline/domain/oversight/sessions';
 import { ActionButton } from '@/components/form/ActionButton';
+import { PhoneRow } from '@/components/people/PhoneNumber';
 import { ButtonRow } from '@/components/ui/Button';
 import { DetailRow, SummaryCard } from '@/components/ui/Details';
 import { CardList } from '@/components/ui/List';
@@ -30,7 +31,11 @@ function SessionCard({ session }: { session: OwnSession }) {
       badge={isCurrent && { label: 'This device', tone: 'success', icon: 'checkmark-circle' }}
     >
       <DetailRow label="Signed in" value={formatDate(localStartedAt)} />
-      <DetailRow label="With" value={contact} />
+      {contact.includes('@') ? (
+        <DetailRow label="With e-mail" value={contact} />
+      ) : (
+        <PhoneRow label="With phone" value={contact} />
+      )}
       {!isCurrent && (
         <>
           <DetailRow label="Last used" value={formatLocalTime(localLastUsedAt)} />

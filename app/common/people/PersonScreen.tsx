@@ -12,6 +12,7 @@ import { Screen } from '@/components/ui/Screen';
 import { Loaded } from '@/components/ui/States';
 import { Table } from '@/components/ui/Table';
 import { useNav } from '@/hooks/useNav';
+import { useProfile } from '@/hooks/useProfile';
 import { useAll, useRead } from '@/hooks/useRead';
 
 function ParentChildren({ guardianId }: { guardianId: string }) {
@@ -35,6 +36,9 @@ function ParentChildren({ guardianId }: { guardianId: string }) {
 function AccountActions({ user }: { user: User }) {
   const nav = useNav();
   const { id, name, active, version } = user;
+  const isOwnAccount = useProfile().user.id === id;
+  // Records always refer to a student, a linked guardian and the signed-in user.
+  const mayBeUnused = user.role !== 'student' && user.studentIds.length === 0 && !isOwnAccount;
   return (
     <ButtonRow>
       <SheetButton
@@ -45,6 +49,7 @@ function AccountActions({ user }: { user: User }) {
       />
       <ActionButton
         variant={active ? 'danger' : 'secondary'}
+        icon={active ? 'ban-outline' : 'refresh'}
         label={active ? 'Deactivate' : 'Reactivate'}
         endpoint={updateUser}
         input={{ id, version, active: !active }}
@@ -52,7 +57,9 @@ function AccountActions({ user }: { user: User }) {
           active
             ? {
                 title: `Deactivate ${name}?`,
-                message: 'They are signed out at once. Their records stay.',
+                message: isOwnAccount
+                  ? 'This is your own account. You are signed out at once, and cannot reactivate it yourself.'
+                  : 'They are signed out at once. Their records stay.',
                 action: 'Deactivate',
                 destructive: true,
               }
@@ -60,7 +67,7 @@ function AccountActions({ user }: { user: User }) {
         }
         successMessage={active ? 'Account deactivated' : 'Account reactivated'}
       />
-      {user.role !== 'student' && (
+      {mayBeUnused && (
         <DeleteButton endpoint={deleteUser} input={{ id }} recordName={name} onSuccess={() => nav.back()} />
       )}
     </ButtonRow>

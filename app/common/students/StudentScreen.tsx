@@ -14,6 +14,7 @@ import { StudentOutcomes } from '@/components/outcomes/StudentOutcomes';
 import { StudentResults } from '@/components/results/StudentResults';
 import { Certificates } from '@/components/students/Certificates';
 import { Guardians } from '@/components/students/Guardians';
+import { MembershipActions } from '@/components/students/MembershipActions';
 import { SectionHistory } from '@/components/students/SectionHistory';
 import { StudentActions } from '@/components/students/StudentActions';
 import { describeStudent } from '@/components/students/studentLayout';
@@ -30,10 +31,10 @@ function Overview({ student }: { student: StudentRecord }) {
   const { can } = useProfile();
   return (
     <>
-      <StudentActions student={student} />
       <Guardians student={student} />
       <StudentDues studentId={student.id} />
       <SectionHistory memberships={student.memberships} />
+      <MembershipActions student={student} />
       {can(issueCertificate) && <Certificates student={student} />}
     </>
   );
@@ -63,6 +64,7 @@ export default function StudentScreen({ id, tab }: { id: string; tab?: string })
               <DetailRow label="Date of birth" value={student.dob && formatDate(student.dob)} />
               <DetailRow label="E-mail" value={student.email} />
               <PhoneRow label="Phone" value={student.phone} />
+              <StudentActions student={student} />
             </SummaryCard>
             {allowedTabs.length > 1 && (
               <Chips

@@ -31,7 +31,9 @@ export default function StudentsScreen() {
         read={read}
         empty={{
           topic: topics.students,
-          message: query ? 'No student matches your search' : 'No students yet',
+          message: query
+            ? 'No student matches your search'
+            : `No students ${sectionId ? 'in this section' : 'yet'}`,
           action: createAction,
         }}
         header={
