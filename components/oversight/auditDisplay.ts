@@ -11,4 +11,5 @@ export const auditTopicIcons: Record<AuditTopic, Topic> = {
   settings: topics.settings,
 };
 
-export const getActorName = ({ actorName }: AuditEntry) => actorName ?? 'Automatic';
+export const getActorName = ({ actorName, action }: AuditEntry) =>
+  actorName ?? (action === 'account.passwordSet' ? 'Account holder' : 'Automatic');

@@ -29,7 +29,7 @@ const auditEntry = z.object({
   topic: z.enum(auditTopics),
   title: z.string(),
   subject: z.string(),
-  /** Null for a change that the server made by itself, such as a gateway's confirmation. */
+  /** Null for a change that the server made by itself, such as a gateway's confirmation, and for a new password. */
   actorName: z.string().nullable(),
   reason: z.string().nullable(),
   /** The first few changes, on one line. */

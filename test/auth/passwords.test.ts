@@ -1,9 +1,10 @@
 import { changePassword, forgotPassword, login, setPassword } from '@chalkline/domain/auth';
+import { listAuditEntries } from '@chalkline/domain/oversight/audit';
 import { getMe, updateUser } from '@chalkline/domain/users';
 import { days, hours, minutes } from '@chalkline/server/time';
 import { expect } from 'vitest';
 import { test } from '../support/apiTest';
-import { createSchool, setTestPassword, testPassword } from '../support/school';
+import { createSchool, setTestPassword, testPassword, type School } from '../support/school';
 import { getMailedToken, logIn, withToken } from '../support/signIn';
 
 test('an invite link sets the password that then signs in', async ({ server, school }) => {
@@ -188,4 +189,35 @@ test("one address's wrong passwords do not lock another", async ({ server, schoo
   for (let attempt = 0; attempt < 11; attempt++)
     await server.anonymous.send(login, { email: school.teacher.user.email, password: 'wrong' });
   expect((await logIn(server, school.admin)).role).toBe('admin');
+});
+
+const listPasswordEntries = async ({ admin }: School) =>
+  (await admin.call(listAuditEntries, {})).items.filter(({ action }) => action === 'account.passwordSet');
+
+test('a password set through a link is audited in each institution of the address', async ({
+  server,
+  school,
+}) => {
+  const { email } = school.teacher.user;
+  const college = await createSchool(server, { name: 'Test College' });
+  const secondProfile = await college.addStaff({ email });
+
+  await server.anonymous.call(setPassword, {
+    token: await getMailedToken(server, email),
+    password: testPassword,
+  });
+
+  expect(await listPasswordEntries(school)).toMatchObject([{ reason: 'Through a link' }]);
+  expect(await listPasswordEntries(college)).toMatchObject([{ subject: secondProfile.user.name }]);
+});
+
+test('a changed password is audited', async ({ server, school }) => {
+  await setTestPassword(server, school.teacher.user.email);
+
+  await school.teacher.call(changePassword, {
+    currentPassword: testPassword,
+    password: 'slate-and-duster-7',
+  });
+
+  expect(await listPasswordEntries(school)).toMatchObject([{ reason: 'With the previous password' }]);
 });

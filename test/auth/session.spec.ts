@@ -17,6 +17,17 @@ test('an expired access token is refreshed without leaving the screen', async ({
   await expect(getVisibleText(page, 'No diary entries for this week')).toBeVisible();
 });
 
+test('a token past its own expiry is refreshed before it is sent', async ({ school, signInAs }) => {
+  const page = await signInAs(school.teacher);
+  await getButton(page, 'Diary').waitFor();
+  const refreshRequest = page.waitForRequest('**/auth/refresh');
+  await page.clock.setSystemTime(Date.now() + minutes(15));
+
+  await pressButton(page, 'Diary');
+
+  expect((await (await refreshRequest).response()).status()).toBe(200);
+});
+
 test('a failed refresh returns to Sign in', async ({ school, signInAs }) => {
   const page = await signInAs(school.teacher);
   await school.admin.call(updateUser, { id: school.teacher.user.id, active: false });

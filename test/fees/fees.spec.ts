@@ -79,3 +79,14 @@ test('with no gateway, Fees says to pay at the office', async ({ school, signInA
   await expect(getVisibleText(page, /pay at the office/)).toBeVisible();
   await expect(getButton(page, 'Pay')).toBeDisabled();
 });
+
+test('a concession is granted for the fee head chosen in the picker', async ({ school, signInAs }) => {
+  const { id } = await createDebtor(school, 'Asha Rao');
+  const page = await signInAs(school.admin, `fees/counter?studentId=${id}`);
+  await pressButton(page, 'New concession');
+
+  await fillFields(page, { 'Percent off': '25', 'Fee head': 'Tuition', Reason: 'Sibling' });
+  await pressButton(page, 'Save');
+
+  await expect(getVisibleText(page, '25% off Tuition')).toBeVisible();
+});

@@ -67,3 +67,16 @@ test('a USB scan reaches the desk after a button took the focus', async ({ schoo
 
   await expect(getVisibleText(page, 'Returned: Matilda')).toBeVisible();
 });
+
+test('the catalogue is searched once for a word, not for each letter', async ({ school, signInAs }) => {
+  const page = await signInAs(school.teacher, 'library');
+  await getVisibleText(page, 'No books in the catalogue yet').waitFor();
+  await page.clock.install();
+  await page.clock.pauseAt(Date.now() + 60_000);
+  const firstSearch = page.waitForRequest(/\/books\?.*q=\w/);
+
+  await getField(page, 'Search by title, author or ISBN').pressSequentially('dahl');
+  await page.clock.resume();
+
+  expect(new URL((await firstSearch).url()).searchParams.get('q')).toBe('dahl');
+});

@@ -1,4 +1,5 @@
 import { fileURLToPath } from 'node:url';
+import { routes } from '@chalkline/server/modules/index';
 import {
   test as baseTest,
   expect,
@@ -6,6 +7,7 @@ import {
   type BrowserContextOptions,
   type Locator,
   type Page,
+  type Request,
 } from '@playwright/test';
 import type { UserClient } from '../../dev/apiClient';
 import { createSchool, setTestPassword, testPassword, type School } from './school';
@@ -14,11 +16,20 @@ import { createTestServer, type TestServer, type TestServerOptions } from './tes
 export const webRoot = fileURLToPath(new URL('../../.build/web', import.meta.url));
 export const deskViewport = { width: 1280, height: 800 };
 
+const versionedPaths = routes
+  .filter(({ endpoint }) => endpoint.method === 'PUT' && 'version' in (endpoint.input?.shape ?? {}))
+  .map(({ endpoint }) => new RegExp(`^${endpoint.path.replace(/:\w+/g, '[^/]+')}$`));
+
+const isMissingVersion = (request: Request) =>
+  request.method() === 'PUT' &&
+  versionedPaths.some((path) => path.test(new URL(request.url()).pathname)) &&
+  request.postDataJSON().version === undefined;
+
 interface Fixtures {
   serverOptions: TestServerOptions;
   server: TestServer;
   school: School;
-  /** A page in its own browser context. The test fails on an uncaught error or a request that leaves loopback. */
+  /** A page in its own browser context. The test fails on an uncaught error, a request that leaves loopback or a PUT without `version`. */
   openPage(url: string, contextOptions?: BrowserContextOptions): Promise<Page>;
   /** Opens /app/`path` in a new page, and signs in through the screen. */
   signInAs(client: UserClient, path?: string, contextOptions?: BrowserContextOptions): Promise<Page>;
@@ -47,6 +58,7 @@ export const test = baseTest.extend<Fixtures>({
         const { protocol, hostname } = new URL(request.url());
         if (protocol.startsWith('http') && hostname !== '127.0.0.1')
           errors.push(`External request: ${request.url()}`);
+        if (isMissingVersion(request)) errors.push(`PUT without version: ${request.url()}`);
       });
       const page = await context.newPage();
       await page.goto(url);

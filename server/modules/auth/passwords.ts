@@ -4,6 +4,7 @@ import { dictionary } from '@zxcvbn-ts/language-common';
 import pLimit from 'p-limit';
 import type { Core } from '../../context';
 import { invalid, unauthorized } from '../../http/errors';
+import { audit } from '../audit/trail';
 import { countAttempt, forgivePasswordAttempts } from './attempts';
 import { revokeSecrets } from './expiry';
 
@@ -32,6 +33,23 @@ export async function provePassword(core: Core, email: string, password: string)
   await core.db.externalWrite;
   if (!matches || stored !== storedHash(core, email)) throw unauthorized('Wrong e-mail address or password.');
   forgivePasswordAttempts(core, email);
+}
+
+/**
+ * The password opens every account that carries `email`, so each one's institution gets an entry.
+ * The entries have no actor, because an account that is an actor can no longer be deleted.
+ */
+export function auditPasswordChange(core: Core, email: string, reason: string): void {
+  const accounts = core.db.all<{ id: string; name: string; institutionId: string | null }>(
+    'SELECT id, name, institutionId FROM users WHERE email = ?',
+    email,
+  );
+  for (const { id, name, institutionId } of accounts) {
+    audit(
+      { ...core, user: null, institution: institutionId ? { id: institutionId } : null },
+      { action: 'account.passwordSet', recordId: id, subject: name, reason },
+    );
+  }
 }
 
 /** Stores a password, and ends the address's links and its sign-ins other than `keptSessionId`. */

@@ -8,7 +8,7 @@ import { userById } from '../users/records';
 import { countAttempt } from './attempts';
 import { proveCode, sendCode } from './codes';
 import { addressOfLink } from './links';
-import { hashNewPassword, provePassword, storePassword } from './passwords';
+import { auditPasswordChange, hashNewPassword, provePassword, storePassword } from './passwords';
 import { endSession, profilesOf, refreshSession, startSession, switchSession } from './sessions';
 
 const cookieName = 'chalkline_refresh';
@@ -81,6 +81,7 @@ export const authRoutes = [
       // Looked up again: the link may have been used while the hash was being made.
       const email = addressOfLink(core, token);
       storePassword(core, email, hash);
+      auditPasswordChange(core, email, 'Through a link');
       return signInAs(core, exchange, email);
     });
   }),
@@ -91,7 +92,10 @@ export const authRoutes = [
     await provePassword(ctx, email, currentPassword);
     const hash = await hashNewPassword(password);
     await ctx.db.externalWrite;
-    ctx.db.transaction(() => storePassword(ctx, email, hash, ctx.session.id));
+    ctx.db.transaction(() => {
+      storePassword(ctx, email, hash, ctx.session.id);
+      auditPasswordChange(ctx, email, 'With the previous password');
+    });
     return ok;
   }),
 ];

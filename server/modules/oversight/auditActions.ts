@@ -54,6 +54,7 @@ const titlesByTopic: Record<AuditTopic, Record<string, string>> = {
     'account.deleted': 'Account deleted',
     'account.guardianLinked': 'Guardian linked',
     'account.guardianUnlinked': 'Guardian unlinked',
+    'account.passwordSet': 'Password set',
   },
   students: {
     'application.moved': 'Application updated',
