@@ -1,5 +1,5 @@
 import { isFamily } from '@chalkline/domain/access';
-import type { Exam, ExamDetail, ExamStatus } from '@chalkline/domain/exams/exams';
+import { acceptsMarks, type Exam, type ExamDetail, type ExamStatus } from '@chalkline/domain/exams/exams';
 import { dotted } from '@chalkline/domain/words';
 import type { Core, Member, Scoped } from '../../context';
 import { conflict, found } from '../../http/errors';
@@ -84,16 +84,21 @@ export const getFixedRosterIds = ({ db }: Core, examId: string): string[] | null
     ? db.column('SELECT studentId FROM examStudents WHERE examId = ? ORDER BY studentId', examId)
     : null;
 
+/** A corrected sheet's marks are copies, so they do not prevent its deletion. */
+export const isExamDeletable = ({ db }: Core, exam: Exam) =>
+  acceptsMarks(exam) && (exam.revisesId !== null || !db.has('SELECT 1 FROM marks WHERE examId = ?', exam.id));
+
 export function getExamDetail(ctx: Member, id: string): ExamDetail {
   const exam = getVisibleExam(ctx, id);
   if (isFamily(ctx.user))
-    return { ...exam, studentIds: null, revisionId: null, siblingCount: 0, canMark: false };
+    return { ...exam, studentIds: null, revisionId: null, siblingCount: 0, canMark: false, deletable: false };
   return {
     ...exam,
     studentIds: getFixedRosterIds(ctx, id),
     revisionId: ctx.db.value('SELECT id FROM exams WHERE revisesId = ?', id) ?? null,
     siblingCount: listSiblingIds(ctx, id).length,
     canMark: ctx.user.role === 'admin' || listTeacherIds(ctx, exam).includes(ctx.user.id),
+    deletable: isExamDeletable(ctx, exam),
   };
 }
 

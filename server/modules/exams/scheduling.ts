@@ -8,7 +8,7 @@ import { conflict, invalid } from '../../http/errors';
 import { courseInScope } from '../courses/records';
 import { getOutcomeInScope } from '../outcomes/records';
 import { sectionInScope } from '../sections/scope';
-import { assertExamStatus, auditExam, getExamInScope, getFixedRosterIds } from './records';
+import { assertExamStatus, auditExam, getExamInScope, getFixedRosterIds, isExamDeletable } from './records';
 import { assertSectionMembers, setRoster } from './roster';
 
 type ExamKeys = Pick<api.Exam, 'id' | 'courseId'>;
@@ -100,7 +100,7 @@ export function changeExam(ctx: Scoped, exam: api.Exam, changes: ExamChanges): v
 
 export function removeExam(ctx: Scoped, exam: api.Exam): void {
   assertExamStatus(exam, 'scheduled', 'marking');
-  if (!exam.revisesId && ctx.db.has('SELECT 1 FROM marks WHERE examId = ?', exam.id))
+  if (!isExamDeletable(ctx, exam))
     throw conflict(`${exam.name} has marks, so it is kept.`, 'in_use');
   ctx.db.run('DELETE FROM marks WHERE examId = ?', exam.id);
   ctx.db.run('DELETE FROM exams WHERE id = ?', exam.id);
