@@ -3,17 +3,19 @@ import { View } from 'react-native';
 import { getStudentAttendance, type StudentAttendance } from '@chalkline/domain/attendance/registers';
 import { isLowAttendance, minAttendancePercent } from '@chalkline/domain/attendance/rules';
 import { addDays, dayNames, daysInMonth, weekday } from '@chalkline/domain/dates';
+import { topics } from '@/constants/topics';
 import { useClock } from '@/hooks/useProfile';
 import { useRead } from '@/hooks/useRead';
 import { Badge } from '../ui/Badge';
-import { Card } from '../ui/Card';
-import { DetailRow } from '../ui/Details';
+import { Card, RowGroup } from '../ui/Card';
+import { IconCircle } from '../ui/Icon';
 import { Grid, Row, Stack } from '../ui/Layout';
+import { ListRow } from '../ui/ListRow';
 import { MonthStepper } from '../ui/MonthStepper';
 import { Loaded } from '../ui/States';
 import { Text } from '../ui/Text';
 import { DayCell, dayLegend } from './DayCell';
-import { formatHolidayDates } from './holidayDates';
+import { getHolidayRow } from './holidayRow';
 import { formatAttendancePercent, formatAttendedDays } from './presentation';
 import { StatusCounters } from './StatusCounters';
 
@@ -21,16 +23,18 @@ function YearSummary({ attendance }: { attendance: StudentAttendance }) {
   const { percent, year } = attendance;
   return (
     <Card>
-      <Row align="flex-start">
+      <Row gap={12}>
+        <IconCircle {...topics.attendance} />
         <Stack grow gap={2}>
-          <Text variant="figure">{formatAttendancePercent(attendance)}</Text>
-          <Text
-            muted
-          >{`${percent === null ? 'No days counted yet' : formatAttendedDays(attendance)}, academic year ${year}`}</Text>
+          <Text variant={percent === null ? 'title' : 'figure'}>
+            {percent === null ? 'No days counted yet' : formatAttendancePercent(attendance)}
+          </Text>
+          {percent !== null && <Text weight="semibold">{formatAttendedDays(attendance)}</Text>}
+          <Text variant="caption" muted>{`Academic year ${year}`}</Text>
+          {isLowAttendance(attendance) && (
+            <Badge tone="danger" icon="alert-circle" label={`Under ${minAttendancePercent}%`} />
+          )}
         </Stack>
-        {isLowAttendance(attendance) && (
-          <Badge tone="danger" icon="alert-circle" label={`Under ${minAttendancePercent}%`} />
-        )}
       </Row>
       <StatusCounters counts={attendance} />
     </Card>
@@ -66,10 +70,18 @@ function MonthGrid({ attendance: { month, statusesByDate, holidays } }: { attend
       <Text variant="caption" muted>
         {dayLegend}
       </Text>
-      {holidays.map((holiday) => (
-        <DetailRow key={holiday.id} label={holiday.name} value={formatHolidayDates(holiday)} />
-      ))}
     </Card>
+  );
+}
+
+function HolidayList({ attendance: { holidays } }: { attendance: StudentAttendance }) {
+  if (holidays.length === 0) return null;
+  return (
+    <RowGroup>
+      {holidays.map((holiday) => (
+        <ListRow key={holiday.id} {...getHolidayRow(holiday)} />
+      ))}
+    </RowGroup>
   );
 }
 
@@ -84,7 +96,12 @@ export function AttendanceCalendar({ studentId }: { studentId: string }) {
       {read.data && <YearSummary attendance={read.data} />}
       <MonthStepper month={shownMonth} onChange={setMonth} />
       <Loaded read={month && read.data?.month !== month ? { ...read, data: undefined } : read}>
-        {(attendance) => <MonthGrid attendance={attendance} />}
+        {(attendance) => (
+          <>
+            <MonthGrid attendance={attendance} />
+            <HolidayList attendance={attendance} />
+          </>
+        )}
       </Loaded>
     </>
   );

@@ -4,6 +4,7 @@ import { addMonths, formatMonth } from '@chalkline/domain/dates';
 import { dotted } from '@chalkline/domain/words';
 import { topics } from '@/constants/topics';
 import { useWide } from '@/contexts/appearance';
+import { useAddSectionsAction } from '@/hooks/useAddSectionsAction';
 import { useReportSections } from '@/hooks/useChoices';
 import { useNav } from '@/hooks/useNav';
 import { useClock, useInstitution } from '@/hooks/useProfile';
@@ -54,6 +55,7 @@ export function MonthlyRegisterList({ header }: { header: ReactNode }) {
   const wide = useWide();
   const institution = useInstitution();
   const { today } = useClock();
+  const addSectionsAction = useAddSectionsAction();
   const [chosenSectionId, setChosenSectionId] = useState<string>();
   const [chosenMonth, setChosenMonth] = useState<string>();
   const { sectionsRead, sections, section, sectionOptions } = useReportSections(chosenSectionId);
@@ -72,32 +74,35 @@ export function MonthlyRegisterList({ header }: { header: ReactNode }) {
       empty={{
         topic: topics.attendance,
         message: section ? 'No attendance was marked in this month' : 'No sections yet',
+        action: !section && addSectionsAction,
       }}
       header={
         <>
           {header}
-          <Grid columnCount={wide ? 3 : 1}>
-            <Select
-              hideLabel
-              label="Section"
-              options={sectionOptions}
-              value={section?.id}
-              onChange={chooseSection}
-            />
-            <Stepper
-              unit="month"
-              label={formatMonth(month)}
-              nextDisabled={month >= today.slice(0, 7)}
-              onStep={(delta) => setChosenMonth(addMonths(month, delta))}
-            />
-            <Button
-              variant="secondary"
-              icon="print-outline"
-              label="Print register"
-              disabled={!register?.items.length}
-              onPress={() => register && printMonthlyRegister(institution, register)}
-            />
-          </Grid>
+          {section && (
+            <Grid columnCount={wide ? 3 : 1}>
+              <Select
+                hideLabel
+                label="Section"
+                options={sectionOptions}
+                value={section.id}
+                onChange={chooseSection}
+              />
+              <Stepper
+                unit="month"
+                label={formatMonth(month)}
+                nextDisabled={month >= today.slice(0, 7)}
+                onStep={(delta) => setChosenMonth(addMonths(month, delta))}
+              />
+              <Button
+                variant="secondary"
+                icon="print-outline"
+                label="Print register"
+                disabled={!register?.items.length}
+                onPress={() => register && printMonthlyRegister(institution, register)}
+              />
+            </Grid>
+          )}
         </>
       }
       columns={createColumns(register?.markedDates ?? [])}

@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import type { RegisterEntry } from '@chalkline/domain/attendance/registers';
 import { attendanceStatuses, type AttendanceStatus } from '@chalkline/domain/attendance/rules';
 import { tint, touchSize } from '@/constants/theme';
-import { useColors } from '@/contexts/appearance';
+import { useColors, useLargeText } from '@/contexts/appearance';
 import { Row, Stack } from '../ui/Layout';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
@@ -14,11 +14,19 @@ interface RosterRowProps {
   onChange(studentId: string, status: AttendanceStatus): void;
 }
 
+/** Whether `name` would break mid-word, or exceed three lines, beside the toggles on a 360 px screen. */
+const isLongName = (name: string) => name.length > 36 || /[^\s-]{15}/.test(name);
+
 export function RosterRow({ entry: { studentId, name, admissionNo }, status, onChange }: RosterRowProps) {
   const colors = useColors();
+  const needsOwnLine = useLargeText() || isLongName(name);
   return (
-    <Row gap={4} style={[styles.row, status === 'absent' && { backgroundColor: tint(colors.fill.danger) }]}>
-      <Stack grow gap={0}>
+    <Row
+      wrap={needsOwnLine}
+      gap={4}
+      style={[styles.row, status === 'absent' && { backgroundColor: tint(colors.fill.danger) }]}
+    >
+      <Stack gap={0} style={[styles.student, needsOwnLine && styles.wideStudent]}>
         <Text weight="semibold">{name}</Text>
         <Text variant="caption" muted>{`No. ${admissionNo}`}</Text>
       </Stack>
@@ -56,7 +64,10 @@ export function RosterRow({ entry: { studentId, name, admissionNo }, status, onC
 }
 
 const styles = StyleSheet.create({
-  row: { paddingLeft: 12, paddingRight: 4, paddingVertical: 4 },
+  row: { justifyContent: 'flex-end', paddingLeft: 12, paddingRight: 4, paddingVertical: 4 },
+  student: { flex: 1 },
+  // Wraps the toggles on a phone, and not on a wide screen.
+  wideStudent: { minWidth: 240, paddingTop: 4, paddingRight: 8 },
   target: { width: touchSize, height: touchSize, padding: 4 },
   circle: {
     flex: 1,

@@ -5,6 +5,7 @@ import { addDays } from '@chalkline/domain/dates';
 import { counted, dotted } from '@chalkline/domain/words';
 import { topics } from '@/constants/topics';
 import { useWide } from '@/contexts/appearance';
+import { useAddSectionsAction } from '@/hooks/useAddSectionsAction';
 import { useNav } from '@/hooks/useNav';
 import { useClock } from '@/hooks/useProfile';
 import { type BadgeProps } from '../ui/Badge';
@@ -14,6 +15,7 @@ import { Grid, Row, Stack } from '../ui/Layout';
 import { List } from '../ui/List';
 import { createStatusColumn } from '../ui/statusColumn';
 import type { Column } from '../ui/Table';
+import { DaySummary } from './DaySummary';
 import { countColumns } from './presentation';
 import { UnsentRegisters } from './UnsentRegisters';
 import { useSectionDays } from './useRegisters';
@@ -34,13 +36,17 @@ const columns: Column<SectionDay>[] = [
   { title: 'Section', flex: 2, getValue: (section) => section.label },
   createStatusColumn(getBadge, { title: 'Register', flex: 1.5 }),
   { title: 'Students', format: 'number', getValue: (section) => section.studentCount },
-  ...countColumns,
+  ...countColumns.map((column) => ({
+    ...column,
+    getValue: (section: SectionDay) => (section.marked ? column.getValue(section) : null),
+  })),
 ];
 
 export function SectionDayList({ header }: { header: ReactNode }) {
   const nav = useNav();
   const wide = useWide();
   const { today } = useClock();
+  const addSectionsAction = useAddSectionsAction();
   const [chosenDate, setChosenDate] = useState('');
   const date = chosenDate || today;
   const read = useSectionDays(date);
@@ -50,7 +56,11 @@ export function SectionDayList({ header }: { header: ReactNode }) {
   return (
     <List
       read={closedMessage ? { ...read, data: [] } : read}
-      empty={{ topic: topics.attendance, message: closedMessage ?? 'No sections with students yet' }}
+      empty={{
+        topic: holidayMessage ? topics.holidays : topics.attendance,
+        message: closedMessage ?? 'No sections with students yet',
+        action: !closedMessage && addSectionsAction,
+      }}
       header={
         <>
           {header}
@@ -74,6 +84,7 @@ export function SectionDayList({ header }: { header: ReactNode }) {
               />
             </Row>
           </Grid>
+          {!closedMessage && !!read.data?.length && <DaySummary date={date} sections={read.data} />}
           <UnsentRegisters />
         </>
       }

@@ -15,6 +15,16 @@ const css = html`<style>
     padding: 1pt;
     text-align: center;
   }
+  .day,
+  .count {
+    width: 9pt;
+  }
+  .count {
+    font-weight: bold;
+  }
+  :not(.count) + .count {
+    border-left: 1.5pt solid;
+  }
   .name {
     text-align: left;
   }
@@ -30,7 +40,7 @@ function renderRow(row: MonthlyRow, dates: string[]) {
     <td>${row.admissionNo}</td>
     <td class="name">${row.name}</td>
     ${statuses.map((status) => html`<td class="${status}">${status && statusStyles[status].letter}</td>`)}
-    ${attendanceStatuses.map((status) => html`<td>${row[status]}</td>`)}
+    ${attendanceStatuses.map((status) => html`<td class="count">${row[status]}</td>`)}
     <td class="number">${formatAttendancePercent(row)}</td>
   </tr>`;
 }
@@ -46,8 +56,8 @@ export function printMonthlyRegister(
         <tr>
           <th>No.</th>
           <th class="name">Student</th>
-          ${markedDates.map((date) => html`<th>${Number(date.slice(8))}</th>`)}
-          ${attendanceStatuses.map((status) => html`<th>${statusStyles[status].letter}</th>`)}
+          ${markedDates.map((date) => html`<th class="day">${Number(date.slice(8))}</th>`)}
+          ${attendanceStatuses.map((status) => html`<th class="count">${statusStyles[status].letter}</th>`)}
           <th>%</th>
         </tr>
       </thead>

@@ -43,7 +43,9 @@ const toSectionDay = ({ sectionId, sectionLabel, entries, version }: Register): 
 export function useSectionDays(date: string): Read<SectionDay[]> & { holidayName?: string | null } {
   const read = useRead(listSectionDays, { date });
   const saved = useRead(listOwnRegisters, {}).data?.items ?? [];
-  if (isUnreachable(read) && saved.length > 0)
-    return { ...read, data: saved.map((register) => toSectionDay(adaptToDate(register, date))) };
+  if (isUnreachable(read) && saved.length > 0) {
+    const sections = saved.map((register) => toSectionDay(adaptToDate(register, date)));
+    return { ...read, data: sections.sort((left, right) => Number(left.marked) - Number(right.marked)) };
+  }
   return { ...read, data: read.data?.items, holidayName: read.data?.holidayName };
 }

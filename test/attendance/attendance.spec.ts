@@ -43,6 +43,7 @@ test('a class of 40 is marked offline in five taps, and the parent then sees the
   await expect(getVisibleText(page, 'Waiting to send')).toBeHidden();
   await pressButton(page, 'Attendance');
   await expect(getButton(page, 'Class 5 A, 37 present · 3 absent, Marked')).toBeVisible();
+  await expect(getVisibleText(page, 'Wednesday, 1 Jul · 1 of 1 marked')).toBeVisible();
 
   const parentPage = await signInAs(students[16].parent);
   await pressButton(parentPage, 'Student 17 is marked absent today');

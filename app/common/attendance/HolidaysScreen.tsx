@@ -7,7 +7,7 @@ import {
   type Holiday,
 } from '@chalkline/domain/attendance/holidays';
 import { daysBetween } from '@chalkline/domain/dates';
-import { formatHolidayDates } from '@/components/attendance/holidayDates';
+import { getHolidayRow } from '@/components/attendance/holidayRow';
 import { DeleteButton } from '@/components/form/ActionButton';
 import { DateField, TextField } from '@/components/form/fields';
 import { EndpointSheet } from '@/components/form/Form';
@@ -63,11 +63,7 @@ export default function HolidaysScreen() {
         read={read}
         empty={{ topic: topics.holidays, message: 'No holidays yet', action: createAction }}
         columns={columns}
-        getRow={(holiday) => ({
-          title: holiday.name,
-          subtitle: formatHolidayDates(holiday),
-          topic: topics.holidays,
-        })}
+        getRow={getHolidayRow}
         onItemPress={editable ? (holiday) => setSheet({ holiday }) : undefined}
       />
       {sheet && <HolidaySheet {...sheet} onClose={() => setSheet(undefined)} />}

@@ -8,7 +8,7 @@ import {
 import { capitalised } from '@chalkline/domain/words';
 import { AttentionActions } from '@/components/attention/AttentionActions';
 import { AttentionCard } from '@/components/attention/AttentionCard';
-import { attentionColumns } from '@/components/attention/columns';
+import { attentionColumns, attentionExportColumns } from '@/components/attention/columns';
 import { SectionFilter } from '@/components/form/recordFilters';
 import { Chips } from '@/components/ui/Choices';
 import { Grid, Stack } from '@/components/ui/Layout';
@@ -32,6 +32,7 @@ export default function AttentionScreen() {
   const read = usePaged(listFlaggedStudents, { sectionId, reason, limit: 20 });
   const listProps = {
     read,
+    exportColumns: attentionExportColumns,
     empty: { topic: topics.attention, message: 'No student needs attention here' },
     header: (
       <Grid columnCount={wide ? 2 : 1}>
@@ -56,11 +57,7 @@ export default function AttentionScreen() {
           )}
         />
       ) : (
-        <CardList
-          {...listProps}
-          exportColumns={attentionColumns}
-          renderCard={(student) => <AttentionCard student={student} />}
-        />
+        <CardList {...listProps} renderCard={(student) => <AttentionCard student={student} />} />
       )}
     </Screen>
   );
