@@ -1,18 +1,19 @@
 import { useState } from 'react';
-import { StyleSheet } from 'react-native';
 import { formatDate } from '@chalkline/domain/dates';
 import type { CourseResult } from '@chalkline/domain/results/results';
 import { dotted } from '@chalkline/domain/words';
-import { gutter } from '@/constants/theme';
+import { gutter, radius } from '@/constants/theme';
+import { themedStyles } from '@/contexts/appearance';
 import { ProgressBar } from '../charts/ProgressBar';
 import { DetailRow } from '../ui/Details';
 import { Icon } from '../ui/Icon';
 import { Row, Stack } from '../ui/Layout';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
-import { formatExamName, formatScore, formatTotalPercent } from './formatting';
+import { formatExamName, formatExamTotal, formatScore, formatTotalPercent } from './formatting';
 
 export function CourseResultRow({ course: { courseTitle, total, exams } }: { course: CourseResult }) {
+  const styles = useStyles();
   const [expanded, setExpanded] = useState(false);
   const caption = dotted(formatScore(total), total.grade && `Grade ${total.grade}`);
   return (
@@ -38,10 +39,15 @@ export function CourseResultRow({ course: { courseTitle, total, exams } }: { cou
       {expanded &&
         exams.map((exam) => (
           <Stack key={exam.examId} gap={6} style={styles.exam}>
-            <Text weight="semibold">
-              {formatExamName(exam)}
-              <Text variant="caption" muted>{` · ${formatDate(exam.date)}`}</Text>
-            </Text>
+            <Row align="flex-start">
+              <Stack grow gap={0}>
+                <Text weight="bold">{formatExamName(exam)}</Text>
+                <Text variant="caption" muted>
+                  {formatDate(exam.date)}
+                </Text>
+              </Stack>
+              <Text weight="bold">{formatExamTotal(exam)}</Text>
+            </Row>
             {exam.marks.map((mark) => (
               <DetailRow key={mark.component} label={mark.component} value={formatScore(mark)} />
             ))}
@@ -51,7 +57,13 @@ export function CourseResultRow({ course: { courseTitle, total, exams } }: { cou
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles((colors) => ({
   summary: { gap: 8, padding: gutter },
-  exam: { paddingHorizontal: gutter, paddingBottom: gutter },
-});
+  exam: {
+    marginHorizontal: gutter,
+    marginBottom: 12,
+    padding: 12,
+    borderRadius: radius.control,
+    backgroundColor: colors.page,
+  },
+}));

@@ -5,6 +5,7 @@ import { ArrayField } from '../form/ArrayField';
 import { NumberField, TextField } from '../form/fields';
 import { EndpointSheet, SheetButton } from '../form/Form';
 import { Row, Stack } from '../ui/Layout';
+import { Text } from '../ui/Text';
 
 function BandFields({ path, index }: { path: string; index: number }) {
   return (
@@ -16,7 +17,12 @@ function BandFields({ path, index }: { path: string; index: number }) {
         <NumberField
           name={`${path}.minPercent`}
           label={`Grade ${index + 1} starts from`}
-          prefix="From %"
+          prefix="From"
+          trailing={
+            <Text muted style={styles.percentSign}>
+              %
+            </Text>
+          }
           hideLabel
         />
       </Stack>
@@ -54,5 +60,6 @@ export function GradeScaleButton() {
 }
 
 const styles = StyleSheet.create({
-  minPercent: { width: 140 },
+  minPercent: { width: 152 },
+  percentSign: { paddingRight: 8 },
 });

@@ -28,11 +28,11 @@ export function ReportCardView({ card }: { card: ReportCard }) {
       <GradientCard gradient="indigo">
         <Row align="flex-start">
           <Stack grow gap={2}>
-            <Text color={onGradient}>{dotted('Overall', card.sectionLabel)}</Text>
+            <Text color={onGradient}>Overall</Text>
             <Text variant="figure" color={onGradient}>
               {formatTotalPercent(total)}
             </Text>
-            <Text color={onGradient}>{formatScore(total)}</Text>
+            <Text color={onGradient}>{dotted(formatScore(total), card.sectionLabel)}</Text>
           </Stack>
           <Stack gap={2} align="flex-end">
             <Text color={onGradient}>Grade</Text>

@@ -5,9 +5,38 @@ import { dotted } from '@chalkline/domain/words';
 import { printDocument } from '@/services/printing/document';
 import { html } from '@/utils/html';
 import { formatAttendance } from '../attendance/presentation';
-import { formatAbsenceNote, formatExamName, formatScore, formatTotalPercent } from './formatting';
+import {
+  formatAbsenceNote,
+  formatExamName,
+  formatExamTotal,
+  formatScore,
+  formatTotalPercent,
+} from './formatting';
 
 const css = html`<style>
+  .results tbody {
+    break-inside: avoid;
+  }
+  .course,
+  .overall {
+    font-weight: bold;
+  }
+  .course td {
+    padding-bottom: 1pt;
+    border-bottom: hidden;
+  }
+  .exam td {
+    padding-top: 0;
+    padding-bottom: 2pt;
+    border-top: hidden;
+  }
+  .overall td {
+    border-top: 1.5pt solid;
+  }
+  .mark {
+    display: inline-block;
+    margin-right: 8pt;
+  }
   .signatures {
     display: flex;
     gap: 36pt;
@@ -23,35 +52,47 @@ const css = html`<style>
 </style>`;
 
 const renderExam = (exam: ExamResult) =>
-  html`<div class="muted">
-    <b>${formatExamName(exam)}:</b>
-    ${exam.marks.map((mark) => `${mark.component} ${formatScore(mark)}`).join(', ')}
-  </div>`;
+  html`<tr class="exam muted">
+    <td>
+      <b>${formatExamName(exam)}:</b>
+      ${exam.marks.map((mark) => html`<span class="mark">${mark.component} ${formatScore(mark)}</span>`)}
+    </td>
+    <td class="number">${formatExamTotal(exam)}</td>
+    <td></td>
+    <td></td>
+  </tr>`;
 
 const renderTotalCells = (total: GradedTotal) =>
   html`<td class="number">${formatScore(total)}</td>
     <td class="number">${formatTotalPercent(total)}</td>
-    <td><b>${total.grade ?? '–'}</b></td>`;
+    <td>${total.grade ?? '–'}</td>`;
 
 const renderCourse = ({ courseTitle, exams, total }: CourseResult) =>
-  html`<tr>
-    <td><b>${courseTitle}</b>${exams.map(renderExam)}</td>
-    ${renderTotalCells(total)}
-  </tr>`;
+  html`<tbody>
+    <tr class="course">
+      <td>${courseTitle}</td>
+      ${renderTotalCells(total)}
+    </tr>
+    ${exams.map(renderExam)}
+  </tbody>`;
 
 const renderResults = ({ courses, total, gradeBands }: ReportCard) =>
-  html`<table>
-      <tr>
-        <th>Course</th>
-        <th class="number">Marks</th>
-        <th class="number">Percentage</th>
-        <th>Grade</th>
-      </tr>
+  html`<table class="results">
+      <thead>
+        <tr>
+          <th>Course</th>
+          <th class="number">Marks</th>
+          <th class="number">Percentage</th>
+          <th>Grade</th>
+        </tr>
+      </thead>
       ${courses.map(renderCourse)}
-      <tr>
-        <th>Overall</th>
-        ${renderTotalCells(total)}
-      </tr>
+      <tbody class="overall">
+        <tr>
+          <td>Overall</td>
+          ${renderTotalCells(total)}
+        </tr>
+      </tbody>
     </table>
     <div class="muted">${formatAbsenceNote(total)}</div>
     <div class="muted">
@@ -65,15 +106,16 @@ const renderReportCard = (card: ReportCard) =>
         <th>Student</th>
         <th>Admission no.</th>
         <th>Section</th>
+        <th>Attendance</th>
       </tr>
       <tr>
         <td><b>${card.studentName}</b></td>
         <td>${card.admissionNo}</td>
         <td>${card.sectionLabel}</td>
+        <td>${formatAttendance(card.attendance) ?? '–'}</td>
       </tr>
     </table>
     ${card.courses.length > 0 ? renderResults(card) : html`<p>No results have been published for this year.</p>`}
-    ${card.attendance.percent !== null && html`<p><b>Attendance:</b> ${formatAttendance(card.attendance)}</p>`}
     <div class="signatures muted">
       <div>Class teacher</div>
       <div>Principal</div>

@@ -7,28 +7,37 @@ import { GradeScaleButton } from '@/components/results/GradeScaleButton';
 import { printReportCards } from '@/components/results/printReportCards';
 import { ReportCardView } from '@/components/results/StudentResults';
 import { Button } from '@/components/ui/Button';
+import { Grid } from '@/components/ui/Layout';
 import { List } from '@/components/ui/List';
 import { Screen } from '@/components/ui/Screen';
 import { Select } from '@/components/ui/Select';
 import { Sheet } from '@/components/ui/Sheet';
 import type { Column } from '@/components/ui/Table';
 import { topics } from '@/constants/topics';
+import { useWide } from '@/contexts/appearance';
+import { useAddSectionsAction } from '@/hooks/useAddSectionsAction';
 import { useReportSections } from '@/hooks/useChoices';
 import { useInstitution, useProfile } from '@/hooks/useProfile';
 import { useAll } from '@/hooks/useRead';
 
 const columns: Column<ReportCard>[] = [
   { title: 'Student', flex: 2, getValue: (card) => card.studentName },
-  { title: 'Admission no.', getValue: (card) => card.admissionNo },
+  { title: 'Admission no', getValue: (card) => card.admissionNo },
   { title: 'Grade', getValue: (card) => card.total.grade },
-  { title: 'Marks', format: 'number', getValue: (card) => card.total.score },
-  { title: 'Out of', format: 'number', getValue: (card) => card.total.maxMarks },
+  { title: 'Marks', format: 'number', getValue: ({ total }) => (total.maxMarks > 0 ? total.score : null) },
+  {
+    title: 'Out of',
+    format: 'number',
+    getValue: ({ total }) => (total.maxMarks > 0 ? total.maxMarks : null),
+  },
   { title: 'Percentage', format: 'percent', getValue: (card) => card.total.percent },
 ];
 
 export default function ReportCardsScreen() {
   const institution = useInstitution();
   const { can } = useProfile();
+  const wide = useWide();
+  const addSectionsAction = useAddSectionsAction();
   const [chosenSectionId, setChosenSectionId] = useState<string>();
   const [openCard, setOpenCard] = useState<ReportCard>();
   const { sectionsRead, section, sectionOptions } = useReportSections(chosenSectionId);
@@ -44,7 +53,7 @@ export default function ReportCardsScreen() {
           <Button
             icon="print-outline"
             label="Print all"
-            disabled={cards.length === 0}
+            disabled={!cards.some(({ courses }) => courses.length > 0)}
             onPress={() => printReportCards(institution, `Report cards – ${section?.label}`, cards)}
           />
         </>
@@ -55,21 +64,30 @@ export default function ReportCardsScreen() {
         empty={{
           topic: topics.results,
           message: section ? 'No students in this section' : 'No sections yet',
+          action: !section && addSectionsAction,
         }}
         header={
-          <Select
-            hideLabel
-            label="Section"
-            options={sectionOptions}
-            value={section?.id}
-            onChange={setChosenSectionId}
-          />
+          section && (
+            <Grid columnCount={wide ? 2 : 1}>
+              <Select
+                hideLabel
+                label="Section"
+                options={sectionOptions}
+                value={section.id}
+                onChange={setChosenSectionId}
+              />
+            </Grid>
+          )
         }
         columns={columns}
-        getRow={({ studentName, admissionNo, total }) => ({
+        getRow={({ studentName, admissionNo, courses, total }) => ({
           title: studentName,
           avatarName: studentName,
-          subtitle: dotted(`No. ${admissionNo}`, total.grade && `Grade ${total.grade}`),
+          subtitle: dotted(
+            `No. ${admissionNo}`,
+            total.grade && `Grade ${total.grade}`,
+            courses.length === 0 && 'No results yet',
+          ),
           value: formatTotalPercent(total),
         })}
         onItemPress={(card) => setOpenCard(card)}
