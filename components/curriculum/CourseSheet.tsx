@@ -3,13 +3,20 @@ import { ArrayField } from '../form/ArrayField';
 import { TextField } from '../form/fields';
 import { EndpointSheet } from '../form/Form';
 
-export function CourseSheet({ course, onClose }: { course?: Course; onClose(): void }) {
+interface CourseSheetProps {
+  course?: Course;
+  onSuccess?(savedCourse: Course): void;
+  onClose(): void;
+}
+
+export function CourseSheet({ course, onSuccess, onClose }: CourseSheetProps) {
   return (
     <EndpointSheet
       title={course ? 'Edit course' : 'New course'}
       endpoint={course ? updateCourse : createCourse}
       initialValues={{ title: '', code: '', units: [], ...course }}
       successMessage="Course saved"
+      onSuccess={onSuccess}
       onClose={onClose}
     >
       <TextField name="title" label="Title" autoFocus={!course} />

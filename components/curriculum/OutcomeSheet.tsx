@@ -18,7 +18,8 @@ export function OutcomeSheet({ courseId, outcome, onClose }: OutcomeSheetProps) 
       successMessage="Outcome saved"
       onClose={onClose}
       extraButtons={
-        outcome && (
+        outcome &&
+        !outcome.mapped && (
           <DeleteButton
             endpoint={api.deleteOutcome}
             input={{ id: outcome.id }}

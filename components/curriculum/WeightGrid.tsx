@@ -2,10 +2,10 @@ import type { ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 import type { Outcome } from '@chalkline/domain/outcomes/outcomes';
 import { themedStyles, useWide } from '@/contexts/appearance';
-import { Badge } from '../ui/Badge';
 import { RowGroup } from '../ui/Card';
 import { Grid, Row, Stack } from '../ui/Layout';
 import { Text } from '../ui/Text';
+import { OutcomeLabel } from './OutcomeLabel';
 
 interface GridComponent {
   name: string;
@@ -20,21 +20,6 @@ interface WeightGridProps {
 
 const getComponentLabel = ({ name }: GridComponent, position: number) =>
   name.trim() || `Component ${position + 1}`;
-
-function OutcomeLabel({ outcome, components }: { outcome: Outcome; components: GridComponent[] }) {
-  const isAssessed = components.some(({ outcomeWeights }) => outcomeWeights[outcome.id]);
-  return (
-    <Stack gap={2}>
-      <Row wrap>
-        <Text weight="semibold">{outcome.code}</Text>
-        {!isAssessed && <Badge tone="warning" icon="warning" label="Not assessed" />}
-      </Row>
-      <Text variant="caption" muted>
-        {outcome.text}
-      </Text>
-    </Stack>
-  );
-}
 
 function WeightTable({ outcomes, components, renderCell }: WeightGridProps) {
   const styles = useStyles();
@@ -67,31 +52,44 @@ function WeightTable({ outcomes, components, renderCell }: WeightGridProps) {
   );
 }
 
-/** Outcomes × components: a table on a wide screen; on a phone, each outcome above its cells. */
-export function WeightGrid(props: WeightGridProps) {
-  const { outcomes, components, renderCell } = props;
+function OutcomeBlock({ outcome, components, renderCell }: WeightGridProps & { outcome: Outcome }) {
   const styles = useStyles();
+  const label = <OutcomeLabel outcome={outcome} components={components} />;
+  const cells = components.map(getComponentLabel).map((componentLabel, position) => (
+    <Stack key={position} gap={2}>
+      <Text variant="caption" weight="semibold" muted numberOfLines={1}>
+        {componentLabel}
+      </Text>
+      {renderCell(outcome, position, componentLabel)}
+    </Stack>
+  ));
+  if (cells.length === 1) {
+    return (
+      <Row style={styles.block}>
+        <Stack grow>{label}</Stack>
+        <View style={styles.cell}>{cells}</View>
+      </Row>
+    );
+  }
+  return (
+    <Stack gap={8} style={styles.block}>
+      {label}
+      <Grid columnCount={cells.length === 2 || cells.length === 4 ? 2 : 3} gap={8}>
+        {cells}
+      </Grid>
+    </Stack>
+  );
+}
+
+/** Outcomes × components: a table on a wide screen; on a phone, a block for each outcome. */
+export function WeightGrid(props: WeightGridProps) {
   const wide = useWide();
   return (
     <RowGroup>
       {wide ? (
         <WeightTable {...props} />
       ) : (
-        outcomes.map((outcome) => (
-          <Stack key={outcome.id} gap={8} style={styles.block}>
-            <OutcomeLabel outcome={outcome} components={components} />
-            <Grid columnCount={3} gap={8}>
-              {components.map(getComponentLabel).map((label, position) => (
-                <Stack key={position} gap={2}>
-                  <Text variant="caption" weight="semibold" muted numberOfLines={1}>
-                    {label}
-                  </Text>
-                  {renderCell(outcome, position, label)}
-                </Stack>
-              ))}
-            </Grid>
-          </Stack>
-        ))
+        props.outcomes.map((outcome) => <OutcomeBlock key={outcome.id} outcome={outcome} {...props} />)
       )}
     </RowGroup>
   );
@@ -101,7 +99,7 @@ const useStyles = themedStyles((colors) => ({
   table: { flexDirection: 'column', flexGrow: 1 },
   header: { padding: 12, backgroundColor: colors.page },
   row: { padding: 12, borderTopWidth: 1, borderColor: colors.border },
-  outcome: { width: 220, flexGrow: 1 },
-  cell: { width: 88 },
+  outcome: { width: 200, flexGrow: 1 },
+  cell: { width: 96 },
   block: { padding: 12 },
 }));

@@ -13,3 +13,7 @@ export function getExamBadge({ status, superseded, revisesId }: Exam): BadgeProp
   if (revisesId && status === 'marking') return { ...badgesByStatus.marking, label: 'Correcting' };
   return badgesByStatus[status];
 }
+
+/** To a family, a submitted sheet is still being marked. */
+export const getFamilyExamBadge = (exam: Exam): BadgeProps =>
+  exam.status === 'submitted' ? badgesByStatus.marking : getExamBadge(exam);

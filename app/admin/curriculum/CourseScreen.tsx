@@ -1,19 +1,22 @@
 import { useState } from 'react';
+import { StyleSheet } from 'react-native';
 import { deleteCourse, getCourse, type Course } from '@chalkline/domain/courses';
 import { formatDate } from '@chalkline/domain/dates';
 import { listExams, type Exam } from '@chalkline/domain/exams/exams';
 import { counted, dotted } from '@chalkline/domain/words';
 import { CourseOutcomes } from '@/components/curriculum/CourseOutcomes';
 import { CourseSheet } from '@/components/curriculum/CourseSheet';
+import { describeCourse } from '@/components/curriculum/describeCourse';
 import { WeightsSheet } from '@/components/curriculum/WeightsSheet';
 import { getExamBadge } from '@/components/exams/examBadge';
 import { DeleteButton } from '@/components/form/ActionButton';
 import { SheetButton } from '@/components/form/Form';
 import { Button, ButtonRow } from '@/components/ui/Button';
-import { DetailRow, SummaryCard } from '@/components/ui/Details';
-import { Section } from '@/components/ui/Layout';
+import { SummaryCard } from '@/components/ui/Details';
+import { Row, Section } from '@/components/ui/Layout';
 import { List } from '@/components/ui/List';
 import { LoadedScreen, Screen } from '@/components/ui/Screen';
+import { Text } from '@/components/ui/Text';
 import { topics } from '@/constants/topics';
 import { useNav } from '@/hooks/useNav';
 import { usePaged, useRead } from '@/hooks/useRead';
@@ -21,16 +24,17 @@ import { usePaged, useRead } from '@/hooks/useRead';
 const countMappedOutcomes = ({ components }: Exam) =>
   new Set(components.flatMap(({ outcomeWeights }) => Object.keys(outcomeWeights))).size;
 
-function CourseSummary({ course }: { course: Course }) {
+function CourseSummary({ course, showsDelete }: { course: Course; showsDelete: boolean }) {
   const nav = useNav();
   return (
-    <SummaryCard
-      topic={topics.curriculum}
-      title={course.title}
-      subtitle={dotted(course.code, counted(course.units.length, 'unit'))}
-    >
+    <SummaryCard topic={topics.curriculum} title={course.title} subtitle={describeCourse(course)}>
       {course.units.map((unit, index) => (
-        <DetailRow key={index} label={`Unit ${index + 1}`} value={unit} />
+        <Row key={index} gap={12} align="flex-start">
+          <Text muted style={styles.unitNumber}>{`Unit ${index + 1}`}</Text>
+          <Text weight="semibold" style={styles.unitTitle}>
+            {unit}
+          </Text>
+        </Row>
       ))}
       <ButtonRow>
         <SheetButton
@@ -39,12 +43,14 @@ function CourseSummary({ course }: { course: Course }) {
           label="Edit"
           renderSheet={(close) => <CourseSheet course={course} onClose={close} />}
         />
-        <DeleteButton
-          endpoint={deleteCourse}
-          input={{ id: course.id }}
-          recordName={course.title}
-          onSuccess={() => nav.back()}
-        />
+        {showsDelete && (
+          <DeleteButton
+            endpoint={deleteCourse}
+            input={{ id: course.id }}
+            recordName={course.title}
+            onSuccess={() => nav.back()}
+          />
+        )}
       </ButtonRow>
     </SummaryCard>
   );
@@ -64,7 +70,7 @@ export default function CourseScreen({ id }: { id: string }) {
             empty={{ topic: topics.exams, message: 'No exams for this course yet' }}
             header={
               <>
-                <CourseSummary course={course} />
+                <CourseSummary course={course} showsDelete={examsRead.data?.length === 0} />
                 <CourseOutcomes courseId={id} />
                 <Section
                   title="Exam weights"
@@ -81,8 +87,8 @@ export default function CourseScreen({ id }: { id: string }) {
               </>
             }
             getRow={(exam) => ({
-              title: dotted(exam.name, exam.sectionLabel),
-              subtitle: dotted(formatDate(exam.date), counted(countMappedOutcomes(exam), 'outcome')),
+              title: exam.name,
+              subtitle: `${dotted(exam.sectionLabel, formatDate(exam.date))}\n${counted(countMappedOutcomes(exam), 'outcome')}`,
               badge: getExamBadge(exam),
             })}
             onItemPress={(exam) =>
@@ -97,3 +103,8 @@ export default function CourseScreen({ id }: { id: string }) {
     </LoadedScreen>
   );
 }
+
+const styles = StyleSheet.create({
+  unitNumber: { minWidth: 48 },
+  unitTitle: { flex: 1 },
+});

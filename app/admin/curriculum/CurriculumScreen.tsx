@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { listCourses, type Course } from '@chalkline/domain/courses';
-import { counted, dotted } from '@chalkline/domain/words';
 import { CourseSheet } from '@/components/curriculum/CourseSheet';
+import { describeCourse } from '@/components/curriculum/describeCourse';
 import { List } from '@/components/ui/List';
 import { Screen } from '@/components/ui/Screen';
 import type { Column } from '@/components/ui/Table';
@@ -26,14 +26,16 @@ export default function CurriculumScreen() {
         read={read}
         empty={{ topic: topics.curriculum, message: 'No courses yet', action: createAction }}
         columns={columns}
-        getRow={({ title, code, units }) => ({
-          title,
-          subtitle: dotted(code, counted(units.length, 'unit')),
+        getRow={(course) => ({
+          title: course.title,
+          subtitle: describeCourse(course),
           topic: topics.curriculum,
         })}
         onItemPress={({ id }) => nav.go('Course', { id })}
       />
-      {creating && <CourseSheet onClose={() => setCreating(false)} />}
+      {creating && (
+        <CourseSheet onSuccess={({ id }) => nav.go('Course', { id })} onClose={() => setCreating(false)} />
+      )}
     </Screen>
   );
 }

@@ -53,9 +53,15 @@ export default function NewExamScreen({
     void form.formik.setValues({ ...values, courseId: nextCourseId, components });
   }
 
+  // The errors may name fields that the other scope does not show.
+  function changeScope(nextWholeClass: boolean) {
+    form.formik.setErrors({});
+    setWholeClass(nextWholeClass);
+  }
+
   return (
     <FormScreen form={form} submitLabel="Schedule">
-      <Segments label="Schedule for" options={scopeOptions} value={wholeClass} onChange={setWholeClass} />
+      <Segments label="Schedule for" options={scopeOptions} value={wholeClass} onChange={changeScope} />
       {wholeClass ? <ClassField /> : <SubsetSectionField label="Section" {...sectionChoices} />}
       <Select
         {...courseChoices}

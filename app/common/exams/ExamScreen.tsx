@@ -1,4 +1,3 @@
-import { sumDecimals } from '@chalkline/domain/exams/decimals';
 import {
   acceptsMarks,
   deleteExam,
@@ -6,41 +5,18 @@ import {
   updateExam,
   type ExamDetail,
 } from '@chalkline/domain/exams/exams';
-import { listOutcomes } from '@chalkline/domain/outcomes/outcomes';
-import { WeightGrid } from '@/components/curriculum/WeightGrid';
+import { counted } from '@chalkline/domain/words';
+import { ComponentRows } from '@/components/exams/ComponentRows';
 import { ExamCard } from '@/components/exams/ExamCard';
+import { ExamWeights } from '@/components/exams/ExamWeights';
 import { CorrectMarksButton } from '@/components/exams/ReviewActions';
 import { DeleteButton } from '@/components/form/ActionButton';
+import { Banner } from '@/components/ui/Banner';
 import { Button, ButtonRow } from '@/components/ui/Button';
-import { DetailRow } from '@/components/ui/Details';
-import { Section } from '@/components/ui/Layout';
 import { LoadedScreen, Screen } from '@/components/ui/Screen';
-import { Loaded } from '@/components/ui/States';
-import { Text } from '@/components/ui/Text';
 import { useNav } from '@/hooks/useNav';
 import { useProfile } from '@/hooks/useProfile';
-import { useAll, useRead } from '@/hooks/useRead';
-
-function OutcomeWeights({ exam: { courseId, components } }: { exam: ExamDetail }) {
-  const read = useAll(listOutcomes, { courseId });
-  return (
-    <Loaded read={read}>
-      {(outcomes) =>
-        outcomes.length > 0 && (
-          <Section title="Outcome weights">
-            <WeightGrid
-              outcomes={outcomes}
-              components={components}
-              renderCell={({ id }, position) => (
-                <Text weight="semibold">{components[position]?.outcomeWeights[id] ?? '–'}</Text>
-              )}
-            />
-          </Section>
-        )
-      }
-    </Loaded>
-  );
-}
+import { useRead } from '@/hooks/useRead';
 
 function StaffActions({ exam }: { exam: ExamDetail }) {
   const nav = useNav();
@@ -57,7 +33,7 @@ function StaffActions({ exam }: { exam: ExamDetail }) {
           onPress={() => nav.go('EditExam', { id })}
         />
       )}
-      {editable && acceptsMarks(exam) && (
+      {editable && exam.deletable && (
         <DeleteButton
           endpoint={deleteExam}
           input={{ id }}
@@ -83,8 +59,10 @@ function ExamDetails({ exam }: { exam: ExamDetail }) {
   const nav = useNav();
   const { family, can } = useProfile();
   const published = exam.status === 'published';
+  // Once a sheet has been submitted, `studentIds` lists its whole roster, also after a send-back or correction.
+  const electiveStudentIds = acceptsMarks(exam) && !exam.revisesId && !exam.returnNote && exam.studentIds;
   const familyFooter = published && (
-    <Button label="See results" onPress={() => nav.go('Results', { sectionId: exam.sectionId })} />
+    <Button label="All results" onPress={() => nav.go('Results', { sectionId: exam.sectionId })} />
   );
   const staffFooter = exam.canMark && (
     <>
@@ -102,19 +80,15 @@ function ExamDetails({ exam }: { exam: ExamDetail }) {
   return (
     <Screen narrow footer={family ? familyFooter : staffFooter}>
       <ExamCard exam={exam}>
-        {exam.components.map(({ name, maxMarks }) => (
-          <DetailRow key={name} label={name} value={`out of ${maxMarks}`} />
-        ))}
-        <DetailRow
-          emphasized
-          label="Maximum marks"
-          value={sumDecimals(exam.components.map(({ maxMarks }) => maxMarks))}
-        />
+        {electiveStudentIds && (
+          <Banner tone="info" message={`For ${counted(electiveStudentIds.length, 'student')} only`} />
+        )}
+        <ComponentRows exam={exam} />
       </ExamCard>
       {!family && (
         <>
           <StaffActions exam={exam} />
-          <OutcomeWeights exam={exam} />
+          <ExamWeights exam={exam} />
         </>
       )}
     </Screen>

@@ -1,15 +1,16 @@
 import { useState } from 'react';
-import { formatDate, formatShortDate } from '@chalkline/domain/dates';
+import { dayName, formatDate, formatShortDate, weekday } from '@chalkline/domain/dates';
 import type { Input } from '@chalkline/domain/endpoint';
 import { createExam, listExams, type Exam } from '@chalkline/domain/exams/exams';
 import { dotted } from '@chalkline/domain/words';
-import { getExamBadge } from '@/components/exams/examBadge';
+import { getExamBadge, getFamilyExamBadge } from '@/components/exams/examBadge';
 import { CourseFilter, SectionFilter } from '@/components/form/recordFilters';
 import { ChildSwitcher } from '@/components/students/ChildSwitcher';
 import { Button } from '@/components/ui/Button';
 import { Chips, Segments } from '@/components/ui/Choices';
 import { Grid } from '@/components/ui/Layout';
 import { List } from '@/components/ui/List';
+import type { ListRowProps } from '@/components/ui/ListRow';
 import { Screen } from '@/components/ui/Screen';
 import { createStatusColumn } from '@/components/ui/statusColumn';
 import type { Column } from '@/components/ui/Table';
@@ -45,6 +46,25 @@ const columns: Column<Exam>[] = [
   createStatusColumn(getExamBadge),
 ];
 
+const getStaffRow = (exam: Exam): ListRowProps => ({
+  title: dotted(exam.courseTitle, exam.sectionLabel),
+  subtitle: dotted(exam.name, formatDate(exam.date)),
+  badge: getExamBadge(exam),
+});
+
+const getUpcomingRow = ({ courseTitle, name, date }: Exam): ListRowProps => ({
+  topic: topics.exams,
+  title: courseTitle,
+  subtitle: dotted(name, dayName(weekday(date))),
+  value: formatShortDate(date),
+});
+
+const getPastRow = (exam: Exam): ListRowProps => ({
+  title: exam.courseTitle,
+  subtitle: dotted(exam.name, formatDate(exam.date)),
+  badge: getFamilyExamBadge(exam),
+});
+
 export default function ExamsScreen({ filter }: { filter?: string }) {
   const nav = useNav();
   const { family, student, can } = useProfile();
@@ -66,10 +86,12 @@ export default function ExamsScreen({ filter }: { filter?: string }) {
   };
   // A family already has a row of chips, for its children.
   const FilterChoice = family ? Segments : Chips;
+  const getFamilyRow = filterName === 'upcoming' ? getUpcomingRow : getPastRow;
   const opensSheet = ({ status }: Exam) => (isOffice ? status === 'submitted' : filterName === 'toMark');
 
   return (
     <Screen
+      narrow={family}
       scrollable={false}
       createAction={createAction}
       footer={
@@ -104,21 +126,8 @@ export default function ExamsScreen({ filter }: { filter?: string }) {
             />
           </>
         }
-        columns={columns}
-        getRow={(exam) =>
-          family && filterName === 'upcoming'
-            ? {
-                topic: topics.exams,
-                title: exam.courseTitle,
-                subtitle: exam.name,
-                value: formatShortDate(exam.date),
-              }
-            : {
-                title: dotted(exam.courseTitle, !family && exam.sectionLabel),
-                subtitle: dotted(exam.name, formatDate(exam.date)),
-                badge: getExamBadge(exam),
-              }
-        }
+        columns={family ? undefined : columns}
+        getRow={family ? getFamilyRow : getStaffRow}
         onItemPress={(exam) => nav.go(opensSheet(exam) ? 'MarkSheet' : 'Exam', { id: exam.id })}
       />
     </Screen>
