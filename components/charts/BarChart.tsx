@@ -30,7 +30,7 @@ function BarRow({ bar, maxValue }: { bar: Bar; maxValue: number }) {
   const toPercent = (amount: number) => `${Math.min(100, Math.max(0, (100 * amount) / maxValue))}%`;
   const content = (
     <>
-      <Row align="flex-start">
+      <Row gap={12} align="flex-start">
         <Text weight="semibold" style={styles.label}>
           {label}
         </Text>

@@ -68,7 +68,7 @@ export function TrendLine({
       onLayout={(event) => setWidth(event.nativeEvent.layout.width)}
     >
       <Svg width="100%" height={chartHeight}>
-        {[0, scaleMax / 2, scaleMax].map((value) => (
+        {[0, scaleMax].map((value) => (
           <Line key={value} x1={0} x2={width} y1={getY(value)} y2={getY(value)} stroke={colors.border} />
         ))}
         {target !== undefined && (

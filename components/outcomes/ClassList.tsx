@@ -6,11 +6,13 @@ import {
 } from '@chalkline/domain/outcomes/attainment';
 import { dotted } from '@chalkline/domain/words';
 import { topics } from '@/constants/topics';
+import { useWide } from '@/contexts/appearance';
 import { useNav } from '@/hooks/useNav';
 import { useInstitution, useProfile } from '@/hooks/useProfile';
 import { usePaged, useRead } from '@/hooks/useRead';
 import { SectionFilter } from '../form/recordFilters';
 import { YearChips } from '../results/YearChips';
+import { Grid } from '../ui/Layout';
 import { List } from '../ui/List';
 import { createStatusColumn } from '../ui/statusColumn';
 import type { Column } from '../ui/Table';
@@ -33,6 +35,7 @@ const columns: Column<ClassAttainment>[] = [
 /** Each section and course, flagged ones first. */
 export function ClassList() {
   const nav = useNav();
+  const wide = useWide();
   const { currentYear } = useInstitution();
   const isOffice = useProfile().can(listInstitutionAttainment);
   const [year, setYear] = useState(currentYear);
@@ -45,7 +48,7 @@ export function ClassList() {
       read={read}
       empty={{
         topic: topics.outcomes,
-        message: 'No published exam assesses an outcome yet',
+        message: 'No outcomes assessed yet',
         action: isOffice && { label: 'Add outcomes', onPress: () => nav.go('Curriculum') },
       }}
       header={
@@ -54,8 +57,12 @@ export function ClassList() {
             <YearChips years={[currentYear, ...(read.first?.years ?? [])]} value={year} onChange={setYear} />
           )}
           {pooledRead.data && <PooledStats total={pooledRead.data.total} />}
-          {year === currentYear && <SectionFilter value={sectionId} onChange={setSectionId} />}
-          <FlagRuleNote />
+          {year === currentYear && (
+            <Grid columnCount={wide ? 2 : 1}>
+              <SectionFilter value={sectionId} onChange={setSectionId} />
+            </Grid>
+          )}
+          {!!read.data?.length && <FlagRuleNote />}
         </>
       }
       footer={

@@ -40,7 +40,7 @@ function OutcomeCharts({ studentId, outcomes }: { studentId: string; outcomes: S
   const [openOutcome, setOpenOutcome] = useState<StudentAttainment>();
   const usableFilters = filters.filter(({ includes }) => outcomes.some(includes));
   const filter = usableFilters.find(({ label }) => label === filterLabel) ?? usableFilters[0];
-  if (!filter) return <EmptyState topic={topics.outcomes} message="No learning outcomes have been set yet" />;
+  if (!filter) return <EmptyState topic={topics.outcomes} message="No learning outcomes yet" />;
 
   const shownOutcomes = outcomes.filter(filter.includes);
   const titlesByCourseId = new Map(shownOutcomes.map(({ courseId, courseTitle }) => [courseId, courseTitle]));

@@ -75,7 +75,8 @@ function createStyles(colors: Colors) {
     code_block: code,
     fence: code,
     table: { marginVertical: 8, borderColor: colors.border, borderRadius: radius.badge, overflow: 'hidden' },
-    th: fontStyles.semibold,
+    th: { ...fontStyles.semibold, padding: 8, backgroundColor: colors.page },
+    td: { padding: 8 },
     tr: { borderColor: colors.border },
     hr: { marginVertical: 8, backgroundColor: colors.border },
   } as const;

@@ -33,6 +33,7 @@ export function ModuleFields() {
         <TextField
           name="bodyMd"
           label="Text"
+          optional
           hint="Markdown: # Heading, **bold**, - list item, [link](https://…)"
           multiline
           style={styles.editor}

@@ -6,32 +6,31 @@ import { useRead } from '@/hooks/useRead';
 import { getAttainmentBadge } from '../outcomes/attainmentDisplay';
 import { Banner } from '../ui/Banner';
 import { Section } from '../ui/Layout';
+import type { ListRowProps } from '../ui/ListRow';
 import { EmptyState, Loaded } from '../ui/States';
 import { StatGrid } from '../ui/StatGrid';
 import { Table } from '../ui/Table';
 
-function formatChange({ percentBefore, percentAfter }: Assignee): string | undefined {
-  const before = percentBefore === null ? undefined : `${percentBefore}%`;
-  if (percentAfter === null) return before;
-  return before ? `${before} to ${percentAfter}%` : `${percentAfter}%`;
+function getAssigneeRow(assignee: Assignee): ListRowProps {
+  const { name, admissionNo, completedOn, percentBefore, percentAfter, reachedAfter } = assignee;
+  const percent = percentAfter ?? percentBefore;
+  return {
+    title: name,
+    subtitle: dotted(
+      `No. ${admissionNo}`,
+      completedOn && formatShortDate(completedOn),
+      percentBefore !== null && percentAfter !== null && `Was\u00a0${percentBefore}%`,
+    ),
+    value: percent === null ? undefined : `${percent}%`,
+    badge: getAttainmentBadge({ percent: percentAfter, reached: reachedAfter }),
+  };
 }
 
 function AssigneeGroup({ title, assignees }: { title: string; assignees: Assignee[] }) {
   if (assignees.length === 0) return null;
   return (
     <Section title={`${title} (${assignees.length})`}>
-      <Table
-        items={assignees}
-        getRow={(assignee) => ({
-          title: assignee.name,
-          subtitle: dotted(
-            `No. ${assignee.admissionNo}`,
-            assignee.completedOn && formatShortDate(assignee.completedOn),
-          ),
-          value: formatChange(assignee),
-          badge: getAttainmentBadge({ percent: assignee.percentAfter, reached: assignee.reachedAfter }),
-        })}
-      />
+      <Table items={assignees} getRow={getAssigneeRow} />
     </Section>
   );
 }

@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { listSectionAttainment, type SectionAttainment } from '@chalkline/domain/outcomes/attainment';
+import { createOutcome } from '@chalkline/domain/outcomes/outcomes';
 import { dotted } from '@chalkline/domain/words';
 import { BarChart, type Bar } from '@/components/charts/BarChart';
 import { flaggedBadge, formatAttainment, onTrackBadge } from '@/components/outcomes/attainmentDisplay';
@@ -11,9 +12,11 @@ import { SummaryCard } from '@/components/ui/Details';
 import { Grid, Stack } from '@/components/ui/Layout';
 import { LoadedScreen, Screen } from '@/components/ui/Screen';
 import { EmptyState } from '@/components/ui/States';
+import { Text } from '@/components/ui/Text';
 import { topics } from '@/constants/topics';
 import { useWide } from '@/contexts/appearance';
 import { useNav } from '@/hooks/useNav';
+import { useProfile } from '@/hooks/useProfile';
 import { useRead } from '@/hooks/useRead';
 
 function createClassBar(outcome: SectionAttainment): Bar {
@@ -35,11 +38,13 @@ function createClassBar(outcome: SectionAttainment): Bar {
 
 interface ClassOutcomesProps {
   sectionId: string;
+  courseId: string;
   sectionLabel: string;
   outcomes: SectionAttainment[];
 }
 
-function ClassOutcomes({ sectionId, sectionLabel, outcomes }: ClassOutcomesProps) {
+function ClassOutcomes({ sectionId, courseId, sectionLabel, outcomes }: ClassOutcomesProps) {
+  const { can } = useProfile();
   const nav = useNav();
   const wide = useWide();
   const [selectedId, setSelectedId] = useState(outcomes.find(({ flagged }) => flagged)?.outcomeId);
@@ -47,7 +52,13 @@ function ClassOutcomes({ sectionId, sectionLabel, outcomes }: ClassOutcomesProps
   if (!selected) {
     return (
       <Screen>
-        <EmptyState topic={topics.outcomes} message="No outcomes for this course yet" />
+        <EmptyState
+          topic={topics.outcomes}
+          message="No outcomes for this course yet"
+          action={
+            can(createOutcome) && { label: 'Add outcomes', onPress: () => nav.go('Course', { id: courseId }) }
+          }
+        />
       </Screen>
     );
   }
@@ -55,18 +66,17 @@ function ClassOutcomes({ sectionId, sectionLabel, outcomes }: ClassOutcomesProps
   const { outcomeId, code, courseTitle, assessed, reached } = selected;
   const assignButton = assessed > reached && (
     <Button
-      label={`Assign module to ${assessed - reached} below on ${code}`}
+      label={`Assign module for ${code}`}
       onPress={() => nav.go('NewModule', { sectionId, outcomeId })}
     />
   );
   return (
     <Screen footer={assignButton}>
       <Grid columnCount={wide ? 2 : 1} gap={16}>
-        <SummaryCard
-          topic={topics.outcomes}
-          title={dotted(courseTitle, sectionLabel)}
-          subtitle="Class average against each target"
-        >
+        <SummaryCard topic={topics.outcomes} title={courseTitle} subtitle={sectionLabel}>
+          <Text variant="caption" muted>
+            Each bar is the class average. The line across it is the target.
+          </Text>
           <BarChart label="Class average by outcome" maxValue={100} bars={outcomes.map(createClassBar)} />
           <FlagRuleNote />
         </SummaryCard>
@@ -95,7 +105,12 @@ export default function ClassOutcomesScreen({
   return (
     <LoadedScreen read={read}>
       {({ items, sectionLabel }) => (
-        <ClassOutcomes sectionId={sectionId} sectionLabel={sectionLabel} outcomes={items} />
+        <ClassOutcomes
+          sectionId={sectionId}
+          courseId={courseId}
+          sectionLabel={sectionLabel}
+          outcomes={items}
+        />
       )}
     </LoadedScreen>
   );

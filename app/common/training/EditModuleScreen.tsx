@@ -4,11 +4,13 @@ import {
   updateModule,
   type TrainingModule,
 } from '@chalkline/domain/training/modules';
+import { FormSubject } from '@/components/exams/FormSubject';
 import { StudentSubsetField } from '@/components/exams/StudentSubsetField';
 import { FormScreen } from '@/components/form/Form';
 import { useForm } from '@/components/form/useForm';
 import { ModuleFields } from '@/components/training/ModuleFields';
 import { LoadedScreen } from '@/components/ui/Screen';
+import { topics } from '@/constants/topics';
 import { useNav } from '@/hooks/useNav';
 import { useRead } from '@/hooks/useRead';
 
@@ -28,6 +30,11 @@ function EditModuleForm({
   });
   return (
     <FormScreen form={form}>
+      <FormSubject
+        topic={topics.training}
+        title={trainingModule.sectionLabel}
+        subtitle={trainingModule.outcomeLabel}
+      />
       <ModuleFields />
       <StudentSubsetField sectionId={trainingModule.sectionId} hint="Their classmates will not see it." />
     </FormScreen>

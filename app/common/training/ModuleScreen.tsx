@@ -13,7 +13,7 @@ import {
   getCompletionPercent,
 } from '@/components/training/moduleStatus';
 import { useModule } from '@/components/training/useModule';
-import { Button } from '@/components/ui/Button';
+import { Button, ButtonRow } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Segments } from '@/components/ui/Choices';
 import { SummaryCard } from '@/components/ui/Details';
@@ -21,6 +21,7 @@ import { LoadedScreen, Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
 import { topics } from '@/constants/topics';
 import { useNav } from '@/hooks/useNav';
+import { useOnline } from '@/hooks/useOnline';
 import { useClock, useProfile } from '@/hooks/useProfile';
 
 const tabOptions = [
@@ -70,25 +71,10 @@ function StaffModule({ trainingModule }: { trainingModule: TrainingModule }) {
   const { id, title, sectionLabel, authorId, authorName, dueDate, outcomeLabel } = trainingModule;
   const nav = useNav();
   const { user } = useProfile();
-  const [tab, setTab] = useState('students');
-  const editActions = (authorId === user.id || user.role === 'admin') && (
-    <>
-      <DeleteButton
-        endpoint={deleteModule}
-        input={{ id }}
-        recordName="this module"
-        onSuccess={() => nav.back()}
-      />
-      <Button
-        variant="secondary"
-        icon="create-outline"
-        label="Edit"
-        onPress={() => nav.go('EditModule', { id })}
-      />
-    </>
-  );
+  // The content is saved on the device, and the students are not.
+  const [tab, setTab] = useState(useOnline() ? 'students' : 'content');
   return (
-    <Screen narrow footer={editActions}>
+    <Screen narrow>
       <SummaryCard
         topic={topics.training}
         title={title}
@@ -97,6 +83,22 @@ function StaffModule({ trainingModule }: { trainingModule: TrainingModule }) {
         {outcomeLabel ? <Text muted>{`For outcome ${outcomeLabel}`}</Text> : null}
         <Text weight="semibold">{formatCompletion(trainingModule)}</Text>
         <ProgressBar label="Completion" tone="success" percent={getCompletionPercent(trainingModule)} />
+        {(authorId === user.id || user.role === 'admin') && (
+          <ButtonRow>
+            <Button
+              variant="secondary"
+              icon="create-outline"
+              label="Edit"
+              onPress={() => nav.go('EditModule', { id })}
+            />
+            <DeleteButton
+              endpoint={deleteModule}
+              input={{ id }}
+              recordName="this module"
+              onSuccess={() => nav.back()}
+            />
+          </ButtonRow>
+        )}
       </SummaryCard>
       <Segments label="Show" options={tabOptions} value={tab} onChange={setTab} />
       {tab === 'students' ? (

@@ -1,17 +1,19 @@
 import { getSectionOutcome, type DescribedOutcome } from '@chalkline/domain/outcomes/attainment';
 import { isBelowTarget } from '@chalkline/domain/outcomes/rules';
+import { listStudents } from '@chalkline/domain/students';
 import { createModule } from '@chalkline/domain/training/modules';
 import { counted, dotted } from '@chalkline/domain/words';
+import { FormSubject } from '@/components/exams/FormSubject';
 import { StudentSubsetField } from '@/components/exams/StudentSubsetField';
 import { SubsetSectionField } from '@/components/exams/SubsetSectionField';
 import { FormScreen } from '@/components/form/Form';
 import { useForm } from '@/components/form/useForm';
 import { ModuleFields } from '@/components/training/ModuleFields';
-import { Banner } from '@/components/ui/Banner';
 import { LoadedScreen } from '@/components/ui/Screen';
+import { topics } from '@/constants/topics';
 import { useSectionChoices } from '@/hooks/useChoices';
 import { useNav } from '@/hooks/useNav';
-import { useRead } from '@/hooks/useRead';
+import { useAll, useRead } from '@/hooks/useRead';
 
 interface NewModuleFormProps {
   sectionId: string;
@@ -37,20 +39,26 @@ function NewModuleForm({ sectionId, studentIds, outcome }: NewModuleFormProps) {
     onSuccess: () => nav.back(),
   });
   const { values } = form;
+  const soleAssigneeId = values.studentIds?.length === 1 ? values.studentIds[0] : undefined;
+  const studentsRead = useAll(listStudents, soleAssigneeId ? { sectionId: values.sectionId } : false);
+  const soleAssignee = studentsRead.data?.find(({ id }) => id === soleAssigneeId);
   return (
     <FormScreen
       form={form}
       submitLabel={values.studentIds ? `Assign to ${counted(values.studentIds.length, 'student')}` : 'Post'}
     >
       {outcome ? (
-        <Banner
-          tone="secondary"
-          icon="stats-chart"
-          message="For the students below target"
-          detail={dotted(outcome.code, outcome.text)}
+        <FormSubject
+          topic={topics.outcomes}
+          title="For the students below target"
+          subtitle={dotted(outcome.courseTitle, outcome.code, outcome.text)}
         />
       ) : (
-        <SubsetSectionField label="Section" {...sectionChoices} />
+        <SubsetSectionField
+          label="Section"
+          {...sectionChoices}
+          hint={soleAssignee ? `For ${soleAssignee.name} only.` : sectionChoices.hint}
+        />
       )}
       <ModuleFields />
       {values.sectionId ? (

@@ -4,10 +4,12 @@ import { SectionFilter } from '@/components/form/recordFilters';
 import { ChildScreen } from '@/components/students/ChildScreen';
 import { getCompletionPercent, getStaffModuleRow } from '@/components/training/moduleStatus';
 import { StudentModules } from '@/components/training/StudentModules';
+import { Grid } from '@/components/ui/Layout';
 import { List } from '@/components/ui/List';
 import { Screen } from '@/components/ui/Screen';
 import type { Column } from '@/components/ui/Table';
 import { topics } from '@/constants/topics';
+import { useWide } from '@/contexts/appearance';
 import { useNav } from '@/hooks/useNav';
 import { useProfile } from '@/hooks/useProfile';
 import { usePaged } from '@/hooks/useRead';
@@ -17,12 +19,13 @@ const columns: Column<TrainingModule>[] = [
   { title: 'Section', getValue: ({ sectionLabel }) => sectionLabel },
   { title: 'Posted by', flex: 1.4, getValue: ({ authorName }) => authorName },
   { title: 'Due', format: 'date', getValue: ({ dueDate }) => dueDate },
-  { title: 'Students left', format: 'number', getValue: ({ pendingCount }) => pendingCount },
+  { title: 'Still to complete', flex: 1.2, format: 'number', getValue: ({ pendingCount }) => pendingCount },
   { title: 'Completed', format: 'percent', getValue: getCompletionPercent },
 ];
 
 function StaffTraining() {
   const nav = useNav();
+  const wide = useWide();
   const [sectionId, setSectionId] = useState('');
   const read = usePaged(listModules, { sectionId, limit: 20 });
   const createAction = {
@@ -34,7 +37,11 @@ function StaffTraining() {
       <List
         read={read}
         empty={{ topic: topics.training, message: 'No modules yet', action: createAction }}
-        header={<SectionFilter value={sectionId} onChange={setSectionId} />}
+        header={
+          <Grid columnCount={wide ? 2 : 1}>
+            <SectionFilter value={sectionId} onChange={setSectionId} />
+          </Grid>
+        }
         columns={columns}
         getRow={getStaffModuleRow}
         onItemPress={({ id }) => nav.go('Module', { id })}

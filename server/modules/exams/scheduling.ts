@@ -100,8 +100,7 @@ export function changeExam(ctx: Scoped, exam: api.Exam, changes: ExamChanges): v
 
 export function removeExam(ctx: Scoped, exam: api.Exam): void {
   assertExamStatus(exam, 'scheduled', 'marking');
-  if (!isExamDeletable(ctx, exam))
-    throw conflict(`${exam.name} has marks, so it is kept.`, 'in_use');
+  if (!isExamDeletable(ctx, exam)) throw conflict(`${exam.name} has marks, so it is kept.`, 'in_use');
   ctx.db.run('DELETE FROM marks WHERE examId = ?', exam.id);
   ctx.db.run('DELETE FROM exams WHERE id = ?', exam.id);
   auditExam(ctx, 'exam.deleted', exam, { before: pickAuditedFields(exam) });
