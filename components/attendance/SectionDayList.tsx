@@ -8,6 +8,7 @@ import { useWide } from '@/contexts/appearance';
 import { useAddSectionsAction } from '@/hooks/useAddSectionsAction';
 import { useNav } from '@/hooks/useNav';
 import { useClock } from '@/hooks/useProfile';
+import { useDrafts } from '@/services/drafts';
 import { type BadgeProps } from '../ui/Badge';
 import { IconButton } from '../ui/Button';
 import { DateInput } from '../ui/DateInput';
@@ -17,10 +18,11 @@ import { createStatusColumn } from '../ui/statusColumn';
 import type { Column } from '../ui/Table';
 import { DaySummary } from './DaySummary';
 import { countColumns } from './presentation';
+import { getDraftBadge, getDraftKey } from './registerDrafts';
 import { UnsentRegisters } from './UnsentRegisters';
 import { useSectionDays } from './useRegisters';
 
-function getBadge({ marked, meets }: SectionDay): BadgeProps {
+function getRegisterBadge({ marked, meets }: SectionDay): BadgeProps {
   if (marked) return { label: 'Marked', tone: 'success', icon: 'checkmark-circle' };
   return meets
     ? { label: 'Not marked', tone: 'warning', icon: 'time' }
@@ -32,7 +34,7 @@ const describeCounts = (section: SectionDay) =>
     ? dotted(...attendanceStatuses.map((status) => section[status] > 0 && `${section[status]} ${status}`))
     : counted(section.studentCount, 'student');
 
-const columns: Column<SectionDay>[] = [
+const createColumns = (getBadge: (section: SectionDay) => BadgeProps): Column<SectionDay>[] => [
   { title: 'Section', flex: 2, getValue: (section) => section.label },
   createStatusColumn(getBadge, { title: 'Register', flex: 1.5 }),
   { title: 'Students', format: 'number', getValue: (section) => section.studentCount },
@@ -50,9 +52,16 @@ export function SectionDayList({ header }: { header: ReactNode }) {
   const [chosenDate, setChosenDate] = useState('');
   const date = chosenDate || today;
   const read = useSectionDays(date);
+  const drafts = useDrafts((state) => state.drafts);
   const holidayMessage = read.holidayName ? `Holiday: ${read.holidayName}` : undefined;
   const closedMessage =
     holidayMessage ?? (date > today ? 'Attendance cannot be marked for a future date' : undefined);
+
+  function getBadge(section: SectionDay) {
+    const draft = drafts.find(({ key }) => key === getDraftKey(section.id, date));
+    return draft ? getDraftBadge(draft) : getRegisterBadge(section);
+  }
+
   return (
     <List
       read={closedMessage ? { ...read, data: [] } : read}
@@ -88,7 +97,7 @@ export function SectionDayList({ header }: { header: ReactNode }) {
           <UnsentRegisters />
         </>
       }
-      columns={columns}
+      columns={createColumns(getBadge)}
       getRow={(section) => ({
         title: section.label,
         subtitle: describeCounts(section),

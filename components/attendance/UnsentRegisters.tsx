@@ -4,6 +4,7 @@ import { useNav } from '@/hooks/useNav';
 import { useDrafts } from '@/services/drafts';
 import { RowGroup } from '../ui/Card';
 import { ListRow } from '../ui/ListRow';
+import { getDraftBadge } from './registerDrafts';
 
 export function UnsentRegisters() {
   const nav = useNav();
@@ -17,11 +18,7 @@ export function UnsentRegisters() {
           topic={topics.attendance}
           title={`${String(input.sectionLabel)} attendance`}
           subtitle={formatDay(String(input.date))}
-          badge={
-            refusal
-              ? { label: 'Not sent', tone: 'danger', icon: 'alert-circle' }
-              : { label: 'Waiting to send', tone: 'warning', icon: 'cloud-upload' }
-          }
+          badge={getDraftBadge({ refusal })}
           onPress={() => nav.go('Register', { sectionId: String(input.id), date: String(input.date) })}
         />
       ))}

@@ -62,7 +62,7 @@ test('a queued register that meets a newer one waits to be checked and saved aga
   await markAbsent(page, student.name);
   await page.context().setOffline(true);
   await pressButton(page, 'Save');
-  await expect(getButton(page, /Waiting to send/)).toBeVisible();
+  await expect(getButton(page, 'Class 5 A, 1 student, Waiting to send')).toBeVisible();
   await school.admin.call(saveRegister, createRegisterInput(student, 'late'));
 
   await page.context().setOffline(false);
