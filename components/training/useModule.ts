@@ -1,4 +1,5 @@
 import type { InfiniteData } from '@tanstack/react-query';
+import { useEffect } from 'react';
 import type { Page } from '@chalkline/domain/endpoint';
 import { getModule, listModules, type TrainingModule } from '@chalkline/domain/training/modules';
 import { useRead, type Read } from '@/hooks/useRead';
@@ -14,5 +15,12 @@ const findListedModule = (id: string) =>
 /** Falls back to a loaded list's copy, so a module opens at once, and offline even if it was never opened. */
 export function useModule(id: string): Read<TrainingModule> {
   const read = useRead(getModule, { id });
-  return read.data || isRefusal(read.error) ? read : { ...read, data: findListedModule(id) };
+  const listedModule = read.data || isRefusal(read.error) ? undefined : findListedModule(id);
+  // ConnectionBanner reports saved data only when the screen's own query holds it.
+  useEffect(() => {
+    if (!listedModule) return;
+    const queryKey = [getModule.path, 'one', { id }];
+    queryClient.setQueryData(queryKey, (data) => (data ? undefined : listedModule), { updatedAt: 0 });
+  }, [id, listedModule]);
+  return listedModule ? { ...read, data: listedModule } : read;
 }

@@ -1,6 +1,13 @@
 import { expect } from '@playwright/test';
 import { addOutcome, addPublishedExam, createComponent, createMark, enrolStudents } from '../exams/fixtures';
-import { fillFields, getActiveView, getVisibleText, pressButton, test } from '../support/browserTest';
+import {
+  fillFields,
+  getActiveView,
+  getButton,
+  getVisibleText,
+  pressButton,
+  test,
+} from '../support/browserTest';
 
 test('a module assigned from an outcome reaches the student below target as inert text', async ({
   server,
@@ -29,10 +36,11 @@ test('a module assigned from an outcome reaches the student below target as iner
 
   const page = await signInAs(below.client);
   await pressButton(page, '1 module to complete');
-  // The module must open from the saved list, as it does offline.
-  await page.route('**/modules/*', (route) => route.abort());
+  await getButton(page, /^Fraction practice/).waitFor();
+  await page.context().setOffline(true);
   await pressButton(page, /^Fraction practice/);
 
+  await expect(getActiveView(page).getByText('Offline – showing saved data')).toBeVisible();
   await expect(getVisibleText(page, 'Halves')).toBeVisible();
   await expect(getVisibleText(page, '<script>document.body.remove()</script>')).toBeVisible();
   await expect(getActiveView(page).getByRole('link')).toHaveText(['Picture: Pie']);
