@@ -55,8 +55,11 @@ export const isFlagged = ({ studentCount, assessed, reached }: HeadCounts & { as
 export const computePercentReached = ({ studentCount, reached }: HeadCounts) =>
   studentCount > 0 ? toPercent(reached, studentCount) : null;
 
+/** The mean of `count` percentages, given their sum in hundredths. */
+export const averageHundredths = (sum: number, count: number) => toPercent(sum, count * 10_000);
+
 /** The mean of the assessed students' percentages. */
 export function computeAveragePercent(attainments: Attainment[]): number | null {
   const percents = attainments.flatMap(({ percent }) => percent ?? []);
-  return percents.length > 0 ? toPercent(sumBy(percents, toHundredths), percents.length * 10_000) : null;
+  return percents.length > 0 ? averageHundredths(sumBy(percents, toHundredths), percents.length) : null;
 }

@@ -1,5 +1,11 @@
 import type { Section } from '@chalkline/domain/sections';
 import type { Core } from '../../context';
+import type { TallyDirection } from './tallies';
+
+export interface CohortChange {
+  studentId: string;
+  direction: TallyDirection;
+}
 
 export const listCohortIds = ({ db }: Core, sectionId: string) =>
   db.column('SELECT studentId FROM cohortStudents WHERE sectionId = ?', sectionId);
@@ -10,21 +16,26 @@ export function insertCohortStudent({ db }: Core, sectionId: string, studentId: 
 }
 
 /**
- * Brings a section's cohort up to date with its members, and returns whether it changed. A year keeps
+ * Brings a section's cohort up to date with its members, and returns the changes. A year keeps
  * its last figures, so nobody is removed from a closed year, for a promotion, or when the whole class leaves.
  */
-export function syncCohort({ db }: Core, { id, year, studentCount, institutionId }: Section): boolean {
-  const addedCount = db.run(
-    'INSERT OR IGNORE INTO cohortStudents SELECT sectionId, id FROM students WHERE sectionId = ?',
-    id,
+export function syncCohort({ db }: Core, { id, year, studentCount, institutionId }: Section): CohortChange[] {
+  const memberIdsSql = 'SELECT id FROM students WHERE sectionId = @id';
+  const cohortIdsSql = 'SELECT studentId FROM cohortStudents WHERE sectionId = @id';
+  // With ORDER BY, SQLite merges the two index ranges, which is cheaper than a lookup for each student.
+  const additions = db.all<CohortChange>(
+    `INSERT INTO cohortStudents SELECT @id, id FROM (${memberIdsSql} EXCEPT ${cohortIdsSql} ORDER BY 1 LIMIT -1)
+     RETURNING studentId, 1 AS direction`,
+    { id },
   );
-  const removedCount = db.run(
+  const removals = db.all<CohortChange>(
     `DELETE FROM cohortStudents
      WHERE sectionId = @id AND @year >= (SELECT currentYear FROM institutions WHERE id = @institutionId)
+       AND studentId IN (${cohortIdsSql} EXCEPT ${memberIdsSql} ORDER BY 1 LIMIT -1)
        AND EXISTS (SELECT 1 FROM students s LEFT JOIN sections destination ON destination.id = s.sectionId
-                   WHERE s.id = studentId AND s.sectionId IS NOT @id
-                     AND iif(s.sectionId IS NULL, @studentCount > 0, destination.year <= @year))`,
+                   WHERE s.id = studentId AND iif(s.sectionId IS NULL, @studentCount > 0, destination.year <= @year))
+     RETURNING studentId, -1 AS direction`,
     { id, year, studentCount, institutionId },
   );
-  return addedCount + removedCount > 0;
+  return [...additions, ...removals];
 }

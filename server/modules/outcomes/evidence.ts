@@ -23,6 +23,9 @@ export interface WeightedComponent {
   scores: Record<string, number | null>;
 }
 
+/** One student's mark in a published component, as it counts toward one outcome. */
+export type OutcomeScore = WeightedScore & Pick<WeightedComponent, 'outcomeId' | 'courseId' | 'year'>;
+
 interface ComponentFilter {
   studentIds: string[];
   courseId?: string;
@@ -45,6 +48,21 @@ export const listExaminedCourseIds = ({ db }: Core, studentIds: string[], year: 
     { ids: JSON.stringify(studentIds), year },
   );
 
+/** A FROM clause for the weights `w` and components `c` of the exams `e` that count for the students `@ids`. */
+const buildWeightSource = (courseId?: string) => `sections s
+  CROSS JOIN exams e INDEXED BY examsByClass ON e.sectionId = s.id AND s.id IN (${attendedSectionsSql})
+    AND e.status = 'published' AND e.effective ${courseId ? 'AND e.courseId = @courseId' : ''}
+  CROSS JOIN outcomeWeights w ON w.examId = e.id
+  CROSS JOIN examComponents c ON c.examId = e.id AND c.position = w.position`;
+
+/** A student's published marks, from any section, in no order. */
+export const listStudentScores = ({ db }: Core, studentId: string, courseId?: string) =>
+  db.all<OutcomeScore>(
+    `SELECT w.outcomeId, e.courseId, s.year, c.maxMarks, w.weight, m.score FROM ${buildWeightSource(courseId)}
+     CROSS JOIN marks m ON m.examId = e.id AND m.position = w.position AND m.studentId = @studentId`,
+    { ids: JSON.stringify([studentId]), studentId, courseId },
+  );
+
 /** The published components in which any of these students has a mark, from any section, by exam date. */
 export function listWeightedComponents({ db }: Core, filter: ComponentFilter): WeightedComponent[] {
   const { studentIds, courseId, outcomeId, maxYear } = filter;
@@ -56,31 +74,29 @@ export function listWeightedComponents({ db }: Core, filter: ComponentFilter): W
        c.name AS component, c.maxMarks, w.weight,
        (SELECT json_group_object(studentId, score) FROM marks
         WHERE examId = e.id AND position = c.position AND ${studentCondition}) AS "scores:json"
-     FROM sections s
-     CROSS JOIN exams e INDEXED BY examsByClass ON e.sectionId = s.id
-     CROSS JOIN outcomeWeights w ON w.examId = e.id
-     CROSS JOIN examComponents c ON c.examId = e.id AND c.position = w.position
-     WHERE s.id IN (${attendedSectionsSql})
-       AND s.year <= coalesce(@maxYear, s.year) AND e.effective
-       ${courseId ? 'AND e.courseId = @courseId' : ''} AND w.outcomeId = coalesce(@outcomeId, w.outcomeId)
+     FROM ${buildWeightSource(courseId)}
+     WHERE s.year <= coalesce(@maxYear, s.year) AND w.outcomeId = coalesce(@outcomeId, w.outcomeId)
      ORDER BY e.date, e.publicationNo, c.position`,
     { ids: JSON.stringify(studentIds), firstId: studentIds[0], courseId, outcomeId, maxYear },
   );
   return components.filter(({ scores }) => studentIds.some((studentId) => studentId in scores));
 }
 
-export function computeStudentAttainment(
+export const pickStudentScores = (components: WeightedComponent[], studentId: string) =>
+  components.map(({ outcomeId, courseId, year, maxMarks, weight, scores }): OutcomeScore => ({
+    outcomeId,
+    courseId,
+    year,
+    maxMarks,
+    weight,
+    score: scores[studentId] ?? null,
+  }));
+
+export const computeStudentAttainment = (
   components: WeightedComponent[],
   studentId: string,
   target: number,
-): Attainment {
-  const scores = components.map(({ scores, maxMarks, weight }): WeightedScore => ({
-    score: scores[studentId] ?? null,
-    maxMarks,
-    weight,
-  }));
-  return computeAttainment(scores, target);
-}
+): Attainment => computeAttainment(pickStudentScores(components, studentId), target);
 
 /** The students' mean cumulative attainment at each exam date. `components` are one outcome's, by date. */
 export function computeTrend(components: WeightedComponent[], studentIds: string[], target: number): Trend {

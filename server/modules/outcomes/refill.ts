@@ -1,106 +1,63 @@
-import { appendToGroup, sumField } from '@chalkline/domain/collections';
+import { groupBy } from '@chalkline/domain/collections';
 import type { Exam } from '@chalkline/domain/exams/exams';
 import type { Outcome } from '@chalkline/domain/outcomes/outcomes';
-import { computeAveragePercent, isFlagged } from '@chalkline/domain/outcomes/rules';
 import type { Section } from '@chalkline/domain/sections';
 import type { Scoped } from '../../context';
 import { sectionInScope } from '../sections/scope';
-import { listCohortIds, syncCohort } from './cohorts';
-import {
-  computeStudentAttainment,
-  listExaminedCourseIds,
-  listWeightedComponents,
-  type WeightedComponent,
-} from './evidence';
+import { listCohortIds } from './cohorts';
+import { listExaminedCourseIds, listWeightedComponents, pickStudentScores } from './evidence';
+import { storeStudentBelowTarget, storeTallies, tallyStudent, type OutcomeTally } from './tallies';
 
-type OutcomeTarget = Pick<Outcome, 'id' | 'target'>;
-type OutcomeFigures = ReturnType<typeof computeOutcomeFigures>;
+/** An outcome that the section already has a figure for keeps that figure's target. */
+const listEmptyTallies = ({ db }: Scoped, sectionId: string, courseIds: string[]) =>
+  db.all<OutcomeTally>(
+    `SELECT o.id AS outcomeId, o.courseId, coalesce(stored.target, o.target) AS target,
+       0 AS assessed, 0 AS assessedInYear, 0 AS reached, 0 AS percentSum
+     FROM outcomes o
+     LEFT JOIN sectionOutcomes stored ON stored.sectionId = ? AND stored.courseId = o.courseId AND stored.outcomeId = o.id
+     WHERE o.courseId IN (SELECT value FROM json_each(?)) ORDER BY o.id`,
+    sectionId,
+    JSON.stringify(courseIds),
+  );
 
-function computeOutcomeFigures(
-  { id, target }: OutcomeTarget,
-  components: WeightedComponent[],
-  studentIds: string[],
-) {
-  const outcomeComponents = components.filter(({ outcomeId }) => outcomeId === id);
-  const assessedStudents = studentIds
-    .map((studentId) => ({ studentId, ...computeStudentAttainment(outcomeComponents, studentId, target) }))
-    .filter(({ percent }) => percent !== null);
-  const belowTarget = assessedStudents.filter(({ reached }) => !reached);
-  const counts = { assessed: assessedStudents.length, reached: assessedStudents.length - belowTarget.length };
-  return {
-    outcomeId: id,
-    target,
-    ...counts,
-    flagged: isFlagged({ ...counts, studentCount: studentIds.length }),
-    averagePercent: computeAveragePercent(assessedStudents),
-    belowTarget,
-  };
-}
-
-function storeClassFigures(
-  { db }: Scoped,
+function fillCourse(
+  ctx: Scoped,
   section: Section,
   courseId: string,
-  figures: OutcomeFigures[],
-  cohortSize: number,
-) {
-  const classKey = { sectionId: section.id, courseId };
-  db.insert('classAttainment', {
-    ...classKey,
-    institutionId: section.institutionId,
-    year: section.year,
-    outcomeCount: figures.length,
-    flaggedCount: figures.filter(({ flagged }) => flagged).length,
-    studentCount: figures.length * cohortSize,
-    reached: sumField(figures, 'reached'),
-  });
-  const outcomesByStudent = new Map<string, object[]>();
-  for (const { belowTarget, ...row } of figures) {
-    db.insert('sectionOutcomes', { ...classKey, ...row });
-    for (const { studentId, percent } of belowTarget)
-      appendToGroup(outcomesByStudent, studentId, { outcomeId: row.outcomeId, percent });
+  tallies: OutcomeTally[],
+  studentIds: string[],
+): void {
+  const components = listWeightedComponents(ctx, { studentIds, courseId, maxYear: section.year });
+  const students = studentIds.map((studentId) => ({
+    studentId,
+    outcomes: tallyStudent(section, tallies, pickStudentScores(components, studentId), 1),
+  }));
+  const assessedTallies = tallies.filter(({ assessedInYear }) => assessedInYear > 0);
+  if (assessedTallies.length === 0) return;
+
+  storeTallies(ctx, section, courseId, assessedTallies, studentIds.length);
+  const assessedOutcomeIds = new Set(assessedTallies.map(({ outcomeId }) => outcomeId));
+  for (const { studentId, outcomes } of students) {
+    storeStudentBelowTarget(ctx, {
+      sectionId: section.id,
+      courseId,
+      studentId,
+      outcomes: outcomes.filter(({ outcomeId }) => assessedOutcomeIds.has(outcomeId)),
+    });
   }
-  for (const [studentId, outcomes] of outcomesByStudent)
-    db.insert('studentsBelowTarget', { ...classKey, studentId, outcomes });
 }
 
-/** Recomputes a section's stored figures, in one course or in all. */
+/** Recomputes a section's stored figures from its marks, in one course or in all. */
 export function refillSection(ctx: Scoped, section: Section, courseId?: string): void {
   const studentIds = listCohortIds(ctx, section.id);
   const courseIds = courseId ? [courseId] : listExaminedCourseIds(ctx, studentIds, section.year);
-  const components = courseIds.flatMap((id) =>
-    listWeightedComponents(ctx, { studentIds, courseId: id, maxYear: section.year }),
-  );
-  // Marks of earlier years alone give no figure, or a promoted class would start its year flagged.
-  const assessedOutcomeIds = components
-    .filter(({ year, scores }) => year === section.year && studentIds.some((id) => scores[id] != null))
-    .map(({ outcomeId }) => outcomeId);
-  const outcomes = ctx.db.all<OutcomeTarget & { courseId: string }>(
-    `SELECT o.id, o.courseId, coalesce(stored.target, o.target) AS target FROM outcomes o
-     LEFT JOIN sectionOutcomes stored ON stored.sectionId = ? AND stored.courseId = o.courseId AND stored.outcomeId = o.id
-     WHERE o.id IN (SELECT value FROM json_each(?))`,
-    section.id,
-    JSON.stringify([...new Set(assessedOutcomeIds)]),
-  );
-
+  const talliesByCourse = groupBy(listEmptyTallies(ctx, section.id, courseIds), (tally) => tally.courseId);
   ctx.db.run(
     'DELETE FROM classAttainment WHERE sectionId = ? AND courseId = coalesce(?, courseId)',
     section.id,
     courseId,
   );
-  for (const assessedCourseId of new Set(outcomes.map((outcome) => outcome.courseId))) {
-    const figures = outcomes
-      .filter((outcome) => outcome.courseId === assessedCourseId)
-      .map((outcome) => computeOutcomeFigures(outcome, components, studentIds));
-    storeClassFigures(ctx, section, assessedCourseId, figures, studentIds.length);
-  }
-}
-
-export function refillAfterPlacement(ctx: Scoped, sectionIds: Iterable<string>): void {
-  for (const sectionId of sectionIds) {
-    const section = sectionInScope(ctx, sectionId);
-    if (syncCohort(ctx, section)) refillSection(ctx, section);
-  }
+  for (const [id, tallies] of talliesByCourse) fillCourse(ctx, section, id, tallies, studentIds);
 }
 
 /** Refills each section that now counts one of `studentIds`, who may have moved since the exam. */

@@ -1,7 +1,14 @@
+import { groupBy } from '@chalkline/domain/collections';
 import type { DescribedOutcome, StudentAttainment } from '@chalkline/domain/outcomes/attainment';
+import { computeAttainment } from '@chalkline/domain/outcomes/rules';
 import type { Student } from '@chalkline/domain/students';
 import type { Core, Scoped } from '../../context';
-import { computeStudentAttainment, computeTrend, listWeightedComponents } from './evidence';
+import {
+  computeStudentAttainment,
+  computeTrend,
+  listStudentScores,
+  listWeightedComponents,
+} from './evidence';
 import { describedOutcomeColumns } from './records';
 
 /** SQL for the ids of the courses that `@sectionId` is taught or examined in. */
@@ -14,25 +21,25 @@ export function listAttainmentOfStudent(
   student: Student,
   courseId?: string,
 ): StudentAttainment[] {
-  const components = listWeightedComponents(ctx, { studentIds: [student.id], courseId });
+  const scores = listStudentScores(ctx, student.id, courseId);
   const latestYear = student.sectionId
     ? ctx.institution.currentYear
-    : Math.max(...components.map(({ year }) => year));
+    : Math.max(...scores.map(({ year }) => year));
   const currentCourseIds = new Set([
     ...ctx.db.column(`SELECT DISTINCT courseId FROM (${sectionCoursesSql})`, {
       sectionId: student.sectionId,
     }),
-    ...components.filter(({ year }) => year >= latestYear).map((component) => component.courseId),
+    ...scores.filter(({ year }) => year >= latestYear).map((score) => score.courseId),
   ]);
-  const allCourseIds = new Set([...currentCourseIds, ...components.map((component) => component.courseId)]);
+  const allCourseIds = new Set([...currentCourseIds, ...scores.map((score) => score.courseId)]);
   const outcomes = ctx.db.all<DescribedOutcome>(
     `SELECT ${describedOutcomeColumns}, o.target FROM courses c JOIN outcomes o ON o.courseId = c.id
      WHERE c.id IN (SELECT value FROM json_each(?)) ORDER BY c.title, c.id, o.id`,
     JSON.stringify(courseId ? [courseId] : [...allCourseIds]),
   );
+  const scoresByOutcome = groupBy(scores, ({ outcomeId }) => outcomeId);
   return outcomes.map((outcome) => {
-    const outcomeComponents = components.filter(({ outcomeId }) => outcomeId === outcome.outcomeId);
-    const attainment = computeStudentAttainment(outcomeComponents, student.id, outcome.target);
+    const attainment = computeAttainment(scoresByOutcome.get(outcome.outcomeId) ?? [], outcome.target);
     return Object.assign(outcome, attainment, { current: currentCourseIds.has(outcome.courseId) });
   });
 }

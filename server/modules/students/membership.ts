@@ -1,5 +1,5 @@
 import type { Scoped } from '../../context';
-import { refillAfterPlacement } from '../outcomes/refill';
+import { refillAfterPlacement } from '../outcomes/placement';
 
 /** A SQL condition: `memberships m` covers the date that the expression gives. */
 export const memberOn = (date: string) =>

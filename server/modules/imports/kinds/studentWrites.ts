@@ -2,7 +2,7 @@ import { saveChanges } from '../../../db/records';
 import { today } from '../../../time';
 import { audit } from '../../audit/trail';
 import { insertCohortStudent } from '../../outcomes/cohorts';
-import { refillAfterPlacement } from '../../outcomes/refill';
+import { refillAfterPlacement } from '../../outcomes/placement';
 import { insertSection } from '../../sections/records';
 import { insertStudent, reserveAdmissionNumbers } from '../../students/admit';
 import { insertGuardianLink } from '../../students/guardians';
