@@ -1,3 +1,4 @@
+import { groupBy } from '@chalkline/domain/collections';
 import type { Exam } from '@chalkline/domain/exams/exams';
 import {
   validateMark,
@@ -82,15 +83,27 @@ function resolveCells(ctx: Scoped, marks: MarkInput[], students: RosterStudent[]
   });
 }
 
-function writeCell({ db }: Core, examId: string, studentId: string, position: number, value: CellValue) {
-  if (value === undefined)
+/** One statement a column, because SQLite journals a page for each statement that a trigger may abort. */
+function writeCells({ db }: Core, examId: string, cells: ReturnType<typeof resolveCells>): void {
+  for (const [position, columnCells] of groupBy(cells, ({ column }) => column.position)) {
+    const scores: ScoreColumn['scores'] = {};
+    for (const { student, value } of columnCells) {
+      if (value !== undefined) scores[student.id] = value;
+      else
+        db.run(
+          'DELETE FROM marks WHERE examId = ? AND studentId = ? AND position = ?',
+          examId,
+          student.id,
+          position,
+        );
+    }
     db.run(
-      'DELETE FROM marks WHERE examId = ? AND studentId = ? AND position = ?',
+      'INSERT OR REPLACE INTO marks SELECT ?, key, ?, value FROM json_each(?)',
       examId,
-      studentId,
       position,
+      JSON.stringify(scores),
     );
-  else db.run('INSERT OR REPLACE INTO marks VALUES (?, ?, ?, ?)', examId, studentId, position, value);
+  }
 }
 
 const toAuditValue = (value: CellValue) => (value === null ? 'absent' : value);
@@ -111,9 +124,9 @@ export function saveDraftMarks(ctx: Scoped, exam: Exam, marks: MarkInput[], vers
     const cellLabel = `${student.name} (${student.admissionNo}), ${column.name}`;
     before[cellLabel] = toAuditValue(column.scores[student.id]);
     after[cellLabel] = toAuditValue(value);
-    writeCell(ctx, exam.id, student.id, column.position, value);
     column.scores[student.id] = value;
   }
+  writeCells(ctx, exam.id, changedCells);
   if (changedCells.length > 0) auditExam(ctx, 'marks.saved', exam, { before, after });
   return buildMarkSheet({ ...exam, status: 'marking', version: exam.version + 1 }, students, columns);
 }

@@ -11,18 +11,12 @@ export const examSummaryColumns = `e.id, e.name, e.date,
   (SELECT label FROM sections WHERE id = e.sectionId) AS sectionLabel,
   (SELECT title FROM courses WHERE id = e.courseId) AS courseTitle`;
 
-const componentsColumn = `(
-  SELECT json_group_array(json_object('name', c.name, 'maxMarks', c.maxMarks, 'outcomeWeights', json((
-    SELECT json_group_object(outcomeId, weight) FROM outcomeWeights WHERE examId = c.examId AND position = c.position
-  ))))
-  FROM (SELECT * FROM examComponents WHERE examId = e.id ORDER BY position) c)`;
-
 /** For `exams e`. A family gets no notes, because they may quote marks. */
 export function getExamColumns({ user }: Scoped): string {
   const noteColumns =
     user && isFamily(user) ? 'NULL AS returnNote, NULL AS revisionReason' : 'e.returnNote, e.revisionReason';
   return `${examSummaryColumns}, e.sectionId, e.courseId, e.status, e.revisesId, e.version, ${noteColumns},
-    e.superseded AS "superseded:bool", ${componentsColumn} AS "components:json"`;
+    e.superseded AS "superseded:bool", e.components AS "components:json"`;
 }
 
 /** A SQL condition on `exams e`: the student whom `studentIdSql` names is not left out of the roster. */

@@ -24,6 +24,10 @@ function replaceWeights(ctx: Scoped, exam: ExamKeys, components: api.ComponentIn
       ctx.db.insert('outcomeWeights', { examId: exam.id, position, outcomeId, weight });
     }
   });
+  ctx.db.run(
+    'UPDATE exams SET components = (SELECT components FROM examComponentLists WHERE examId = @id) WHERE id = @id',
+    { id: exam.id },
+  );
 }
 
 export function replaceComponents(ctx: Scoped, exam: ExamKeys, components: api.ComponentInput[]): void {
