@@ -3,13 +3,16 @@ import { mkdirSync, readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 import { allows } from '@chalkline/domain/access';
 import { login } from '@chalkline/domain/auth';
+import { recordLeaving } from '@chalkline/domain/leaving';
 import { restoreBackup } from '@chalkline/server/backups/restore';
 import { dataPaths } from '@chalkline/server/dataDir';
 import { routes } from '@chalkline/server/modules/index';
 import { institutionById } from '@chalkline/server/modules/institutions/records';
 import { getAuditEntryInScope } from '@chalkline/server/modules/oversight/auditEntries';
 import { describe, expect } from 'vitest';
+import { UserClient } from '../../dev/apiClient';
 import { sampleLogins, samplePassword } from '../../dev/sample/logins';
+import { readStoredFigures, recomputeFigures } from '../outcomes/storedFigures';
 import { withToken } from '../support/signIn';
 import { createTestServer, type TestServer } from '../support/testServer';
 import { test as backupTest, readDatabase } from './backupTest';
@@ -102,6 +105,55 @@ describe.each(readdirSync(fixturesDirectory).filter((name) => name.endsWith('.ta
 
       expect(texts).toContain('Payment received');
       expect(texts.filter((text) => text && rawValuePattern.test(text))).toEqual([]);
+    });
+
+    test("each exam's stored list of components matches its rows", ({ server: { db } }) => {
+      const exams = db.all('SELECT id, components AS "components:json" FROM exams');
+
+      expect(exams).not.toEqual([]);
+      for (const { id, components } of exams) {
+        const rows = db.all(
+          `SELECT name, maxMarks, (SELECT json_group_object(outcomeId, weight) FROM outcomeWeights
+                                   WHERE examId = c.examId AND position = c.position) AS "outcomeWeights:json"
+           FROM examComponents c WHERE examId = ? ORDER BY position`,
+          id,
+        );
+        expect(components).toEqual(rows);
+      }
+    });
+
+    test('the students with low attendance are listed', async ({ server }) => {
+      const signIn = await logInAs(server, sampleLogins.admin.email);
+      const expectedIds = server.db.column(
+        `SELECT s.id FROM attendanceTotals t JOIN students s ON s.id = t.studentId
+         WHERE s.institutionId = ? AND s.sectionId IS NOT NULL AND 3 * t.absent > t.present + t.late ORDER BY s.id`,
+        signIn.institution.id,
+      );
+
+      const { items } = (await server.app.inject({ url: '/attendance/low', ...withToken(signIn) })).json();
+
+      expect(expectedIds).not.toEqual([]);
+      expect(items.map(({ id }) => id).sort()).toEqual(expectedIds);
+    });
+
+    test("a student's leaving gives the outcome figures of a full recomputation", async ({ server }) => {
+      const signIn = await logInAs(server, sampleLogins.admin.email);
+      const { studentId, sectionId } = server.db.get(
+        'SELECT studentId, sectionId FROM studentsBelowTarget JOIN sections ON id = sectionId WHERE institutionId = ?',
+        signIn.institution.id,
+      );
+      const pickSectionRows = ({ sectionOutcomes }) =>
+        sectionOutcomes.filter((row) => row.sectionId === sectionId);
+      const rowsBefore = pickSectionRows(readStoredFigures(server));
+
+      await new UserClient(server, signIn.user.id).call(recordLeaving, {
+        id: studentId,
+        reason: 'Moved away',
+      });
+
+      const rows = pickSectionRows(readStoredFigures(server));
+      expect(rows[0].assessed).toBe(rowsBefore[0].assessed - 1);
+      expect(rows).toEqual(pickSectionRows(recomputeFigures(server)));
     });
 
     test('the lists and searches return the stored records', async ({ server }) => {

@@ -15,18 +15,19 @@ import { inOwnSections, visibleSection } from '../sections/scope';
 
 /** For `attendanceTotals t`. Null while no day counts. */
 const percentSql = '100.0 * (t.present + t.late) / (t.present + t.late + t.absent)';
+/** The index `lowAttendance` has the same condition. */
 export const lowAttendanceSql = `${percentSql} < ${minAttendancePercent}`;
 
 /** A condition on `sections c`, with its parameters: `sectionId`, or else the caller's sections of this year. */
 export function buildSectionScope(ctx: Member, sectionId?: string) {
-  if (sectionId) visibleSection(ctx, sectionId);
+  const year = sectionId ? visibleSection(ctx, sectionId).year : ctx.institution.currentYear;
   // The plus keeps SQLite on the index in class order, so a page can stop early.
   const ownCondition = inOwnSections(ctx, '+c.id') ?? 'true';
   return {
     condition: sectionId
       ? 'c.id = @sectionId'
       : `c.institutionId = @scope AND c.year = @year AND ${ownCondition}`,
-    params: { sectionId, me: ctx.user.id, scope: ctx.institution.id, year: ctx.institution.currentYear },
+    params: { sectionId, me: ctx.user.id, scope: ctx.institution.id, year },
   };
 }
 
@@ -95,9 +96,9 @@ export function listStudentsWithLowAttendance(ctx: Member, query: Checked<typeof
   const { condition, params } = buildSectionScope(ctx, query.sectionId);
   const { items, next } = page<Omit<api.LowAttendance, 'percent'>>(ctx.db, query, {
     select: 's.id, u.name, s.admissionNo, c.label AS sectionLabel, t.present, t.absent, t.late, t.excused',
-    from: `sections c CROSS JOIN students s ON s.sectionId = c.id
-      CROSS JOIN attendanceTotals t ON t.year = c.year AND t.studentId = s.id CROSS JOIN users u ON u.id = s.userId`,
-    where: [condition, lowAttendanceSql],
+    from: `attendanceTotals t INDEXED BY lowAttendance CROSS JOIN students s ON s.id = t.studentId
+      CROSS JOIN sections c ON c.id = s.sectionId CROSS JOIN users u ON u.id = s.userId`,
+    where: ['t.institutionId = @scope AND t.year = @year', lowAttendanceSql, condition],
     // An integer, because a fraction may not survive the cursor's JSON exactly.
     orderBy: [`CAST(100 * ${percentSql} AS INTEGER)`, 's.id'],
     params,
