@@ -4,7 +4,7 @@ import { getAuditEntry, listAuditEntries } from '@chalkline/domain/oversight/aud
 import { deleteUser } from '@chalkline/domain/users';
 import { audit } from '@chalkline/server/modules/audit/trail';
 import { expect } from 'vitest';
-import { addExam, createMark } from '../exams/fixtures';
+import { addExam, createMark, enrolStudents } from '../exams/fixtures';
 import { addHead, createDebtor, toPaise } from '../fees/support';
 import { test } from '../support/apiTest';
 import { createSchool, type School } from '../support/school';
@@ -37,6 +37,19 @@ test('search matches the record, the action, the person and the reason', async (
 
   for (const q of ['zoy waived', 'carl tuition', 'बाढ़', '"RELIEF*'])
     expect(await listTitles(school, { q }), q).toEqual(['Amount waived']);
+});
+
+test("a mark sheet's summary is the same before and after it is indexed", async ({ server, school }) => {
+  const marks = (await enrolStudents(school, 4)).map((student) => createMark(student, 40));
+  await school.teacher.call(saveMarks, { id: (await addExam(school)).id, marks });
+  const getLatestEntry = async () => (await school.admin.call(listAuditEntries, {})).items[0];
+  const entry = await getLatestEntry();
+
+  await server.timer.runAll();
+
+  expect(entry.summary).toMatch(/^Student 01 \(\d+\), Written: 40 · .* · 1 more$/);
+  expect(server.db.column('SELECT summary FROM auditSummaries')).toEqual([entry.summary]);
+  expect(await getLatestEntry()).toEqual(entry);
 });
 
 test("search finds the mark sheets in which a student's marks changed", async ({ server, school }) => {

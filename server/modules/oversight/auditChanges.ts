@@ -15,22 +15,34 @@ const summaryChangeCount = 3;
 
 const formatRosterValue = (value: unknown) => (value == null ? null : capitalised(String(value)));
 
-export function listChanges(ctx: Scoped, { action, before, after }: RecordedChange): FieldChange[] {
-  // A reversal keeps its amount and method, which are what a reader needs, so nothing is compared.
-  const baseline = action === 'payment.reversed' ? null : before;
-  const describeChange = (key: string): FieldChange =>
-    rosterActions.has(action)
-      ? { label: key, before: formatRosterValue(baseline?.[key]), after: formatRosterValue(after?.[key]) }
-      : {
-          label: getFieldLabel(key),
-          before: formatField(ctx, baseline, key),
-          after: formatField(ctx, after, key),
-        };
+const listRecordedKeys = ({ before, after }: RecordedChange) =>
+  [...new Set([...Object.keys(before ?? {}), ...Object.keys(after ?? {})])].filter(
+    (key) => !hiddenFields.has(key),
+  );
 
-  return Object.keys({ ...before, ...after })
-    .filter((key) => !hiddenFields.has(key))
-    .map(describeChange)
-    .filter((change) => change.before !== change.after);
+const isChanged = ({ before, after }: FieldChange) => before !== after;
+
+/** For one of `rosterActions`. The result depends on the entry alone, so it may be stored. */
+export const listRosterChanges = (entry: RecordedChange): FieldChange[] =>
+  listRecordedKeys(entry)
+    .map((label) => ({
+      label,
+      before: formatRosterValue(entry.before?.[label]),
+      after: formatRosterValue(entry.after?.[label]),
+    }))
+    .filter(isChanged);
+
+export function listChanges(ctx: Scoped, entry: RecordedChange): FieldChange[] {
+  if (rosterActions.has(entry.action)) return listRosterChanges(entry);
+  // A reversal keeps its amount and method, which are what a reader needs, so nothing is compared.
+  const baseline = entry.action === 'payment.reversed' ? null : entry.before;
+  return listRecordedKeys(entry)
+    .map((key) => ({
+      label: getFieldLabel(key),
+      before: formatField(ctx, baseline, key),
+      after: formatField(ctx, entry.after, key),
+    }))
+    .filter(isChanged);
 }
 
 function formatChange({ label, before, after }: FieldChange): string {

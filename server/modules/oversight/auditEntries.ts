@@ -12,15 +12,17 @@ import { buildAuditMatch } from './auditSearch';
 type AuditRow = RecordedChange & Pick<AuditEntry, 'id' | 'at' | 'subject' | 'actorName' | 'reason'>;
 
 const auditColumns = `CAST(a.id AS TEXT) AS id, a.at, a.action, a.subject, a.reason,
-  a.before AS "before:json", a.after AS "after:json", (SELECT name FROM users WHERE id = a.actorId) AS actorName`;
+  (SELECT name FROM users WHERE id = a.actorId) AS actorName`;
 
-function buildEntry(ctx: Scoped, row: AuditRow) {
-  const changes = listChanges(ctx, row);
-  return Object.assign(row, describeAction(row.action), {
-    localAt: localTime(row.at, ctx.institution.timezone),
-    summary: summarizeChanges(changes),
-    changes,
-  });
+/** For `auditSummaries stored`. An entry's snapshots, which can be large, are read only if it has no stored summary. */
+const summaryColumns = `stored.summary, iif(stored.id IS NULL, a.before, NULL) AS "before:json",
+  iif(stored.id IS NULL, a.after, NULL) AS "after:json"`;
+
+function buildEntry(ctx: Scoped, row: AuditRow, summary: string): AuditEntry {
+  const { id, at, action, subject, actorName, reason } = row;
+  const { topic, title } = describeAction(action);
+  const localAt = localTime(at, ctx.institution.timezone);
+  return { id, at, localAt, action, topic, title, subject, actorName, reason, summary };
 }
 
 export function searchAuditTrail(ctx: Scoped, query: Checked<typeof listAuditEntries>): Page<AuditEntry> {
@@ -28,9 +30,10 @@ export function searchAuditTrail(ctx: Scoped, query: Checked<typeof listAuditEnt
   const match = buildAuditMatch(scope, query.q, query.topic);
   const untilAt =
     query.until && DateTime.fromISO(query.until, { zone: timezone }).endOf('day').toUTC().toISO();
-  const { items, next } = page<AuditRow>(ctx.db, query, {
-    select: auditColumns,
-    from: match ? 'auditSearch(@match) hit CROSS JOIN auditTrail a ON a.id = hit.rowid' : 'auditTrail a',
+  const { items, next } = page<AuditRow & { summary: string | null }>(ctx.db, query, {
+    select: `${auditColumns}, ${summaryColumns}`,
+    from: `${match ? 'auditSearch(@match) hit CROSS JOIN auditTrail a ON a.id = hit.rowid' : 'auditTrail a'}
+      LEFT JOIN auditSummaries stored ON stored.id = a.id`,
     where: [
       'a.institutionId = @scope',
       untilAt && 'a.at <= @untilAt',
@@ -43,14 +46,22 @@ export function searchAuditTrail(ctx: Scoped, query: Checked<typeof listAuditEnt
     descending: true,
     params: { scope, match, untilAt },
   });
-  return { items: items.map((row) => buildEntry(ctx, row)), next };
+  return {
+    items: items.map((row) => buildEntry(ctx, row, row.summary ?? summarizeChanges(listChanges(ctx, row)))),
+    next,
+  };
 }
 
 export function getAuditEntryInScope(ctx: Scoped, id: string) {
-  const row = ctx.db.get<AuditRow>(
-    `SELECT ${auditColumns} FROM auditTrail a WHERE a.id = ? AND a.institutionId = ?`,
-    id,
-    ctx.institution.id,
+  const row = found(
+    ctx.db.get<AuditRow>(
+      `SELECT ${auditColumns}, a.before AS "before:json", a.after AS "after:json"
+     FROM auditTrail a WHERE a.id = ? AND a.institutionId = ?`,
+      id,
+      ctx.institution.id,
+    ),
+    'Entry',
   );
-  return buildEntry(ctx, found(row, 'Entry'));
+  const changes = listChanges(ctx, row);
+  return { ...buildEntry(ctx, row, summarizeChanges(changes)), changes };
 }

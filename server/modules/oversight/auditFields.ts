@@ -121,7 +121,8 @@ export const hiddenFields = new Set([
   ],
 ]);
 
-export const getFieldLabel = (field: string) => labelsByField[field] ?? formatIdentifier(field);
+/** Memoizes in `labelsByField`. Field names come from the code, so their number is small. */
+export const getFieldLabel = (field: string) => (labelsByField[field] ??= formatIdentifier(field));
 
 /** Null when the field has no value in `snapshot`. */
 export function formatField(ctx: Scoped, snapshot: Snapshot | null, field: string): string | null {

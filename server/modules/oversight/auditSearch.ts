@@ -3,7 +3,7 @@ import type { Core } from '../../context';
 import { yieldBetweenWrites } from '../../db/batches';
 import { indexedWords, matchEveryWord } from '../../db/search';
 import { describeAction } from './auditActions';
-import { rosterActions, type RecordedChange } from './auditChanges';
+import { listRosterChanges, rosterActions, summarizeChanges, type RecordedChange } from './auditChanges';
 
 const batchSize = 100;
 
@@ -18,13 +18,18 @@ function indexNextBatch({ db }: Core): number {
   );
   if (rows.length === 0) return 0;
   db.transaction(() => {
-    for (const { id, institutionId, action, before, after, text } of rows) {
-      const studentLabels = rosterActions.has(action) ? Object.keys({ ...before, ...after }) : [];
+    for (const row of rows) {
+      const { id, institutionId, action, text } = row;
+      const rosterChanges = rosterActions.has(action) ? listRosterChanges(row) : [];
+      if (rosterChanges.length > 0)
+        db.insert('auditSummaries', { id, summary: summarizeChanges(rosterChanges) });
+      // A mark sheet repeats each student's name for each component.
+      const studentWords = new Set(rosterChanges.flatMap(({ label }) => label.split(' ')));
       const { topic, title } = describeAction(action);
       db.run(
         'INSERT INTO auditSearch (rowid, words, topic) VALUES (CAST(? AS INTEGER), ?, ?)',
         id,
-        indexedWords(institutionId, [title, text, ...studentLabels].join(' ')),
+        indexedWords(institutionId, [title, text, ...studentWords].join(' ')),
         indexedWords(institutionId, topic),
       );
     }
