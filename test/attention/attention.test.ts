@@ -1,4 +1,5 @@
 import { listFlaggedStudents } from '@chalkline/domain/attention/attention';
+import { createCourse } from '@chalkline/domain/courses';
 import { completeModule, createModule } from '@chalkline/domain/training/modules';
 import { days } from '@chalkline/server/time';
 import { expect } from 'vitest';
@@ -18,6 +19,43 @@ test('an outcome below target is listed with its figures', async ({ school }) =>
       overdueModules: [],
       outcomesBelowTarget: [{ courseTitle: 'Mathematics', code: 'LO1', percent: 40, target: 60 }],
     },
+  ]);
+});
+
+test('the outcomes of all courses are listed together, lowest first', async ({ school }) => {
+  const student = await school.enrolStudent();
+  const science = await school.admin.call(createCourse, { code: 'SCI5', title: 'Science', units: [] });
+  for (const [courseId, code, score] of [
+    [school.course.id, 'M1', 20],
+    [science.id, 'S1', 15],
+    [school.course.id, 'M2', 10],
+  ] as const) {
+    const components = [createComponent((await addOutcome(school, { courseId, code })).id)];
+    await addPublishedExam(school, [createMark(student, score)], { courseId, components });
+  }
+
+  const { items } = await school.admin.call(listFlaggedStudents, {});
+
+  expect(items[0].outcomesBelowTarget.map(({ code }) => code)).toEqual(['M2', 'S1', 'M1']);
+});
+
+test('overdue modules are listed latest first', async ({ server, school }) => {
+  await school.enrolStudent();
+  for (const dueDate of ['2026-07-02', '2026-07-03', '2026-07-01'])
+    await school.teacher.call(createModule, {
+      sectionId: school.section.id,
+      title: 'Read',
+      bodyMd: '',
+      dueDate,
+    });
+  server.clock.advanceBy(days(3));
+
+  const { items } = await school.admin.call(listFlaggedStudents, {});
+
+  expect(items[0].overdueModules.map(({ dueDate }) => dueDate)).toEqual([
+    '2026-07-03',
+    '2026-07-02',
+    '2026-07-01',
   ]);
 });
 

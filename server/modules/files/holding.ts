@@ -12,7 +12,9 @@ interface Holder {
 
 /** A SQL column with the addresses of a record's files, in the order they were uploaded. */
 export const heldFiles = (holderId: string) =>
-  `(SELECT json_group_array(url ORDER BY files.id) FROM files WHERE holderId = ${holderId})`;
+  // The guard saves opening a sorter for each record that has no file.
+  `iif(EXISTS (SELECT 1 FROM files WHERE holderId = ${holderId}),
+    (SELECT json_group_array(url ORDER BY files.id) FROM files WHERE holderId = ${holderId}), '[]')`;
 
 /** Makes these the record's files, and lets its others go. A new one must be the caller's own upload. */
 export function holdFiles(ctx: Member, holder: Holder, urls: string[]): string[] {

@@ -8,7 +8,7 @@ import { revokeSecrets } from '../auth/expiry';
 import { cancelWaiting } from '../outbox/queue';
 import { checkContacts, readPhone, type ContactFields } from './contacts';
 import { userById } from './records';
-import { indexUsers } from './search';
+import { indexUsers, reindexChangedUser } from './search';
 
 /** The institution is the account's own, and null for the trust administrator's. */
 type Office = Auditable & { institution: Scope | null };
@@ -109,11 +109,7 @@ export function changeAccount(ctx: Office, before: User, changes: Details & { ve
   checkSomeoneManages(ctx, after);
 
   revokeReplacedContacts(ctx, before, after);
-  const children = db.column(
-    'SELECT s.userId FROM guardians g JOIN students s ON s.id = g.studentId WHERE g.userId = ?',
-    after.id,
-  );
-  indexUsers(db, [after.id, ...children]);
+  reindexChangedUser(db, before, after);
   auditAccountChange(ctx, before, after);
   return after;
 }

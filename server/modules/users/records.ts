@@ -12,7 +12,7 @@ export const buildPersonDetailSql = (childCondition: string) => `CASE u.role
   WHEN 'student' THEN (SELECT concat_ws(' · ', (SELECT label FROM sections WHERE id = sectionId), 'No. ' || admissionNo)
                        FROM students WHERE userId = u.id)
   WHEN 'parent' THEN (SELECT 'Parent of ' || group_concat(c.name, ', ') FROM guardians g
-                      JOIN students s ON s.id = g.studentId JOIN users c ON c.id = s.userId
+                      CROSS JOIN students s ON s.id = g.studentId CROSS JOIN users c ON c.id = s.userId
                       WHERE g.userId = u.id AND ${childCondition})
   ELSE u.designation END`;
 

@@ -57,7 +57,9 @@ export const userRoutes = [
         'u.institutionId = @scope AND u.active',
         query.role && hasRole[query.role],
         user.role === 'faculty' &&
-          `${hasRole.staff} OR u.id IN (SELECT userId FROM students WHERE sectionId IN (${taughtSections})
+          // One list of ids, which SQLite can check in the index by name before it reads the row.
+          `+u.id IN (SELECT u.id FROM users u WHERE u.institutionId = @scope AND ${hasRole.staff}
+            UNION ALL SELECT userId FROM students WHERE sectionId IN (${taughtSections})
             UNION ALL SELECT g.userId FROM ${children} WHERE s.sectionId IN (${taughtSections}))`,
       ],
       orderBy: ['u.name', 'u.id'],

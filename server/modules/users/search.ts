@@ -1,4 +1,5 @@
 import type { Role } from '@chalkline/domain/access';
+import type { User } from '@chalkline/domain/users';
 import type { Db } from '../../db/db';
 import { indexedWords, matchEveryWord } from '../../db/search';
 
@@ -53,6 +54,16 @@ export function indexUsers(db: Db, userIds: string[]): void {
     JSON.stringify(userIds),
   );
   indexPeople(db, people);
+}
+
+/** Indexes a User again, with their children, if a field that `indexUsers` reads has changed. */
+export function reindexChangedUser(db: Db, before: User, after: User): void {
+  if (before.name === after.name && before.staffNo === after.staffNo && before.phone === after.phone) return;
+  const childUserIds = db.column(
+    'SELECT s.userId FROM guardians g JOIN students s ON s.id = g.studentId WHERE g.userId = ?',
+    after.id,
+  );
+  indexUsers(db, [after.id, ...childUserIds]);
 }
 
 /** The digits of a `query` that may be a phone number typed in groups or with a leading zero. */
