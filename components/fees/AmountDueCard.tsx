@@ -5,8 +5,7 @@ import { onGradient } from '@/constants/theme';
 import { useOnline } from '@/hooks/useOnline';
 import { useMoney } from '@/hooks/useProfile';
 import { useRead } from '@/hooks/useRead';
-import { GradientCard } from '../ui/Card';
-import { Stack } from '../ui/Layout';
+import { AmountCard } from '../money/AmountCard';
 import { Text } from '../ui/Text';
 import { PayButton, usePayDisabledReason } from './PayButton';
 
@@ -26,20 +25,13 @@ export function AmountDueCard({ studentId, account }: { studentId: string; accou
     return nextInvoice && `Next due on ${formatDate(nextInvoice.dueDate)}`;
   }
 
-  const caption = getCaption();
   return (
-    <GradientCard gradient={settled ? 'success' : 'indigo'}>
-      <Stack gap={2}>
-        <Text color={onGradient}>Amount due</Text>
-        <Text variant="figure" color={onGradient}>
-          {dues ? formatAmount(dues.outstanding) : '–'}
-        </Text>
-        {caption ? (
-          <Text weight="semibold" color={onGradient}>
-            {caption}
-          </Text>
-        ) : null}
-      </Stack>
+    <AmountCard
+      gradient={settled ? 'success' : 'indigo'}
+      label="Amount due"
+      amount={dues ? formatAmount(dues.outstanding) : '–'}
+      caption={getCaption()}
+    >
       {(!settled || !online) && (
         <>
           <PayButton variant="inverse" account={account} />
@@ -50,6 +42,6 @@ export function AmountDueCard({ studentId, account }: { studentId: string; accou
           ) : null}
         </>
       )}
-    </GradientCard>
+    </AmountCard>
   );
 }

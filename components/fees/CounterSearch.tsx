@@ -93,6 +93,7 @@ export function CounterSearch({ ref, autoFocus, showPrompt, onSelect }: CounterS
                 <Table
                   items={items}
                   columns={studentColumns}
+                  exportColumns={[]}
                   getRow={getStudentRow}
                   onItemPress={selectStudent}
                 />

@@ -2,14 +2,22 @@ import { sumField } from '@chalkline/domain/collections';
 import { generateInvoices, previewInvoices, type RunSummary } from '@chalkline/domain/fees/invoices';
 import { counted, dotted } from '@chalkline/domain/words';
 import { useMoney } from '@/hooks/useProfile';
-import { useRead } from '@/hooks/useRead';
+import { useRead, type ItemOf } from '@/hooks/useRead';
 import { useChange } from '@/hooks/useWrite';
 import { request } from '@/services/api/client';
 import { confirm, toast, toastSaveFailure } from '@/services/feedback';
 import { Banner } from '../ui/Banner';
 import { Button } from '../ui/Button';
 import { Loaded } from '../ui/States';
-import { Table } from '../ui/Table';
+import { Table, type Column } from '../ui/Table';
+
+const columns: Column<ItemOf<typeof previewInvoices>>[] = [
+  { title: 'Class', getValue: ({ className }) => className },
+  { title: 'Fee heads', getValue: ({ headNames }) => headNames.join(', ') },
+  { title: 'Invoices', format: 'number', getValue: ({ invoiceCount }) => invoiceCount },
+  { title: 'Concessions', format: 'money', getValue: ({ waived }) => waived },
+  { title: 'To bill', format: 'money', getValue: ({ total }) => total },
+];
 
 /** One request for each class, so that no transaction is long. Repeating it issues nothing twice. */
 async function generateClasses(previews: RunSummary[]): Promise<number> {
@@ -43,7 +51,7 @@ export function GenerationPreview({ year }: { year: number }) {
       {({ items }) =>
         items.length === 0 ? (
           <Banner
-            tone="success"
+            tone="info"
             message="Nothing is waiting to be billed"
             detail="New fee heads and new students appear here."
           />
@@ -51,6 +59,7 @@ export function GenerationPreview({ year }: { year: number }) {
           <>
             <Table
               items={items}
+              columns={columns}
               getRow={({ className, total, headNames, invoiceCount, studentCount, waived }) => ({
                 title: dotted(className, formatAmount(total)),
                 subtitle: dotted(

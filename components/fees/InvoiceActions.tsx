@@ -7,18 +7,26 @@ import { ReasonButton } from '../form/ReasonButton';
 import { counterDefaults, CounterPaymentFields, toCounterInput } from './CounterPaymentForm';
 
 /** The office's buttons for an invoice that is not voided. */
-export function InvoiceActions({ invoice: { id, balance } }: { invoice: Invoice }) {
+export function InvoiceActions({
+  invoice: { id, balance },
+  canVoid,
+}: {
+  invoice: Invoice;
+  canVoid: boolean;
+}) {
   const online = useOnline();
   return (
     <>
-      <ReasonButton
-        label="Void"
-        title="Void this invoice"
-        warning="It stops being owed, and its fee heads can be billed again. This cannot be undone."
-        endpoint={voidInvoice}
-        input={{ id }}
-        successMessage="Invoice voided"
-      />
+      {canVoid && (
+        <ReasonButton
+          label="Void"
+          title="Void this invoice"
+          warning="It stops being owed, and its fee heads can be billed again. This cannot be undone."
+          endpoint={voidInvoice}
+          input={{ id }}
+          successMessage="Invoice voided"
+        />
+      )}
       {balance > 0 && (
         <>
           <SheetButton

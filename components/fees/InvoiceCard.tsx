@@ -1,6 +1,7 @@
 import type { Invoice } from '@chalkline/domain/fees/invoices';
 import { useNav } from '@/hooks/useNav';
 import { useMoney } from '@/hooks/useProfile';
+import { ProgressBar } from '../charts/ProgressBar';
 import { Badge } from '../ui/Badge';
 import { Card } from '../ui/Card';
 import { Row, Stack } from '../ui/Layout';
@@ -32,6 +33,9 @@ export function InvoiceCard({ invoice }: { invoice: Invoice }) {
             {status === 'partial' && <Text variant="caption" muted>{`left of ${formatAmount(total)}`}</Text>}
           </Stack>
         </Row>
+        {status === 'partial' && (
+          <ProgressBar label="Share settled" percent={(100 * (total - balance)) / total} tone="success" />
+        )}
         <Row wrap>
           <Badge {...badge} />
           {overdue && <Badge {...overdueBadge} />}

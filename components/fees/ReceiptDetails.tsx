@@ -1,4 +1,6 @@
 import { getReceipt } from '@chalkline/domain/fees/payments';
+import { gutter } from '@/constants/theme';
+import { themedStyles } from '@/contexts/appearance';
 import { useNav } from '@/hooks/useNav';
 import { useMoney } from '@/hooks/useProfile';
 import { useRead } from '@/hooks/useRead';
@@ -13,6 +15,7 @@ import { getPaymentBadge } from './labels';
 import { getReceiptFacts } from './printReceipt';
 
 export function ReceiptDetails({ paymentId }: { paymentId: string }) {
+  const styles = useStyles();
   const nav = useNav();
   const formatAmount = useMoney();
   const read = useRead(getReceipt, { id: paymentId });
@@ -21,7 +24,7 @@ export function ReceiptDetails({ paymentId }: { paymentId: string }) {
       {(receipt) => (
         <>
           <Card>
-            <Stack align="center" gap={4}>
+            <Stack align="center" gap={4} style={styles.amount}>
               <IconCircle {...getPaymentBadge({ status: 'success', reversed: receipt.reversed })} size={64} />
               <Text variant="figure">{formatAmount(receipt.amount)}</Text>
               <Text weight="semibold" align="center" tone={receipt.reversed ? 'danger' : 'success'}>
@@ -39,9 +42,13 @@ export function ReceiptDetails({ paymentId }: { paymentId: string }) {
           <Section title="Paid towards">
             <Table
               items={receipt.invoices}
+              exportColumns={[]}
               getRow={({ title, paid, balance }) => ({
                 title,
-                subtitle: `${formatAmount(balance)} left`,
+                subtitle:
+                  balance > 0
+                    ? `${formatAmount(balance)} left after this payment`
+                    : 'Nothing left after this payment',
                 value: formatAmount(paid),
               })}
               onItemPress={({ id }) => nav.go('Invoice', { id })}
@@ -52,3 +59,7 @@ export function ReceiptDetails({ paymentId }: { paymentId: string }) {
     </Loaded>
   );
 }
+
+const useStyles = themedStyles((colors) => ({
+  amount: { paddingBottom: gutter, borderBottomWidth: 1, borderColor: colors.border },
+}));

@@ -20,7 +20,7 @@ export const describeConcession = ({ percent, feeHeadName }: Concession) =>
   `${percent}% off ${feeHeadName ?? 'every fee'}`;
 
 function ConcessionSheet({ studentId, onClose }: { studentId: string; onClose(): void }) {
-  const { data: heads = [] } = useAll(listFeeHeads, { year: useInstitution().currentYear });
+  const { data: heads = [], error } = useAll(listFeeHeads, { year: useInstitution().currentYear });
   const headOptions = [...new Set(heads.map(({ name }) => name))].map((name) => ({
     value: name,
     label: name,
@@ -41,6 +41,7 @@ function ConcessionSheet({ studentId, onClose }: { studentId: string; onClose():
       <SelectField
         name="feeHeadName"
         label="Fee head"
+        error={error?.message}
         options={[{ value: '', label: 'Every fee' }, ...headOptions]}
       />
       <TextField name="reason" label="Reason" placeholder="Sibling, scholarship, staff child…" />

@@ -1,4 +1,5 @@
 import type { FeeTotals } from '@chalkline/domain/fees/accounts';
+import { getSettledPercent } from '@chalkline/domain/fees/rules';
 import { formatMoney, type MoneyLocale } from '@chalkline/domain/money';
 import { ProgressBar } from '../charts/ProgressBar';
 import { DetailRow } from '../ui/Details';
@@ -7,8 +8,7 @@ import { Text } from '../ui/Text';
 /** Leads from what was billed to what is outstanding, one line for each term. */
 export function TotalsStatement({ totals, locale }: { totals: FeeTotals; locale: MoneyLocale }) {
   const { billed, waived, collected, refunded, credit, outstanding } = totals;
-  const payable = billed - waived;
-  const settledPercent = payable > 0 ? Math.floor((100 * (payable - outstanding)) / payable) : 0;
+  const settledPercent = getSettledPercent(totals);
   const adjustmentsByLabel = {
     Waived: -waived,
     Collected: -collected,
@@ -23,8 +23,12 @@ export function TotalsStatement({ totals, locale }: { totals: FeeTotals; locale:
           amount !== 0 && <DetailRow key={label} label={label} value={formatMoney(amount, locale)} />,
       )}
       <DetailRow emphasized label="Outstanding" value={formatMoney(outstanding, locale)} />
-      <ProgressBar label="Share of fees paid" percent={settledPercent} tone="success" />
-      <Text variant="caption" muted>{`${settledPercent}% of fees paid`}</Text>
+      {settledPercent !== null && (
+        <>
+          <ProgressBar label="Share of fees paid" percent={settledPercent} tone="success" />
+          <Text variant="caption" muted>{`${settledPercent}% of fees paid`}</Text>
+        </>
+      )}
     </>
   );
 }

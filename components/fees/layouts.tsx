@@ -8,7 +8,14 @@ import { useMoney } from '@/hooks/useProfile';
 import { createStatusColumn } from '../ui/statusColumn';
 import type { Column, ItemLayout } from '../ui/Table';
 import { Text } from '../ui/Text';
-import { feeTopics, getInvoiceBadge, getPaymentBadge, methodLabels, reversedBadge } from './labels';
+import {
+  feeTopics,
+  getInvoiceBadge,
+  getPaymentBadge,
+  methodLabels,
+  overdueBadge,
+  reversedBadge,
+} from './labels';
 
 export const studentNameColumn: Column<{ studentName: string }> = {
   title: 'Student',
@@ -32,7 +39,7 @@ export function useInvoiceLayout({ showStudent = false } = {}): ItemLayout<Invoi
   return {
     columns: [
       ...(showStudent ? [studentNameColumn] : []),
-      { title: 'Invoice', flex: 2.5, getValue: ({ title }) => title },
+      { title: 'Invoice', flex: 2.2, getValue: ({ title }) => title },
       {
         title: 'Due',
         format: 'date',
@@ -40,15 +47,20 @@ export function useInvoiceLayout({ showStudent = false } = {}): ItemLayout<Invoi
         renderCell: ({ dueDate, overdue }) =>
           overdue ? <Text tone="danger">{`${formatDate(dueDate)}\nOverdue`}</Text> : undefined,
       },
-      { title: 'Total', format: 'money', getValue: ({ total }) => total },
-      { title: 'Balance', format: 'money', getValue: ({ balance, voided }) => (voided ? null : balance) },
+      { title: 'Total', format: 'money', flex: 1.3, getValue: ({ total }) => total },
+      {
+        title: 'Balance',
+        format: 'money',
+        flex: 1.3,
+        getValue: ({ balance, voided }) => (voided ? null : balance),
+      },
       createStatusColumn(getInvoiceBadge),
     ],
     getRow: (invoice) => ({
       title: showStudent ? invoice.studentName : invoice.title,
-      subtitle: dotted(showStudent && invoice.title, describeDueDate(invoice)),
+      subtitle: showStudent ? `${invoice.title}\n${describeDueDate(invoice)}` : describeDueDate(invoice),
       value: formatAmount(invoice.balance || invoice.total),
-      badge: getInvoiceBadge(invoice),
+      badge: invoice.overdue ? overdueBadge : getInvoiceBadge(invoice),
     }),
     onItemPress: ({ id }) => nav.go('Invoice', { id }),
   };
@@ -68,7 +80,7 @@ export function useReceiptLayout({ showStudent = false } = {}): ItemLayout<Recei
       { title: 'Date', format: 'date', getValue: ({ date }) => date },
       ...(showStudent ? officeColumns : []),
       { title: 'Method', flex: 0.8, getValue: ({ method }) => methodLabels[method] },
-      { title: 'Amount', format: 'money', getValue: ({ amount }) => amount },
+      { title: 'Amount', format: 'money', flex: 1.5, getValue: ({ amount }) => amount },
       createStatusColumn(({ reversed }) => getPaymentBadge({ status: 'success', reversed }), { flex: 1.1 }),
     ],
     getRow: (receipt) => ({

@@ -28,18 +28,21 @@ export function printReceipt(institution: Institution, receipt: Receipt): Promis
         <td><bdi>${value}</bdi></td>
       </tr>`,
   );
+  const renderItems = (items: Receipt['invoices'][number]['items']) =>
+    items.map(({ name, amount }) => {
+      const share = items.length > 1 && `: ${formatMoney(amount, institution)}`;
+      return html`<div><bdi>${name}</bdi>${share}</div>`;
+    });
   const invoiceRows = receipt.invoices.map(
     ({ items, dueDate, total, paid, balance }) =>
       html`<tr>
-        <td>
-          ${items.map(({ name, amount }) => html`<div><bdi>${name}</bdi>: ${formatMoney(amount, institution)}</div>`)}
-        </td>
-        <td>${formatDate(dueDate)}</td>
+        <td>${renderItems(items)}</td>
+        <td style="white-space: nowrap">${formatDate(dueDate)}</td>
         ${[total, paid, balance].map(renderAmount)}
       </tr>`,
   );
   const page = html`<h2>Fee receipt</h2>
-    ${receipt.reversed && html`<p><span class="stamp">REVERSED</span> <bdi>${receipt.reversalReason}</bdi></p>`}
+    ${receipt.reversed && html`<p><span class="stamp">REVERSED</span>&emsp;<bdi>${receipt.reversalReason}</bdi></p>`}
     <table>
       ${factRows}
     </table>
@@ -71,7 +74,8 @@ export function printReceipt(institution: Institution, receipt: Receipt): Promis
       </tr>
     </table>
     <p class="muted">
-      ${receipt.method === 'cheque' && 'Valid once the cheque clears.'} This receipt needs no signature.
+      ${receipt.method === 'cheque' && !receipt.reversed && 'Valid once the cheque clears.'} This receipt
+      needs no signature.
     </p>`;
   return printDocument(institution, { title: `Receipt ${receipt.receiptNo}`, pages: [page] });
 }

@@ -36,6 +36,12 @@ const feeHead = z.object({
 });
 export type FeeHead = z.infer<typeof feeHead>;
 
+const feeHeadDetails = feeHead.extend({
+  /** False once any invoice refers to the head, even a voided one. */
+  canDelete: z.boolean(),
+});
+export type FeeHeadDetails = z.infer<typeof feeHeadDetails>;
+
 const fields = z.object({
   className,
   name: text(80),
@@ -73,7 +79,7 @@ export const getFeeHead = endpoint({
   path: '/fee-heads/:id',
   summary: 'A fee head',
   access: feeOffice,
-  reply: feeHead,
+  reply: feeHeadDetails,
 });
 
 export const updateFeeHead = endpoint({

@@ -13,6 +13,19 @@ export function getInvoiceStatus({
   return paid + waived === 0 ? 'unpaid' : 'partial';
 }
 
+/** How long a payment page stays open, and the age at which a pending order is first re-checked. */
+export const checkoutDurationMs = 30 * 60_000;
+
+/** The share of the payable fees that is no longer outstanding, rounded down. Null when nothing is payable. */
+export function getSettledPercent({
+  billed,
+  waived,
+  outstanding,
+}: Record<'billed' | 'waived' | 'outstanding', number>): number | null {
+  const payable = billed - waived;
+  return payable > 0 ? Math.floor((100 * (payable - outstanding)) / payable) : null;
+}
+
 export const formatReceiptNo = (number: number): string => `R-${String(number).padStart(6, '0')}`;
 
 /** Reads `R-000042`, `r42` or `42`. Null for anything else. */

@@ -1,6 +1,7 @@
 import {
   deleteFeeHead,
   createFeeHead,
+  getFeeHead,
   listFeeHeadStudents,
   setFeeHeadStudent,
   updateFeeHead,
@@ -175,6 +176,20 @@ test('a billed head can be neither deleted nor split into more instalments', asy
   await generate(school);
   expect((await school.admin.send(deleteFeeHead, { id })).status).toBe(409);
   expect((await school.admin.send(updateFeeHead, { id, laterDueDates: ['2026-10-15'] })).status).toBe(409);
+});
+
+test('canDelete of a head turns false at its first invoice, and stays so after voiding', async ({
+  school,
+}) => {
+  await school.enrolStudent();
+  const { id } = await addHead(school);
+  expect((await school.admin.call(getFeeHead, { id })).canDelete).toBe(true);
+
+  const run = await generate(school);
+  await school.admin.call(voidInvoiceRun, { id: run.id, reason: 'Wrong amount' });
+
+  expect((await school.admin.call(getFeeHead, { id })).canDelete).toBe(false);
+  expect((await school.admin.send(deleteFeeHead, { id })).status).toBe(409);
 });
 
 test('a standing concession becomes a waiver of its head at generation', async ({ school }) => {

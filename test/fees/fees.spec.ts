@@ -1,5 +1,6 @@
 import { listReceipts } from '@chalkline/domain/fees/payments';
 import { expect } from '@playwright/test';
+import { createNavigator } from '../screens/sweep';
 import {
   deskViewport,
   fillFields,
@@ -10,7 +11,7 @@ import {
   pressButton,
   test,
 } from '../support/browserTest';
-import { createDebtor, toPaise } from './support';
+import { addHead, createDebtor, toPaise } from './support';
 
 test("the counter takes each student's full dues with admission number, Enter, Enter", async ({
   school,
@@ -57,6 +58,44 @@ test('a reversed receipt prints its stamp, and the name as text', async ({ schoo
   await expect(getPrintedDocument(page)).toContainText(name);
 });
 
+test('an invoice offers Void only once its payment is reversed', async ({ school, signInAs }) => {
+  const { invoice, payAtCounter } = await createDebtor(school);
+  await payAtCounter(3000);
+  const page = await signInAs(school.admin, `fees/invoices/${invoice.id}`);
+  await expect(getButton(page, /^Cash/)).toBeVisible();
+  await expect(getButton(page, 'Void')).toBeHidden();
+
+  await pressButton(page, /^Cash/);
+  await pressButton(page, 'Reverse');
+  await fillFields(page, { Reason: 'Wrong student' });
+  await pressButton(page, 'Reverse');
+  await expect(getVisibleText(page, 'Reversed: Wrong student')).toBeVisible();
+  await pressButton(page, 'Back');
+
+  await expect(getButton(page, 'Void')).toBeVisible();
+});
+
+test('the checkout URL of a settled, cached payment opens its receipt', async ({ school, signInAs }) => {
+  const { parent, payAtCounter } = await createDebtor(school);
+  const { id } = await payAtCounter(3000);
+  const page = await signInAs(parent, `fees/payments/${id}`);
+  await pressButton(page, 'Back to fees');
+  await expect(getVisibleText(page, 'Amount due')).toBeVisible();
+
+  await createNavigator(page).pushUrl(`/app/fees/checkout/${id}`);
+
+  await expect(getVisibleText(page, 'Payment received')).toBeVisible();
+});
+
+test('fee heads list Class 5 before Class 10', async ({ school, signInAs }) => {
+  await addHead(school, { className: 'Class 10' });
+  await addHead(school, { className: 'Class 5' });
+
+  const page = await signInAs(school.admin, 'fees/heads');
+
+  await expect(page.getByRole('button', { name: /Tuition/ })).toHaveText([/^Class 5/, /^Class 10/]);
+});
+
 test('the office defines a fee head and generates its invoices after a preview', async ({
   school,
   signInAs,
@@ -81,6 +120,7 @@ test('with no gateway, Fees says to pay at the office', async ({ school, signInA
 });
 
 test('a concession is granted for the fee head chosen in the picker', async ({ school, signInAs }) => {
+  await addHead(school);
   const { id } = await createDebtor(school, 'Asha Rao');
   const page = await signInAs(school.admin, `fees/counter?studentId=${id}`);
   await pressButton(page, 'New concession');

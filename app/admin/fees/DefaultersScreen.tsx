@@ -1,21 +1,20 @@
 import { useState } from 'react';
-import { formatShortDate } from '@chalkline/domain/dates';
+import { daysBetween, formatShortDate } from '@chalkline/domain/dates';
 import { listDefaulters, type Defaulter } from '@chalkline/domain/fees/reports';
 import { counted, dotted } from '@chalkline/domain/words';
 import { studentIdentityColumns } from '@/components/fees/layouts';
 import { ReminderSheet } from '@/components/fees/ReminderSheet';
 import { SheetButton } from '@/components/form/Form';
 import { ClassFilter } from '@/components/form/recordFilters';
+import { AmountCard } from '@/components/money/AmountCard';
 import { createPhoneColumn } from '@/components/people/PhoneNumber';
 import { IconButton } from '@/components/ui/Button';
-import { Card } from '@/components/ui/Card';
-import { DetailRow } from '@/components/ui/Details';
 import { List } from '@/components/ui/List';
 import { Screen } from '@/components/ui/Screen';
 import type { Column } from '@/components/ui/Table';
 import { topics } from '@/constants/topics';
 import { useNav } from '@/hooks/useNav';
-import { useMoney } from '@/hooks/useProfile';
+import { useClock, useMoney } from '@/hooks/useProfile';
 import { usePaged } from '@/hooks/useRead';
 
 const columns: Column<Defaulter>[] = [
@@ -23,12 +22,13 @@ const columns: Column<Defaulter>[] = [
   createPhoneColumn({ title: 'Guardian phone', flex: 1.4, getValue: ({ guardianPhone }) => guardianPhone }),
   { title: 'Due since', format: 'date', getValue: ({ oldestDueDate }) => oldestDueDate },
   { title: 'Reminded', format: 'date', getValue: ({ remindedOn }) => remindedOn },
-  { title: 'Overdue', format: 'money', getValue: ({ overdue }) => overdue },
+  { title: 'Overdue', format: 'money', flex: 1.4, getValue: ({ overdue }) => overdue },
 ];
 
 export default function DefaultersScreen({ className: initialClassName = '' }: { className?: string }) {
   const nav = useNav();
   const formatAmount = useMoney();
+  const { today } = useClock();
   const [className, setClassName] = useState(initialClassName);
   const [studentToRemind, setStudentToRemind] = useState<Defaulter>();
   const read = usePaged(listDefaulters, { className });
@@ -51,19 +51,20 @@ export default function DefaultersScreen({ className: initialClassName = '' }: {
     >
       <List
         read={read}
-        empty={{ topic: topics.fees, message: 'Nobody is overdue' }}
+        empty={{
+          topic: topics.fees,
+          message: className ? `Nobody in ${className} is overdue` : 'Nobody is overdue',
+        }}
         header={
           <>
             <ClassFilter value={className} onChange={setClassName} />
             {studentCount > 0 && (
-              <Card>
-                <DetailRow
-                  emphasized
-                  tone="danger"
-                  label={`${studentCount} overdue`}
-                  value={formatAmount(overdue)}
-                />
-              </Card>
+              <AmountCard
+                gradient="danger"
+                label="Overdue"
+                amount={formatAmount(overdue)}
+                caption={counted(studentCount, 'student')}
+              />
             )}
           </>
         }
@@ -72,7 +73,7 @@ export default function DefaultersScreen({ className: initialClassName = '' }: {
           title: defaulter.name,
           subtitle: dotted(
             defaulter.sectionLabel ?? 'Left',
-            `Since ${formatShortDate(defaulter.oldestDueDate)}`,
+            `${counted(daysBetween(defaulter.oldestDueDate, today), 'day')} late`,
             defaulter.remindedOn && `Reminded ${formatShortDate(defaulter.remindedOn)}`,
           ),
           value: formatAmount(defaulter.overdue),

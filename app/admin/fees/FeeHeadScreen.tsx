@@ -6,6 +6,7 @@ import {
   listFeeHeadStudents,
   setFeeHeadStudent,
   type FeeHead,
+  type FeeHeadDetails,
   type FeeHeadStudent,
 } from '@chalkline/domain/fees/heads';
 import { splitIntoInstalments } from '@chalkline/domain/fees/rules';
@@ -36,7 +37,7 @@ function getStudentBadge({ optional }: FeeHead, { applies, billed }: FeeHeadStud
     : { label: 'To bill', tone: 'warning', icon: 'time' };
 }
 
-function HeadSummary({ head }: { head: FeeHead }) {
+function HeadSummary({ head }: { head: FeeHeadDetails }) {
   const nav = useNav();
   const formatAmount = useMoney();
   const { currency } = useInstitution();
@@ -59,12 +60,14 @@ function HeadSummary({ head }: { head: FeeHead }) {
           label="Edit"
           renderSheet={(close) => <EditFeeHeadSheet head={head} onClose={close} />}
         />
-        <DeleteButton
-          recordName={head.name}
-          endpoint={deleteFeeHead}
-          input={{ id: head.id }}
-          onSuccess={() => nav.back()}
-        />
+        {head.canDelete && (
+          <DeleteButton
+            recordName={head.name}
+            endpoint={deleteFeeHead}
+            input={{ id: head.id }}
+            onSuccess={() => nav.back()}
+          />
+        )}
       </ButtonRow>
     </SummaryCard>
   );
@@ -85,7 +88,7 @@ function ApplyButton({
   return (
     <ActionButton
       compact
-      variant={applies ? 'text' : 'secondary'}
+      variant="secondary"
       label={label}
       accessibilityLabel={`${label} ${name}`}
       endpoint={setFeeHeadStudent}
@@ -102,7 +105,7 @@ export default function FeeHeadScreen({ id }: { id: string }) {
   return (
     <LoadedScreen read={headRead}>
       {(head) => (
-        <Screen scrollable={false}>
+        <Screen narrow scrollable={false}>
           <List<FeeHeadStudent>
             read={studentsRead}
             empty={{

@@ -14,16 +14,26 @@ import { Screen } from '@/components/ui/Screen';
 import type { Column } from '@/components/ui/Table';
 import { useNav } from '@/hooks/useNav';
 import { useInstitution, useMoney } from '@/hooks/useProfile';
-import { usePaged } from '@/hooks/useRead';
+import { useAll } from '@/hooks/useRead';
 
 const columns: Column<FeeHead>[] = [
-  { title: 'Fee head', flex: 1.5, getValue: ({ name }) => name },
+  { title: 'Fee head', flex: 2, getValue: ({ name }) => name },
   { title: 'Class', getValue: ({ className }) => className },
   { title: 'Billed to', flex: 1.4, getValue: describeLiableStudents },
   { title: 'First due', format: 'date', getValue: ({ dueDate }) => dueDate },
-  { title: 'Instalments', format: 'number', getValue: ({ laterDueDates }) => laterDueDates.length + 1 },
-  { title: 'Amount', format: 'money', getValue: ({ amount }) => amount },
+  {
+    title: 'Instalments',
+    format: 'number',
+    flex: 0.7,
+    getValue: ({ laterDueDates }) => laterDueDates.length + 1,
+  },
+  { title: 'Amount', format: 'money', flex: 1.2, getValue: ({ amount }) => amount },
 ];
+
+// The server orders class names as text, which puts Class 10 before Class 2.
+const collator = new Intl.Collator('en', { numeric: true });
+const compareClassNames = (left: FeeHead, right: FeeHead) =>
+  collator.compare(left.className, right.className);
 
 const describeSchedule = ({ dueDate, laterDueDates }: FeeHead) =>
   laterDueDates.length > 0 ? `${laterDueDates.length + 1} instalments` : `Due ${formatDate(dueDate)}`;
@@ -35,7 +45,8 @@ export default function FeeHeadsScreen() {
   const [year, setYear] = useState(currentYear);
   const [className, setClassName] = useState('');
   const [creating, setCreating] = useState(false);
-  const read = usePaged(listFeeHeads, { year, className });
+  const read = useAll(listFeeHeads, { year, className });
+  const heads = read.data?.slice().sort(compareClassNames);
   const createAction = { label: 'New fee head', onPress: () => setCreating(true) };
   return (
     <Screen
@@ -51,7 +62,7 @@ export default function FeeHeadsScreen() {
       }
     >
       <List
-        read={read}
+        read={{ ...read, data: heads }}
         empty={{
           topic: feeTopics.heads,
           message: `No fee heads for ${className || year} yet`,

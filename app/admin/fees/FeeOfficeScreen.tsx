@@ -5,7 +5,7 @@ import { RowGroup } from '@/components/ui/Card';
 import { Grid, Section } from '@/components/ui/Layout';
 import { ListRow } from '@/components/ui/ListRow';
 import { Screen } from '@/components/ui/Screen';
-import { Loaded } from '@/components/ui/States';
+import { ErrorState } from '@/components/ui/States';
 import { StatGrid } from '@/components/ui/StatGrid';
 import { topics } from '@/constants/topics';
 import { useWide } from '@/contexts/appearance';
@@ -18,6 +18,8 @@ export default function FeeOfficeScreen() {
   const wide = useWide();
   const formatAmount = useMoney();
   const read = useRead(getFeeSummary, {});
+  const summary = read.data;
+  const formatTile = (amount?: number) => (amount === undefined ? '–' : formatAmount(amount));
   const openReports = () => nav.go('FeeReports');
   const openTakings = () => nav.go('Takings');
   return (
@@ -26,39 +28,40 @@ export default function FeeOfficeScreen() {
         <Button icon={topics.counter.icon} label="Take a payment" onPress={() => nav.go('FeeCounter')} />
       }
     >
-      <Loaded read={read}>
-        {({ collectedToday, months, outstanding, credit }) => (
-          <StatGrid
-            gradient
-            stats={[
-              {
-                label: 'Collected today',
-                value: formatAmount(collectedToday),
-                topic: topics.counter,
-                onPress: openTakings,
-              },
-              {
-                label: 'This month',
-                value: formatAmount(months.at(-1)?.amount ?? 0),
-                topic: feeTopics.collections,
-                onPress: openReports,
-              },
-              {
-                label: 'Outstanding',
-                value: formatAmount(outstanding),
-                topic: feeTopics.dues,
-                onPress: openReports,
-              },
-              {
-                label: 'Credit held',
-                value: formatAmount(credit),
-                topic: feeTopics.credit,
-                onPress: () => nav.go('Credits'),
-              },
-            ]}
-          />
-        )}
-      </Loaded>
+      {/* The tiles show dashes while loading, so that the rows below do not move under a finger. */}
+      {read.error && !summary ? (
+        <ErrorState error={read.error} onRetry={() => read.refetch()} />
+      ) : (
+        <StatGrid
+          gradient
+          stats={[
+            {
+              label: 'Collected today',
+              value: formatTile(summary?.collectedToday),
+              topic: topics.counter,
+              onPress: openTakings,
+            },
+            {
+              label: 'This month',
+              value: formatTile(summary?.months.at(-1)?.amount),
+              topic: feeTopics.collections,
+              onPress: openReports,
+            },
+            {
+              label: 'Outstanding',
+              value: formatTile(summary?.outstanding),
+              topic: feeTopics.dues,
+              onPress: openReports,
+            },
+            {
+              label: 'Credit held',
+              value: formatTile(summary?.credit),
+              topic: feeTopics.credit,
+              onPress: () => nav.go('Credits'),
+            },
+          ]}
+        />
+      )}
       <Grid columnCount={wide ? 2 : 1} gap={16}>
         <Section title="Billing">
           <RowGroup>
@@ -82,7 +85,7 @@ export default function FeeOfficeScreen() {
             />
             <ListRow
               title="Receipts"
-              subtitle="Reprint, or reverse a bounced cheque"
+              subtitle="Open one to reprint or reverse it"
               topic={feeTopics.receipts}
               onPress={() => nav.go('Receipts')}
             />
@@ -90,7 +93,7 @@ export default function FeeOfficeScreen() {
               title="Online payments"
               subtitle="Pending, received and failed"
               topic={feeTopics.online}
-              badge={!!read.data?.mismatchCount && getPaymentBadge({ status: 'pending', mismatched: true })}
+              badge={!!summary?.mismatchCount && getPaymentBadge({ status: 'pending', mismatched: true })}
               onPress={() => nav.go('OnlinePayments')}
             />
           </RowGroup>
@@ -117,7 +120,7 @@ export default function FeeOfficeScreen() {
             />
             <ListRow
               title="Waivers"
-              subtitle="And standing concessions"
+              subtitle="Waived amounts and concessions"
               topic={feeTopics.waivers}
               onPress={() => nav.go('Waivers')}
             />

@@ -5,47 +5,38 @@ import { counted, dotted } from '@chalkline/domain/words';
 import { useExportSheet } from '@/components/exports/exportSources';
 import { feeTotalColumns } from '@/components/exports/reportColumns';
 import { ChartCard } from '@/components/fees/ChartCard';
+import { feeTopics } from '@/components/fees/labels';
 import { TotalsStatement } from '@/components/fees/TotalsStatement';
 import { SummaryCard } from '@/components/ui/Details';
 import { Grid, Stack } from '@/components/ui/Layout';
 import { Screen } from '@/components/ui/Screen';
-import { Loaded } from '@/components/ui/States';
+import { EmptyState, Loaded } from '@/components/ui/States';
 import { topics } from '@/constants/topics';
 import { useWide } from '@/contexts/appearance';
 import { useNav } from '@/hooks/useNav';
 import { useInstitution, useMoney } from '@/hooks/useProfile';
 import { useRead, type Read } from '@/hooks/useRead';
 
-function Collections({ read }: { read: Read<Reply<typeof getFeeSummary>> }) {
+function Collections({ summary: { months, ...totals } }: { summary: Reply<typeof getFeeSummary> }) {
   const institution = useInstitution();
   const formatAmount = useMoney();
-  useExportSheet({
-    name: 'All fees',
-    columns: feeTotalColumns,
-    items: read.data && [{ ...institution, ...read.data }],
-  });
+  useExportSheet({ name: 'All fees', columns: feeTotalColumns, items: [{ ...institution, ...totals }] });
+  const firstIndex = months.findIndex(({ amount }) => amount > 0);
   return (
-    <Loaded read={read}>
-      {({ months, ...totals }) => {
-        const firstIndex = months.findIndex(({ amount }) => amount > 0);
-        return (
-          <Stack gap={16}>
-            <SummaryCard title="All fees" subtitle="Since the first invoice" topic={topics.fees}>
-              <TotalsStatement totals={totals} locale={institution} />
-            </SummaryCard>
-            <ChartCard
-              title="Collections by month"
-              bars={(firstIndex < 0 ? [] : months.slice(firstIndex)).map(({ month, amount }) => ({
-                label: formatMonth(month),
-                value: amount,
-                valueText: formatAmount(amount),
-                tone: 'success',
-              }))}
-            />
-          </Stack>
-        );
-      }}
-    </Loaded>
+    <Stack gap={16}>
+      <SummaryCard title="All fees" subtitle="Since the first invoice" topic={topics.fees}>
+        <TotalsStatement totals={totals} locale={institution} />
+      </SummaryCard>
+      <ChartCard
+        title="Collections by month"
+        bars={(firstIndex < 0 ? [] : months.slice(firstIndex)).map(({ month, amount }) => ({
+          label: formatMonth(month),
+          value: amount,
+          valueText: formatAmount(amount),
+          tone: 'success',
+        }))}
+      />
+    </Stack>
   );
 }
 
@@ -86,15 +77,28 @@ function Dues({ read }: { read: Read<Reply<typeof getDues>> }) {
 }
 
 export default function FeeReportsScreen() {
+  const nav = useNav();
   const wide = useWide();
   const summaryRead = useRead(getFeeSummary, {});
   const duesRead = useRead(getDues, {});
   return (
     <Screen>
-      <Grid columnCount={wide ? 2 : 1} gap={16}>
-        <Collections read={summaryRead} />
-        {summaryRead.data && <Dues read={duesRead} />}
-      </Grid>
+      <Loaded read={summaryRead}>
+        {(summary) =>
+          summary.billed === 0 && summary.collected === 0 ? (
+            <EmptyState
+              topic={feeTopics.collections}
+              message="Nothing has been billed yet"
+              action={{ label: 'Generate invoices', onPress: () => nav.go('GenerateInvoices') }}
+            />
+          ) : (
+            <Grid columnCount={wide ? 2 : 1} gap={16}>
+              <Collections summary={summary} />
+              <Dues read={duesRead} />
+            </Grid>
+          )
+        }
+      </Loaded>
     </Screen>
   );
 }

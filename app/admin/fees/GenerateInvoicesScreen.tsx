@@ -29,7 +29,6 @@ function RunAction({ run: { id, className, date, invoiceCount, voided } }: { run
   return (
     <ReasonButton
       compact
-      variant="text"
       label="Void"
       accessibilityLabel={`Void the ${className} run of ${formatDate(date)}`}
       title={`Void ${counted(invoiceCount, 'invoice')} of ${className}`}

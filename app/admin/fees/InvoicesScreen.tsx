@@ -32,7 +32,7 @@ export default function InvoicesScreen({ runId, view: initialView }: { runId?: s
         empty={{
           topic: feeTopics.invoices,
           message: view || query ? 'No invoices match' : 'No invoices yet',
-          action: createAction,
+          action: !view && !query && createAction,
         }}
         header={
           <>

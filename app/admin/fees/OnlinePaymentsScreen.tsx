@@ -83,8 +83,12 @@ export default function OnlinePaymentsScreen({ view: initialView }: { view?: Ord
         columns={[
           studentNameColumn,
           { title: 'Started', format: 'date', getValue: ({ date }) => date },
-          { title: 'Reference', flex: 2.8, getValue: (order) => dotted(order.id, describeMismatch(order)) },
-          { title: 'Amount', format: 'money', getValue: ({ amount }) => amount },
+          {
+            title: 'Gateway reference',
+            flex: 2.4,
+            getValue: (order) => dotted(order.id, describeMismatch(order)),
+          },
+          { title: 'Amount', format: 'money', flex: 1.1, getValue: ({ amount }) => amount },
           createStatusColumn<GatewayOrder>(getPaymentBadge),
         ]}
         getRow={(order) => ({

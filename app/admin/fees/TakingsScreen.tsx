@@ -1,25 +1,24 @@
 import { useState } from 'react';
+import { formatDay } from '@chalkline/domain/dates';
 import { listReceipts } from '@chalkline/domain/fees/payments';
 import { getTakings, type Takings } from '@chalkline/domain/fees/reports';
 import { counted, dotted } from '@chalkline/domain/words';
 import type { Bar } from '@/components/charts/BarChart';
 import { ChartCard } from '@/components/fees/ChartCard';
+import { DayPicker } from '@/components/fees/DayPicker';
 import { feeTopics, methodLabels } from '@/components/fees/labels';
 import { useReceiptLayout } from '@/components/fees/layouts';
-import { GradientCard } from '@/components/ui/Card';
-import { DateInput } from '@/components/ui/DateInput';
-import { Grid, Stack } from '@/components/ui/Layout';
+import { AmountCard } from '@/components/money/AmountCard';
+import { Grid, Section } from '@/components/ui/Layout';
 import { List } from '@/components/ui/List';
 import { Screen } from '@/components/ui/Screen';
 import { Loaded } from '@/components/ui/States';
-import { Text } from '@/components/ui/Text';
-import { onGradient } from '@/constants/theme';
 import { useWide } from '@/contexts/appearance';
 import { useClock, useMoney } from '@/hooks/useProfile';
 import { usePaged, useRead } from '@/hooks/useRead';
 
 function TakingsSummary({ takings }: { takings: Takings }) {
-  const { collected, refunded, reversed, receiptCount, byMethod, byCashier } = takings;
+  const { date, collected, refunded, reversed, receiptCount, byMethod, byCashier } = takings;
   const wide = useWide();
   const formatAmount = useMoney();
   const describeRefunds = (line: Pick<Takings, 'collected' | 'refunded'>) =>
@@ -34,21 +33,16 @@ function TakingsSummary({ takings }: { takings: Takings }) {
   });
   return (
     <>
-      <GradientCard gradient="success">
-        <Stack gap={2}>
-          <Text color={onGradient}>Collected</Text>
-          <Text variant="figure" color={onGradient}>
-            {formatAmount(collected)}
-          </Text>
-          <Text color={onGradient}>
-            {dotted(
-              counted(receiptCount, 'receipt'),
-              describeRefunds({ collected, refunded }),
-              reversed > 0 && `${formatAmount(reversed)} reversed and not counted`,
-            )}
-          </Text>
-        </Stack>
-      </GradientCard>
+      <AmountCard
+        gradient="success"
+        label={`Collected on ${formatDay(date)}`}
+        amount={formatAmount(collected)}
+        caption={dotted(
+          counted(receiptCount, 'receipt'),
+          describeRefunds({ collected, refunded }),
+          reversed > 0 && `${formatAmount(reversed)} reversed and not counted`,
+        )}
+      />
       {byCashier.length > 0 && (
         <Grid columnCount={wide ? 2 : 1}>
           <ChartCard title="By method" bars={byMethod.map((line) => toBar(line))} />
@@ -74,10 +68,11 @@ export default function TakingsScreen() {
         empty={{ topic: feeTopics.receipts, message: 'No receipts on this day' }}
         header={
           <>
-            <DateInput hideLabel label="Day" value={typedDate} onChange={setTypedDate} />
+            <DayPicker value={typedDate} today={today} onChange={setTypedDate} />
             {receiptsRead.data && (
               <Loaded read={takingsRead}>{(takings) => <TakingsSummary takings={takings} />}</Loaded>
             )}
+            {!!receiptsRead.data?.length && <Section title="Receipts" />}
           </>
         }
       />

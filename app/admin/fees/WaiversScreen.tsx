@@ -7,9 +7,8 @@ import { dotted } from '@chalkline/domain/words';
 import { feeTopics, reversedBadge } from '@/components/fees/labels';
 import { studentNameColumn } from '@/components/fees/layouts';
 import { describeConcession } from '@/components/fees/StudentConcessions';
-import { Card } from '@/components/ui/Card';
+import { AmountCard } from '@/components/money/AmountCard';
 import { Segments } from '@/components/ui/Choices';
-import { DetailRow } from '@/components/ui/Details';
 import { List } from '@/components/ui/List';
 import { Screen } from '@/components/ui/Screen';
 import { createStatusColumn } from '@/components/ui/statusColumn';
@@ -22,9 +21,10 @@ import { usePaged, useRead } from '@/hooks/useRead';
 const waiverColumns: Column<Waiver>[] = [
   studentNameColumn,
   { title: 'Date', format: 'date', getValue: ({ date }) => date },
-  { title: 'Reason', flex: 2.4, getValue: ({ reason }) => reason },
+  { title: 'Invoice', flex: 1.7, getValue: ({ invoiceTitle }) => invoiceTitle },
+  { title: 'Reason', flex: 1.7, getValue: ({ reason }) => reason },
   { title: 'Granted by', flex: 1.4, getValue: ({ grantedBy }) => grantedBy ?? 'Concession' },
-  { title: 'Amount', format: 'money', getValue: ({ amount }) => amount },
+  { title: 'Amount', format: 'money', flex: 1.5, getValue: ({ amount }) => amount },
   createStatusColumn(({ reversed }) =>
     reversed ? reversedBadge : { label: 'Waived', ...feeTopics.waivers },
   ),
@@ -51,16 +51,14 @@ function WaiverList() {
         action: { label: 'Find an invoice', icon: 'search', onPress: () => nav.go('Invoices') },
       }}
       header={
-        summary && (
-          <Card>
-            <DetailRow emphasized label="Waived in all" value={formatAmount(summary.waived)} />
-          </Card>
+        !!summary?.waived && (
+          <AmountCard gradient="pink" label="Waived in all" amount={formatAmount(summary.waived)} />
         )
       }
       columns={waiverColumns}
-      getRow={({ studentName, reason, date, amount, reversed }) => ({
+      getRow={({ studentName, invoiceTitle, reason, date, amount, reversed }) => ({
         title: studentName,
-        subtitle: dotted(reason, formatDate(date)),
+        subtitle: `${invoiceTitle}\n${dotted(formatDate(date), reason)}`,
         value: formatAmount(amount),
         badge: reversed && reversedBadge,
       })}

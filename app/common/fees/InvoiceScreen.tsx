@@ -1,16 +1,18 @@
 import { formatDate } from '@chalkline/domain/dates';
 import { getFeeAccount } from '@chalkline/domain/fees/accounts';
 import { getInvoice, type Invoice } from '@chalkline/domain/fees/invoices';
+import { listPayments } from '@chalkline/domain/fees/payments';
 import { InvoiceActions } from '@/components/fees/InvoiceActions';
 import { InvoicePayments, InvoiceWaivers } from '@/components/fees/InvoiceHistory';
 import { feeTopics, getInvoiceBadge } from '@/components/fees/labels';
 import { PayButton, usePayDisabledReason } from '@/components/fees/PayButton';
+import { StudentAccountButton } from '@/components/fees/StudentAccountButton';
 import { Banner } from '@/components/ui/Banner';
 import { Card } from '@/components/ui/Card';
 import { DetailRow, SummaryCard } from '@/components/ui/Details';
 import { LoadedScreen, Screen } from '@/components/ui/Screen';
 import { useMoney, useProfile } from '@/hooks/useProfile';
-import { useRead } from '@/hooks/useRead';
+import { useAll, useRead } from '@/hooks/useRead';
 
 function InvoiceAmounts({ invoice: { items, total, paid, waived, balance, voided } }: { invoice: Invoice }) {
   const formatAmount = useMoney();
@@ -33,9 +35,12 @@ function InvoiceDetails({ invoice }: { invoice: Invoice }) {
   const payable = family && balance > 0 && !voided;
   const { data: account } = useRead(getFeeAccount, payable && { id: studentId });
   const payDisabledReason = usePayDisabledReason();
+  const paymentsRead = useAll(listPayments, { invoiceId: id });
+  const hasPayment = paymentsRead.data?.some(({ status, reversed }) => status !== 'failed' && !reversed);
+  const canVoid = !(hasPayment ?? invoice.paid > 0);
   const footer = family
     ? payable && <PayButton account={account} invoice={invoice} />
-    : !voided && <InvoiceActions invoice={invoice} />;
+    : !voided && (canVoid || balance > 0) && <InvoiceActions invoice={invoice} canVoid={canVoid} />;
   return (
     <Screen narrow footer={footer}>
       {payable && payDisabledReason ? <Banner tone="info" message={payDisabledReason} /> : null}
@@ -54,8 +59,14 @@ function InvoiceDetails({ invoice }: { invoice: Invoice }) {
         <DetailRow label="Voided because" value={invoice.voidReason} />
       </SummaryCard>
       <InvoiceAmounts invoice={invoice} />
-      <InvoicePayments invoiceId={id} />
-      {!family && <InvoiceWaivers invoiceId={id} />}
+      <InvoicePayments
+        read={paymentsRead}
+        hint={
+          !family && hasPayment ? 'To void this invoice, first reverse or resolve its payments.' : undefined
+        }
+      />
+      {!family && <InvoiceWaivers invoice={invoice} />}
+      {!family && <StudentAccountButton studentId={studentId} />}
     </Screen>
   );
 }

@@ -1,14 +1,16 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
 import { getPayment, resolvePayment, reversePayment, type Payment } from '@chalkline/domain/fees/payments';
+import { checkoutDurationMs } from '@chalkline/domain/fees/rules';
 import { ReceiptButton } from '@/components/fees/ReceiptButton';
 import { ReceiptDetails } from '@/components/fees/ReceiptDetails';
+import { StudentAccountButton } from '@/components/fees/StudentAccountButton';
 import { UnsettledPayment } from '@/components/fees/UnsettledPayment';
 import { ReasonButton } from '@/components/form/ReasonButton';
 import { Button, ButtonRow } from '@/components/ui/Button';
 import { LoadedScreen, Screen } from '@/components/ui/Screen';
 import { useNav } from '@/hooks/useNav';
 import { useOnline } from '@/hooks/useOnline';
-import { useProfile } from '@/hooks/useProfile';
+import { useClock, useProfile } from '@/hooks/useProfile';
 import { useRead } from '@/hooks/useRead';
 
 function FamilyActions({ payment: { id, studentId, checkoutUrl } }: { payment: Payment }) {
@@ -34,15 +36,13 @@ function FamilyActions({ payment: { id, studentId, checkoutUrl } }: { payment: P
 }
 
 function OfficeActions({ payment }: { payment: Payment }) {
-  const { id, studentId, method, status, receiptNo, reversed, mismatched } = payment;
-  const nav = useNav();
+  const { id, studentId, method, status, receiptNo, reversed, mismatched, localTime } = payment;
+  const { today, time } = useClock();
+  const ageMs = Date.parse(`${today}T${time}Z`) - Date.parse(`${localTime}Z`);
+  const canResolve = mismatched || (status === 'pending' && ageMs > checkoutDurationMs);
   return (
     <ButtonRow>
-      <Button
-        variant="secondary"
-        label="Student's account"
-        onPress={() => nav.go('FeeCounter', { studentId })}
-      />
+      <StudentAccountButton studentId={studentId} />
       {status === 'success' && !reversed && (
         <ReasonButton
           label="Reverse"
@@ -53,7 +53,7 @@ function OfficeActions({ payment }: { payment: Payment }) {
           successMessage="Payment reversed"
         />
       )}
-      {(mismatched || status === 'pending') && (
+      {canResolve && (
         <ReasonButton
           label="Mark as resolved"
           title="Resolve this payment"

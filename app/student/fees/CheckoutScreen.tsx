@@ -3,6 +3,7 @@ import { useEffect, useState } from 'react';
 import { getPayment } from '@chalkline/domain/fees/payments';
 import { GatewayPage } from '@/components/fees/GatewayPage';
 import { LoadedScreen, Screen } from '@/components/ui/Screen';
+import { LoadingState } from '@/components/ui/States';
 import { useNav } from '@/hooks/useNav';
 import { useRead } from '@/hooks/useRead';
 import { confirm } from '@/services/feedback';
@@ -24,7 +25,10 @@ export default function CheckoutScreen({ id }: { id: string }) {
   });
 
   useEffect(() => {
-    if (finished) nav.replace('Payment', { id });
+    if (!finished) return undefined;
+    // The navigator drops an action that is dispatched in the commit that mounts this screen from a URL.
+    const timer = setTimeout(() => nav.replace('Payment', { id }));
+    return () => clearTimeout(timer);
   }, [finished, id, nav]);
 
   return (
@@ -33,7 +37,9 @@ export default function CheckoutScreen({ id }: { id: string }) {
         <Screen scrollable={false}>
           {checkoutUrl ? (
             <GatewayPage paymentId={id} checkoutUrl={checkoutUrl} onReturn={() => setReturned(true)} />
-          ) : null}
+          ) : (
+            <LoadingState />
+          )}
         </Screen>
       )}
     </LoadedScreen>

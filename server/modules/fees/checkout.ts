@@ -1,9 +1,10 @@
 import { randomBytes } from 'node:crypto';
 import { getReturnPath } from '@chalkline/domain/fees/payments';
+import { checkoutDurationMs } from '@chalkline/domain/fees/rules';
 import type { Member } from '../../context';
 import { found, Refusal } from '../../http/errors';
 import { instant, today } from '../../time';
-import { checkoutDurationMs, findOrder, getGatewayProfileId, requireGateway } from './orderRecords';
+import { findOrder, getGatewayProfileId, requireGateway } from './orderRecords';
 import { getFirstPaymentId, insertPayments, planPayment, type PaymentRequest } from './paymentRecords';
 
 interface OrderIds {

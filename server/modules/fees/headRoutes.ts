@@ -29,7 +29,10 @@ export const headRoutes = [
 
   route(api.createFeeHead, addFeeHead),
 
-  route(api.getFeeHead, (ctx, { id }) => getFeeHeadInScope(ctx, id)),
+  route(api.getFeeHead, (ctx, { id }) => ({
+    ...getFeeHeadInScope(ctx, id),
+    canDelete: !ctx.db.has('SELECT 1 FROM invoiceItems WHERE feeHeadId = ?', id),
+  })),
 
   route(api.updateFeeHead, (ctx, { id, ...changes }) => changeFeeHead(ctx, id, changes)),
 

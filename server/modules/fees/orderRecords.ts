@@ -2,10 +2,6 @@ import type { PaymentStatus } from '@chalkline/domain/fees/payments';
 import type { PaymentGateway } from '../../adapters/gateway';
 import type { Core, Scoped } from '../../context';
 import { notSetUp } from '../../http/errors';
-import { minutes } from '../../time';
-
-/** How long a payment page stays open, and the age at which a pending order is first re-checked. */
-export const checkoutDurationMs = minutes(30);
 
 export interface OrderRecord {
   id: string;

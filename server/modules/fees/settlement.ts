@@ -1,3 +1,4 @@
+import { checkoutDurationMs } from '@chalkline/domain/fees/rules';
 import type { OrderState } from '../../adapters/gateway';
 import type { Core, Scoped } from '../../context';
 import { conflict, found } from '../../http/errors';
@@ -5,7 +6,7 @@ import { instant } from '../../time';
 import { audit } from '../audit/trail';
 import { scopedTo } from '../institutions/records';
 import { getStudentInScope } from '../students/scope';
-import { checkoutDurationMs, findOrder, requireGateway, type OrderRecord } from './orderRecords';
+import { findOrder, requireGateway, type OrderRecord } from './orderRecords';
 import type { PaymentRecord, PaymentShare } from './paymentRecords';
 import { issueReceipt } from './receipts';
 
