@@ -10,13 +10,17 @@ export function DecisionButtons({ leave: { id, version, status, paid } }: { leav
   const approvalVerb = status === 'approved' ? 'Change to' : 'Approve';
   return (
     <>
-      {paid !== true && (
-        <ActionButton
-          variant={status === 'pending' ? 'primary' : 'secondary'}
-          label={`${approvalVerb} paid`}
-          endpoint={approveLeaveRequest}
-          input={{ id, version, paid: true }}
-          successMessage="Approved as paid leave"
+      {status === 'pending' && (
+        <ReasonButton
+          label="Reject"
+          title="Reject leave"
+          submitLabel="Reject leave"
+          endpoint={rejectLeaveRequest}
+          input={{ id, version }}
+          fieldName="note"
+          hint="Say why. They will see this."
+          multiline
+          successMessage="Leave rejected"
           onSuccess={returnToList}
         />
       )}
@@ -30,17 +34,13 @@ export function DecisionButtons({ leave: { id, version, status, paid } }: { leav
           onSuccess={returnToList}
         />
       )}
-      {status === 'pending' && (
-        <ReasonButton
-          label="Reject"
-          title="Reject leave"
-          submitLabel="Reject leave"
-          endpoint={rejectLeaveRequest}
-          input={{ id, version }}
-          fieldName="note"
-          hint="Say why. They will see this."
-          multiline
-          successMessage="Leave rejected"
+      {paid !== true && (
+        <ActionButton
+          variant={status === 'pending' ? 'primary' : 'secondary'}
+          label={`${approvalVerb} paid`}
+          endpoint={approveLeaveRequest}
+          input={{ id, version, paid: true }}
+          successMessage="Approved as paid leave"
           onSuccess={returnToList}
         />
       )}

@@ -1,9 +1,9 @@
 import type { Payslip } from '@chalkline/domain/payroll/payslips';
 import { buildStatement, type StatementRow } from '@chalkline/domain/payroll/statement';
-import { onGradient } from '@/constants/theme';
 import { themedStyles } from '@/contexts/appearance';
 import { useInstitution } from '@/hooks/useProfile';
-import { Card, GradientCard } from '../ui/Card';
+import { AmountCard } from '../money/AmountCard';
+import { Card } from '../ui/Card';
 import { Row, Stack } from '../ui/Layout';
 import { Text } from '../ui/Text';
 
@@ -30,15 +30,7 @@ export function PayslipStatement({ payslip }: { payslip: Payslip }) {
   const { sections, net } = buildStatement(payslip, useInstitution());
   return (
     <>
-      <GradientCard gradient="info">
-        <Stack accessible role="group" aria-label={`${net.label}: ${net.amount}`} gap={2}>
-          <Text color={onGradient}>{net.label}</Text>
-          <Text variant="figure" color={onGradient}>
-            {net.amount}
-          </Text>
-          <Text color={onGradient}>{net.note}</Text>
-        </Stack>
-      </GradientCard>
+      <AmountCard gradient="info" label={net.label} amount={net.amount} caption={net.note} />
       {sections.map(({ title, rows, total }) => (
         <Card key={title}>
           <Text variant="title" role="heading" aria-level={2}>

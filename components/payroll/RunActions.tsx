@@ -64,33 +64,32 @@ function PaymentSheet({ run, onClose }: RunProps & { onClose(): void }) {
   );
 }
 
-export function DraftHeaderActions({ run }: RunProps) {
+function DiscardButton({ run }: RunProps) {
   const nav = useNav();
+  return (
+    <ActionButton
+      iconOnly
+      icon="trash-outline"
+      variant="danger"
+      label="Discard draft"
+      endpoint={api.discardPayrollRun}
+      input={{ id: run.id }}
+      confirmation={{
+        title: `Discard the draft for ${formatMonth(run.month)}?`,
+        message: 'Typed unpaid days and one-off lines are lost. Salaries and leave stay as they are.',
+        action: 'Discard',
+        destructive: true,
+      }}
+      successMessage="Draft discarded"
+      onSuccess={() => nav.back()}
+    />
+  );
+}
+
+export function PrintDraftButton({ run }: RunProps) {
   const institution = useInstitution();
   return (
-    <>
-      <IconButton
-        icon="print-outline"
-        label="Print register"
-        onPress={() => printRegister(institution, run)}
-      />
-      <ActionButton
-        iconOnly
-        icon="trash-outline"
-        variant="danger"
-        label="Discard draft"
-        endpoint={api.discardPayrollRun}
-        input={{ id: run.id }}
-        confirmation={{
-          title: `Discard the draft for ${formatMonth(run.month)}?`,
-          message: 'Typed unpaid days and one-off lines are lost. Salaries and leave stay as they are.',
-          action: 'Discard',
-          destructive: true,
-        }}
-        successMessage="Draft discarded"
-        onSuccess={() => nav.back()}
-      />
-    </>
+    <IconButton icon="print-outline" label="Print register" onPress={() => printRegister(institution, run)} />
   );
 }
 
@@ -99,6 +98,7 @@ export function RunFooterActions({ run }: RunProps) {
   if (run.status === 'draft') {
     return (
       <>
+        <DiscardButton run={run} />
         <ActionButton
           variant="secondary"
           label="Recalculate"

@@ -30,6 +30,7 @@ export function RunList({ read, createAction }: { read: PagedRead<PayrollRun>; c
       columns={columns}
       getRow={(run) => ({
         title: formatMonth(run.month),
+        topic: topics.payroll,
         subtitle: counted(run.staffCount, 'payslip'),
         value: formatAmount(run.net),
         badge: runBadges[run.status],

@@ -19,7 +19,7 @@ test("a payslip's PDF shows its arithmetic and keeps markup as text", async ({ s
   const page = await signInAs(school.teacher, 'payslips');
 
   await pressButton(page, /^July 2026/);
-  await pressButton(page, 'Share PDF');
+  await pressButton(page, 'Download payslip');
 
   await expect(getPrintedDocument(page)).toContainText('Not in service ₹35,000 ÷ 31 × 16 days ₹18,064.52');
   await expect(getPrintedDocument(page)).toContainText('<b>Rent</b>');
@@ -91,4 +91,13 @@ test("a run's search ignores accents", async ({ school, signInAs }) => {
 
   await expect(getButton(page, /^Tina Teacher/)).toBeHidden();
   await expect(getButton(page, /^Zoë Wałęsa/)).toBeVisible();
+});
+
+test("My payslips omits a payroll administrator's own draft", async ({ school, signInAs }) => {
+  await setSalary(school, { userId: school.admin.user.id });
+  await createDraft(school);
+
+  const page = await signInAs(school.admin, 'payslips');
+
+  await expect(getVisibleText(page, 'No payslips yet')).toBeVisible();
 });

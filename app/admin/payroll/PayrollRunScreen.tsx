@@ -6,7 +6,7 @@ import { listPayslips, type Payslip } from '@chalkline/domain/payroll/payslips';
 import { getPayrollRun, type RunDetails } from '@chalkline/domain/payroll/runs';
 import { dotted } from '@chalkline/domain/words';
 import { registerAmounts } from '@/components/payroll/register';
-import { DraftHeaderActions, RunFooterActions } from '@/components/payroll/RunActions';
+import { PrintDraftButton, RunFooterActions } from '@/components/payroll/RunActions';
 import { RunSummary } from '@/components/payroll/RunSummary';
 import { Badge, type BadgeProps } from '@/components/ui/Badge';
 import { Chips } from '@/components/ui/Choices';
@@ -128,7 +128,7 @@ export default function PayrollRunScreen({ id }: { id: string }) {
         <Screen
           scrollable={false}
           title={formatMonth(run.month)}
-          headerActions={run.status === 'draft' && <DraftHeaderActions run={run} />}
+          headerActions={run.status === 'draft' && run.staffCount > 0 && <PrintDraftButton run={run} />}
           footer={<RunFooterActions run={run} />}
         >
           <Register run={run} read={payslipsRead} />

@@ -12,6 +12,7 @@ import { Banner } from '@/components/ui/Banner';
 import { ButtonRow } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { DetailRow, SummaryCard } from '@/components/ui/Details';
+import { Stack } from '@/components/ui/Layout';
 import { LoadedScreen, Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
 import { useRead } from '@/hooks/useRead';
@@ -21,9 +22,6 @@ function LeaveSummary({ leave }: { leave: LeaveDetails }) {
   const isRange = startDate !== endDate;
   return (
     <SummaryCard title={leave.name} subtitle={leave.designation} badge={leaveBadges[status]}>
-      <Text selectable variant="large">
-        {leave.reason}
-      </Text>
       <DetailRow
         label={isRange ? 'First day' : 'Date'}
         value={`${formatDay(startDate)} ${startDate.slice(0, 4)}`}
@@ -32,7 +30,14 @@ function LeaveSummary({ leave }: { leave: LeaveDetails }) {
       <DetailRow label="Length" value={dotted(formatDayCount(countLeaveDays(leave)), formatPayType(leave))} />
       <DetailRow label="Asked on" value={formatDate(leave.requestedOn)} />
       <DetailRow label={`${leaveBadges[status].label} by`} value={leave.deciderName} />
+      <Stack gap={4}>
+        <Text muted>Reason</Text>
+        <Text selectable weight="semibold">
+          {leave.reason}
+        </Text>
+      </Stack>
       {note ? <Banner tone="neutral" icon="document-text" message="Note" detail={note} /> : null}
+      {leave.canCancel && <EditActions leave={leave} />}
     </SummaryCard>
   );
 }
@@ -52,6 +57,7 @@ function EditActions({ leave }: { leave: LeaveDetails }) {
     <ButtonRow>
       {leave.status === 'pending' && (
         <SheetButton
+          compact
           variant="secondary"
           icon="create-outline"
           label="Edit"
@@ -59,14 +65,15 @@ function EditActions({ leave }: { leave: LeaveDetails }) {
         />
       )}
       <ActionButton
+        compact
         variant="danger"
-        label="Cancel leave"
+        label="Withdraw"
         endpoint={cancelLeaveRequest}
         input={{ id: leave.id }}
         confirmation={{
-          title: 'Cancel this leave?',
-          message: `${formatDateRange(leave)} will no longer count as leave.`,
-          action: 'Yes, cancel it',
+          title: 'Withdraw this leave?',
+          message: `${formatDateRange(leave)} will be marked as cancelled, and will not count as leave.`,
+          action: 'Withdraw',
           destructive: true,
         }}
         successMessage="Leave cancelled"
@@ -83,7 +90,6 @@ export default function LeaveRequestScreen({ id }: { id: string }) {
         <Screen narrow footer={leave.canDecide && <DecisionButtons leave={leave} />}>
           <LeaveSummary leave={leave} />
           <YearTotals leave={leave} />
-          {leave.canCancel && <EditActions leave={leave} />}
         </Screen>
       )}
     </LoadedScreen>

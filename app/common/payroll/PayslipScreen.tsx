@@ -22,7 +22,7 @@ function PayslipActions({ payslip }: { payslip: Payslip }) {
   const institution = useInstitution();
   if (payslip.status !== 'draft')
     return (
-      <Button icon="share-outline" label="Share PDF" onPress={() => printPayslip(institution, payslip)} />
+      <Button icon="download" label="Download payslip" onPress={() => printPayslip(institution, payslip)} />
     );
   // Replaces this screen, because a new leaving date can remove the payslip.
   const openSalary = () => nav.replace('Salary', { userId: payslip.userId });

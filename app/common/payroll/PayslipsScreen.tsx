@@ -1,5 +1,6 @@
 import { formatMonth, formatShortDate } from '@chalkline/domain/dates';
 import { listPayslips, type Payslip } from '@chalkline/domain/payroll/payslips';
+import { AmountCard } from '@/components/money/AmountCard';
 import { registerAmounts } from '@/components/payroll/register';
 import { runBadges } from '@/components/payroll/runBadges';
 import { List } from '@/components/ui/List';
@@ -17,22 +18,38 @@ const columns: Column<Payslip>[] = [
   ...registerAmounts,
 ];
 
+const describePayment = ({ paidOn }: Payslip) =>
+  paidOn ? `Paid on ${formatShortDate(paidOn)}` : 'Not paid yet';
+
 export default function PayslipsScreen() {
   const nav = useNav();
   const formatAmount = useMoney();
   const read = usePaged(listPayslips, { userId: useProfile().user.id });
+  // With the payroll duty, the reply includes the caller's own drafts.
+  const payslips = read.data?.filter(({ status }) => status !== 'draft');
+  const latest = payslips?.[0];
   return (
     <Screen scrollable={false}>
       <List
-        read={read}
+        read={{ ...read, data: payslips }}
+        header={
+          latest && (
+            <AmountCard
+              gradient="info"
+              label={`Net pay for ${formatMonth(latest.month)}`}
+              amount={formatAmount(latest.net)}
+              caption={describePayment(latest)}
+            />
+          )
+        }
         empty={{ topic: topics.payslips, message: 'No payslips yet' }}
         columns={columns}
-        getRow={({ month, paidOn, net, status }) => ({
-          title: formatMonth(month),
+        getRow={(payslip) => ({
+          title: formatMonth(payslip.month),
           topic: topics.payslips,
-          subtitle: paidOn ? `Paid on ${formatShortDate(paidOn)}` : 'Not paid yet',
-          value: formatAmount(net),
-          badge: runBadges[status],
+          subtitle: describePayment(payslip),
+          value: formatAmount(payslip.net),
+          badge: runBadges[payslip.status],
         })}
         onItemPress={({ id }) => nav.go('Payslip', { id })}
       />

@@ -1,16 +1,17 @@
 import { useState } from 'react';
-import { formatMoney, toUnits } from '@chalkline/domain/money';
+import { formatMoney } from '@chalkline/domain/money';
 import { getPayrollTotals, type InstitutionPayroll } from '@chalkline/domain/payroll/runs';
 import { counted } from '@chalkline/domain/words';
+import { createCurrencyColumn } from '@/components/money/currencyColumn';
 import { PayTotals } from '@/components/payroll/PayTotals';
 import { runBadges } from '@/components/payroll/runBadges';
 import { type BadgeProps } from '@/components/ui/Badge';
+import { Banner } from '@/components/ui/Banner';
 import { List } from '@/components/ui/List';
 import { MonthStepper } from '@/components/ui/MonthStepper';
 import { Screen } from '@/components/ui/Screen';
 import { createStatusColumn } from '@/components/ui/statusColumn';
 import type { Column } from '@/components/ui/Table';
-import { Text } from '@/components/ui/Text';
 import { topics } from '@/constants/topics';
 import { useRead } from '@/hooks/useRead';
 
@@ -19,22 +20,13 @@ const notStartedBadge: BadgeProps = { label: 'Not started', tone: 'neutral', ico
 const getBadge = ({ status }: InstitutionPayroll) => (status ? runBadges[status] : notStartedBadge);
 const hasFigures = ({ staffCount }: InstitutionPayroll) => staffCount > 0;
 
-// The `money` format assumes one currency, and here each row has its own.
-const createAmountColumn = (title: string, field: 'gross' | 'net'): Column<InstitutionPayroll> => ({
-  title,
-  format: 'number',
-  getValue: (payroll) => (hasFigures(payroll) ? toUnits(payroll[field], payroll.currency) : null),
-  renderCell: (payroll) =>
-    hasFigures(payroll) ? <Text align="right">{formatMoney(payroll[field], payroll)}</Text> : undefined,
-});
-
 const columns: Column<InstitutionPayroll>[] = [
   { title: 'Institution', flex: 2, getValue: (payroll) => payroll.name },
   createStatusColumn(getBadge),
   { title: 'Currency', flex: 0.6, getValue: (payroll) => payroll.currency },
   { title: 'Staff', format: 'number', flex: 0.5, getValue: (payroll) => payroll.staffCount || null },
-  createAmountColumn('Gross pay', 'gross'),
-  createAmountColumn('Net pay', 'net'),
+  createCurrencyColumn('Gross pay', (payroll) => (hasFigures(payroll) ? payroll.gross : null)),
+  createCurrencyColumn('Net pay', (payroll) => (hasFigures(payroll) ? payroll.net : null)),
 ];
 
 export default function PayrollTotalsScreen() {
@@ -52,6 +44,9 @@ export default function PayrollTotalsScreen() {
             {read.data?.totals.map((total) => (
               <PayTotals key={total.currency} totals={total} locale={total} />
             ))}
+            {read.data?.totals.length === 0 && read.data.items.length > 0 && (
+              <Banner tone="info" message="Totals appear once an institution approves this month's payroll" />
+            )}
           </>
         }
         columns={columns}
