@@ -42,8 +42,9 @@ export function AccountSheet({ user, institutionId, onClose }: AccountSheetProps
     onSuccess: onClose,
   });
   const { role, fullAccess } = form.values;
+  const createTitle = institutionId ? 'New administrator' : 'New staff account';
   return (
-    <FormSheet form={form} title={user ? 'Edit account' : 'New staff account'} onClose={onClose}>
+    <FormSheet form={form} title={user ? 'Edit account' : createTitle} onClose={onClose}>
       {!user && !institutionId && <SegmentsField name="role" label="Role" options={staffRoleOptions} />}
       <TextField name="name" label="Full name" autoCapitalize="words" autoFocus={!user} />
       {role === 'admin' && (

@@ -70,9 +70,16 @@ export function Chips<Value>({
   const styles = useStyles();
   const wide = useWide();
   const scrollViewRef = useRef<ScrollView>(null);
+  const pressedRef = useRef(false);
 
-  /** A screen can open with a chip selected that is past the right edge. */
+  function selectOption(option: Option<Value>) {
+    pressedRef.current = true;
+    onChange(option.value);
+  }
+
+  /** A screen can open with a chip selected that is past the right edge. A pressed chip is in view already. */
   function scrollChipIntoView({ nativeEvent: { layout } }: LayoutChangeEvent) {
+    if (pressedRef.current) return;
     const overflow = layout.x + layout.width + 2 * gutter - Dimensions.get('window').width;
     if (overflow > 0) scrollViewRef.current?.scrollTo({ x: overflow + gutter, animated: false });
   }
@@ -86,7 +93,7 @@ export function Chips<Value>({
           role="radio"
           label={option.label}
           selected={option.value === value}
-          onPress={() => onChange(option.value)}
+          onPress={() => selectOption(option)}
           onLayout={index > 0 && option.value === value ? scrollChipIntoView : undefined}
         />
       ))}
