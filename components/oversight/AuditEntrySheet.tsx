@@ -12,23 +12,41 @@ import { Loaded } from '../ui/States';
 import { Text } from '../ui/Text';
 import { auditTopicIcons, getActorName } from './auditDisplay';
 
+/** A longer value, such as a list of allowances, gets the card's full width below its label. */
+const maxInlineValueLength = 40;
+
 function ChangeRow({ label, before, after }: FieldChange) {
+  const stacked = [before, after].some((value) => value !== null && value.length > maxInlineValueLength);
+  const align = stacked ? 'left' : 'right';
+  const values = (
+    <>
+      {after !== null && (
+        <Text selectable weight="semibold" align={align}>
+          {after}
+        </Text>
+      )}
+      {before !== null && (
+        <Text selectable muted align={align}>
+          was {before}
+        </Text>
+      )}
+    </>
+  );
+  if (stacked) {
+    return (
+      <Stack gap={4}>
+        <Text muted>{label}</Text>
+        {values}
+      </Stack>
+    );
+  }
   return (
     <Row gap={16} align="flex-start">
       <Text muted style={styles.label}>
         {label}
       </Text>
       <Stack grow gap={2}>
-        {after !== null && (
-          <Text selectable weight="semibold" align="right">
-            {after}
-          </Text>
-        )}
-        {before !== null && (
-          <Text selectable muted align="right">
-            was {before}
-          </Text>
-        )}
+        {values}
       </Stack>
     </Row>
   );

@@ -12,6 +12,7 @@ import { dotted } from '@chalkline/domain/words';
 import { topics } from '@/constants/topics';
 import { useWide } from '@/contexts/appearance';
 import { useNav } from '@/hooks/useNav';
+import { usePhoneFormatter } from '@/hooks/usePhoneFormatter';
 import { usePaged } from '@/hooks/useRead';
 import { ActionButton } from '../form/ActionButton';
 import { Row, Stack } from '../ui/Layout';
@@ -34,6 +35,7 @@ const columns: Column<FailedDelivery>[] = [
 export function FailedDeliveryList({ header }: { header: ReactNode }) {
   const nav = useNav();
   const wide = useWide();
+  const formatPhone = usePhoneFormatter();
   // A retry that fails again returns to the list within seconds.
   const read = usePaged(listFailedDeliveries, {}, { everyMs: 10_000 });
   return (
@@ -71,9 +73,12 @@ export function FailedDeliveryList({ header }: { header: ReactNode }) {
         </>
       }
       columns={columns}
-      getRow={({ userName, description, recipient, lastError }) => ({
+      getRow={({ userName, description, channel, recipient, lastError }) => ({
         title: userName,
-        subtitle: [recipient, description, lastError].join('\n'),
+        subtitle: [
+          dotted(channel === 'sms' ? formatPhone(recipient) : recipient, description),
+          lastError,
+        ].join('\n'),
       })}
       renderActions={({ id, userName, channel }) => (
         <ActionButton
