@@ -79,7 +79,7 @@ test("the sample school goes through year end, and last year's figures are uncha
   const studentPage = await openPage(`${sampleUrl}/app/results`);
   await signInWithPassword(studentPage, sampleLogins.student.email, samplePassword);
   await pressButton(studentPage, 'Report card');
-  await expect(getPrintedDocument(studentPage)).toContainText('Attendance:');
+  await expect(getPrintedDocument(studentPage)).toContainText('Attendance');
   const expectedReportCard = await getPrintedDocument(studentPage).textContent();
 
   const page = await openPage(`${sampleUrl}/app/year-end`);
