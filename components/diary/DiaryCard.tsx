@@ -3,6 +3,7 @@ import { deleteDiaryEntry, markSeen, type DiaryEntry } from '@chalkline/domain/d
 import { dotted } from '@chalkline/domain/words';
 import { themedStyles } from '@/contexts/appearance';
 import { useNav } from '@/hooks/useNav';
+import { useOnline } from '@/hooks/useOnline';
 import { useProfile } from '@/hooks/useProfile';
 import { Attachments } from '../files/Attachments';
 import { ActionButton, DeleteButton } from '../form/ActionButton';
@@ -52,6 +53,7 @@ function StaffControls({ entry: { id, title, authorId, seenCount }, onShowReader
 export function DiaryCard({ entry, today, onShowReaders }: EntryProps & { today: string }) {
   const styles = useStyles();
   const { student } = useProfile();
+  const online = useOnline();
   const isSeen = student !== undefined && entry.seenBy.includes(student.id);
   const isUnseen = student !== undefined && !isSeen;
   return (
@@ -77,7 +79,8 @@ export function DiaryCard({ entry, today, onShowReaders }: EntryProps & { today:
           key={entry.id}
           variant="secondary"
           icon="checkmark"
-          label="Mark as seen"
+          label={online ? 'Mark as seen' : 'Connect to mark as seen'}
+          disabled={!online}
           endpoint={markSeen}
           input={{ id: entry.id, studentId: student.id }}
           successMessage="Marked as seen"

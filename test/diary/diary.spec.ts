@@ -64,6 +64,22 @@ test('leaving a changed form asks first', async ({ school, signInAs }) => {
   await expect(getField(page, 'Title')).toHaveValue('Fractions');
 });
 
+test("this week's diary leads a parent to last week's unseen entry", async ({ school, signInAs }) => {
+  const { parent } = await school.enrolStudent();
+  await school.teacher.call(createDiaryEntry, {
+    sectionId: school.section.id,
+    date: '2026-06-26',
+    dueDate: '2026-07-01',
+    title: 'Fractions',
+    body: 'Exercise 4',
+  });
+  const page = await signInAs(parent, 'diary');
+
+  await pressButton(page, 'Fractions, Friday, 26 Jun · Due today');
+
+  await expect(getVisibleText(page, 'Exercise 4')).toBeVisible();
+});
+
 test("a leaver's diary does not show a sibling's entries", async ({ school, signInAs }) => {
   const leaver = await school.enrolStudent({ name: 'Lea Leaver' });
   await school.enrolStudent({ name: 'Sid Sibling', guardianPhone: leaver.guardianPhone });

@@ -4,6 +4,7 @@ import { listDiary, type DiaryEntry } from '@chalkline/domain/diary';
 import { DiaryCard } from '@/components/diary/DiaryCard';
 import { DiaryDrafts } from '@/components/diary/DiaryDrafts';
 import { ReadersSheet } from '@/components/diary/ReadersSheet';
+import { UnseenElsewhere } from '@/components/diary/UnseenElsewhere';
 import { SectionFilter } from '@/components/form/recordFilters';
 import { ChildSwitcher } from '@/components/students/ChildSwitcher';
 import { Stepper } from '@/components/ui/Choices';
@@ -14,20 +15,17 @@ import { useNav } from '@/hooks/useNav';
 import { useClock, useProfile } from '@/hooks/useProfile';
 import { usePaged } from '@/hooks/useRead';
 
-function formatWeek(today: string, weekOffset: number): string {
-  if (weekOffset === 0) return 'This week';
-  const monday = addDays(weekStart(today), 7 * weekOffset);
-  return `${formatShortDate(monday)} – ${formatShortDate(addDays(monday, 6))}`;
-}
+const formatWeek = (monday: string) => `${formatShortDate(monday)} – ${formatShortDate(addDays(monday, 6))}`;
+
+const getWeekOffset = (today: string, date: string) => Math.floor(daysBetween(weekStart(today), date) / 7);
 
 /** Opens at the week that contains `date`. */
 export default function DiaryScreen({ date }: { date?: string }) {
   const { family, student } = useProfile();
   const { today } = useClock();
   const nav = useNav();
-  const [weekOffset, setWeekOffset] = useState(
-    Math.floor(daysBetween(weekStart(today), date ?? today) / 7) || 0,
-  );
+  const [weekOffset, setWeekOffset] = useState(getWeekOffset(today, date ?? today) || 0);
+  const monday = addDays(weekStart(today), 7 * weekOffset);
   const [sectionId, setSectionId] = useState('');
   const [readersEntry, setReadersEntry] = useState<DiaryEntry>();
   // Without a section to filter by, the server would return a sibling's entries.
@@ -51,11 +49,22 @@ export default function DiaryScreen({ date }: { date?: string }) {
             {family ? <ChildSwitcher /> : <SectionFilter value={sectionId} onChange={setSectionId} />}
             <Stepper
               unit="week"
-              label={formatWeek(today, weekOffset)}
+              label={weekOffset === 0 ? 'This week' : formatWeek(monday)}
               onStep={(delta) => setWeekOffset(weekOffset + delta)}
             />
             {!family && <DiaryDrafts />}
           </>
+        }
+        footer={
+          student &&
+          read.data && (
+            <UnseenElsewhere
+              studentId={student.id}
+              monday={monday}
+              today={today}
+              onSelect={(entryDate) => setWeekOffset(getWeekOffset(today, entryDate))}
+            />
+          )
         }
         renderCard={(entry) => (
           <DiaryCard entry={entry} today={today} onShowReaders={() => setReadersEntry(entry)} />
