@@ -21,8 +21,8 @@ export function AttendButton({ event, compact }: { event: EventSummary; compact?
       key={`undo ${id}`}
       {...request}
       variant={compact ? 'text' : 'secondary'}
-      label="Undo"
-      accessibilityLabel={`Undo attending ${title}`}
+      label={compact ? 'Undo' : "Can't attend"}
+      accessibilityLabel={compact ? `Undo attending ${title}` : undefined}
       successMessage="You are no longer attending"
     />
   ) : (

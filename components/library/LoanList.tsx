@@ -16,6 +16,7 @@ const borrowerColumns: Column<Loan>[] = [
 
 const closingDateColumn: Column<Loan> = {
   title: 'Closed',
+  flex: 1.1,
   format: 'date',
   getValue: (loan) => loan.returnedAt,
 };
@@ -24,7 +25,7 @@ const getColumns = (showBorrower: boolean, showClosingDate: boolean): Column<Loa
   { title: 'Title', flex: 2, getValue: (loan) => loan.title },
   ...(showBorrower ? borrowerColumns : []),
   { title: 'Barcode', getValue: (loan) => loan.barcode },
-  { title: 'Due', format: 'date', getValue: (loan) => loan.dueAt },
+  { title: 'Due', flex: 1.1, format: 'date', getValue: (loan) => loan.dueAt },
   ...(showClosingDate ? [closingDateColumn] : []),
   { title: 'Fine', flex: 0.5, format: 'money', getValue: (loan) => loan.fine || null },
   createStatusColumn(getLoanBadge, { flex: 1.2 }),

@@ -12,7 +12,7 @@ const queueColumns: Column<Hold>[] = [
   { title: 'Borrower', flex: 1.2, getValue: (hold) => hold.borrowerName },
   { title: 'Class or post', flex: 1.3, getValue: (hold) => hold.borrowerDetail },
   { title: 'Copy', getValue: (hold) => hold.barcode },
-  { title: 'When', flex: 1.6, getValue: describeHoldTiming },
+  { title: 'When', flex: 1.9, getValue: describeHoldTiming },
   createStatusColumn(getHoldBadge),
 ];
 

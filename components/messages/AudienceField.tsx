@@ -51,6 +51,7 @@ export function AudienceField({ label }: { label: string }) {
     <Labeled
       label={label}
       error={error ?? previewError?.message ?? sectionsError}
+      onRetry={sectionsError ? () => sectionsRead.refetch() : undefined}
       hint={preview && `Reaches ${counted(preview.recipientCount, 'person', 'people')}`}
     >
       <Row>

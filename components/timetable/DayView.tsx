@@ -2,7 +2,7 @@ import { dayName } from '@chalkline/domain/dates';
 import { schoolDays } from '@chalkline/domain/timetable';
 import { radius, touchSize } from '@/constants/theme';
 import { topics } from '@/constants/topics';
-import { themedStyles, useColors } from '@/contexts/appearance';
+import { themedStyles, useColors, useLargeText } from '@/contexts/appearance';
 import { IconButton } from '../ui/Button';
 import { RowGroup } from '../ui/Card';
 import { Row, Stack } from '../ui/Layout';
@@ -22,6 +22,7 @@ interface DayChoice {
 function DayChips({ day: selectedDay, onDayChange }: DayChoice) {
   const styles = useStyles();
   const colors = useColors();
+  const largeText = useLargeText();
   return (
     <Row wrap gap={6} role="radiogroup" aria-label="Day of the week">
       {schoolDays.map((day) => {
@@ -33,7 +34,7 @@ function DayChips({ day: selectedDay, onDayChange }: DayChoice) {
             label={dayName(day)}
             aria-checked={selected}
             onPress={() => onDayChange(day)}
-            style={[styles.chip, selected && styles.selectedChip]}
+            style={[styles.chip, largeText && styles.largeChip, selected && styles.selectedChip]}
           >
             <Text weight="semibold" color={selected ? colors.onSolid : undefined}>
               {dayName(day).slice(0, 3)}
@@ -84,15 +85,16 @@ export function DayView({ slots, owner, day, onDayChange, onEdit }: TimetableVie
 const useStyles = themedStyles((colors) => ({
   chip: {
     flexGrow: 1,
+    flexBasis: touchSize,
     alignItems: 'center',
     justifyContent: 'center',
-    minWidth: touchSize,
     minHeight: touchSize,
-    paddingHorizontal: 6,
     borderWidth: 1,
     borderRadius: radius.sheet,
     borderColor: colors.border,
     backgroundColor: colors.card,
   },
+  // Two rows of three.
+  largeChip: { flexBasis: '30%' },
   selectedChip: { borderColor: colors.solid, backgroundColor: colors.solid },
 }));

@@ -1,6 +1,6 @@
 import { roleNames } from '@chalkline/domain/access';
+import { formatLocalTime } from '@chalkline/domain/dates';
 import { getEvent, listAttendees, type Attendee } from '@chalkline/domain/events/events';
-import { formatEventPeriod } from '@chalkline/domain/events/format';
 import { SummaryCard } from '@/components/ui/Details';
 import { List } from '@/components/ui/List';
 import { Screen } from '@/components/ui/Screen';
@@ -25,7 +25,7 @@ export default function AttendeesScreen({ id }: { id: string }) {
           event && (
             <SummaryCard
               title={event.title}
-              subtitle={formatEventPeriod(event)}
+              subtitle={formatLocalTime(event.localStart)}
               topic={topics.events}
               badge={
                 event.attendeeCount > 0 && {

@@ -9,6 +9,7 @@ import { AttendButton, useEventStatus } from '@/components/events/AttendButton';
 import { EventFacts } from '@/components/events/EventFacts';
 import { OrganiserControls } from '@/components/events/OrganiserControls';
 import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
 import { SummaryCard } from '@/components/ui/Details';
 import { LoadedScreen, Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
@@ -33,14 +34,15 @@ function EventView({ event }: { event: CalendarEvent }) {
   );
   return (
     <Screen narrow footer={footer}>
-      <SummaryCard title={event.title} topic={topics.events} badge={badge}>
-        {event.description ? (
+      <SummaryCard title={event.title} topic={topics.events} badge={badge} />
+      <EventFacts event={event} />
+      {event.description ? (
+        <Card>
           <Text selectable variant="large">
             {event.description}
           </Text>
-        ) : null}
-      </SummaryCard>
-      <EventFacts event={event} />
+        </Card>
+      ) : null}
       {can(updateEvent) && <OrganiserControls event={event} ended={ended} />}
     </Screen>
   );

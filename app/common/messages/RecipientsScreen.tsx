@@ -45,7 +45,11 @@ const copyStatusNames: Record<Copy['status'], string> = {
   skipped: 'Not sent',
 };
 
-const formatCopy = (copy: Copy | null) => copy && dotted(copyStatusNames[copy.status], copy.detail);
+function formatCopy(copy: Copy | null): string | null {
+  // The reason for skipping a copy needs no status before it: "No phone number".
+  if (copy?.status === 'skipped' && copy.detail) return copy.detail;
+  return copy && dotted(copyStatusNames[copy.status], copy.detail);
+}
 
 const readBadge: BadgeProps = { label: 'Read', tone: 'success', icon: 'checkmark-done' };
 const unreadBadge: BadgeProps = { label: 'Not read', tone: 'neutral', icon: 'time-outline' };
