@@ -1,18 +1,14 @@
 import { useState, type ReactNode } from 'react';
 import type { SectionDay } from '@chalkline/domain/attendance/registers';
 import { attendanceStatuses } from '@chalkline/domain/attendance/rules';
-import { addDays } from '@chalkline/domain/dates';
 import { counted, dotted } from '@chalkline/domain/words';
 import { topics } from '@/constants/topics';
-import { useWide } from '@/contexts/appearance';
 import { useAddSectionsAction } from '@/hooks/useAddSectionsAction';
 import { useNav } from '@/hooks/useNav';
 import { useClock } from '@/hooks/useProfile';
 import { useDrafts } from '@/services/drafts';
 import { type BadgeProps } from '../ui/Badge';
-import { IconButton } from '../ui/Button';
-import { DateInput } from '../ui/DateInput';
-import { Grid, Row, Stack } from '../ui/Layout';
+import { DayPicker } from '../ui/DayPicker';
 import { List } from '../ui/List';
 import { createStatusColumn } from '../ui/statusColumn';
 import type { Column } from '../ui/Table';
@@ -46,7 +42,6 @@ const createColumns = (getBadge: (section: SectionDay) => BadgeProps): Column<Se
 
 export function SectionDayList({ header }: { header: ReactNode }) {
   const nav = useNav();
-  const wide = useWide();
   const { today } = useClock();
   const addSectionsAction = useAddSectionsAction();
   const [chosenDate, setChosenDate] = useState('');
@@ -73,26 +68,7 @@ export function SectionDayList({ header }: { header: ReactNode }) {
       header={
         <>
           {header}
-          <Grid columnCount={wide ? 2 : 1}>
-            <Row>
-              <IconButton
-                variant="secondary"
-                icon="chevron-back"
-                label="Previous day"
-                onPress={() => setChosenDate(addDays(date, -1))}
-              />
-              <Stack grow>
-                <DateInput hideLabel label="Date" value={date} onChange={setChosenDate} />
-              </Stack>
-              <IconButton
-                variant="secondary"
-                icon="chevron-forward"
-                label="Next day"
-                disabled={date >= today}
-                onPress={() => setChosenDate(addDays(date, 1))}
-              />
-            </Row>
-          </Grid>
+          <DayPicker value={date} today={today} onChange={setChosenDate} />
           {!closedMessage && !!read.data?.length && <DaySummary date={date} sections={read.data} />}
           <UnsentRegisters />
         </>

@@ -79,11 +79,12 @@ export function List<Item extends object>({
   columns,
   exportColumns,
   onItemPress,
+  isPressable,
   renderActions,
   actionsWidth,
 }: BaseListProps<Item> & ItemLayout<Item>) {
   // A rest parameter would be a new object whenever `read` or `header` changes, and every row would render again.
-  const layout = { getRow, columns, exportColumns, onItemPress, renderActions, actionsWidth };
+  const layout = { getRow, columns, exportColumns, onItemPress, isPressable, renderActions, actionsWidth };
   const styles = useStyles();
   const wide = useWide();
   useExportSheet({ columns: getListColumns(layout), items: read.data, loadAll: read.loadAll });
@@ -140,13 +141,14 @@ const useStyles = themedStyles((colors) => ({
   filters: { paddingBottom: gutter },
   footer: { padding: gutter },
   card: { paddingHorizontal: gutter, paddingBottom: 12 },
+  // The divider is a top border: FlashList ignores a 1 px change in a recycled row's height, and would cover it.
   row: {
     overflow: 'hidden',
     backgroundColor: colors.card,
     borderWidth: 1,
-    borderTopWidth: 0,
+    borderBottomWidth: 0,
     borderColor: colors.border,
   },
-  firstRow: { borderTopWidth: 1, borderTopLeftRadius: radius.card, borderTopRightRadius: radius.card },
-  lastRow: { borderBottomLeftRadius: radius.card, borderBottomRightRadius: radius.card },
+  firstRow: { borderTopLeftRadius: radius.card, borderTopRightRadius: radius.card },
+  lastRow: { borderBottomWidth: 1, borderBottomLeftRadius: radius.card, borderBottomRightRadius: radius.card },
 }));

@@ -35,7 +35,7 @@ export function ListRow({
   const largeText = useLargeText();
   const summary =
     value || badge ? (
-      <Stack gap={4} align={largeText ? undefined : 'flex-end'} style={!largeText && styles.summary}>
+      <Stack gap={4} align={largeText ? undefined : 'flex-end'} style={!largeText && (value ? styles.valueSummary : styles.badgeSummary)}>
         {value ? <Text weight="bold">{value}</Text> : null}
         {badge && <Badge {...badge} />}
       </Stack>
@@ -88,6 +88,8 @@ const styles = StyleSheet.create({
     paddingVertical: 12,
   },
   besideTrailing: { flex: 1 },
-  summary: { maxWidth: '45%' },
+  badgeSummary: { maxWidth: '45%' },
+  // Wider, because an amount must not wrap.
+  valueSummary: { maxWidth: '60%' },
   trailing: { paddingRight: 12 },
 });

@@ -27,6 +27,8 @@ export interface ItemLayout<Item> {
   /** Replaces `columns` in the screen's export. An empty array leaves the list out of it. */
   exportColumns?: ExportColumn<Item>[];
   onItemPress?(item: Item): void;
+  /** For a list in which only some items open. */
+  isPressable?(item: Item): boolean;
   renderActions?(item: Item): ReactNode;
   /** Width of the table column that holds `renderActions`. */
   actionsWidth?: number;
@@ -73,8 +75,13 @@ export function TableHeader<Item>({
   );
 }
 
-function TableRow<Item>({ item, layout }: { item: Item; layout: ItemLayout<Item> }) {
-  const { columns = [], onItemPress, renderActions, actionsWidth = defaultActionsWidth } = layout;
+interface ItemRowProps<Item> {
+  item: Item;
+  layout: ItemLayout<Item>;
+}
+
+function TableRow<Item>({ item, layout, onPress }: ItemRowProps<Item> & { onPress?(): void }) {
+  const { columns = [], renderActions, actionsWidth = defaultActionsWidth } = layout;
   const styles = useStyles();
   const { institution } = useProfile();
   const texts = columns.map((column) => formatCell(column, item, institution));
@@ -93,8 +100,8 @@ function TableRow<Item>({ item, layout }: { item: Item; layout: ItemLayout<Item>
   ));
   return (
     <Row gap={0}>
-      {onItemPress ? (
-        <Touchable label={texts.join(', ')} onPress={() => onItemPress(item)} style={styles.row}>
+      {onPress ? (
+        <Touchable label={texts.join(', ')} onPress={onPress} style={styles.row}>
           {cells}
         </Touchable>
       ) : (
@@ -109,15 +116,16 @@ function TableRow<Item>({ item, layout }: { item: Item; layout: ItemLayout<Item>
   );
 }
 
-export function ItemRow<Item>({ item, layout }: { item: Item; layout: ItemLayout<Item> }) {
-  const { columns, getRow, onItemPress, renderActions } = layout;
+export function ItemRow<Item>({ item, layout }: ItemRowProps<Item>) {
+  const { columns, getRow, onItemPress, isPressable, renderActions } = layout;
   const wide = useWide();
-  if (wide && columns) return <TableRow item={item} layout={layout} />;
+  const onPress = onItemPress && isPressable?.(item) !== false ? () => onItemPress(item) : undefined;
+  if (wide && columns) return <TableRow item={item} layout={layout} onPress={onPress} />;
   return (
     <ListRow
       {...getRow(item)}
       trailing={renderActions?.(item)}
-      onPress={onItemPress && (() => onItemPress(item))}
+      onPress={onPress}
     />
   );
 }

@@ -5,7 +5,7 @@ import { getTakings, type Takings } from '@chalkline/domain/fees/reports';
 import { counted, dotted } from '@chalkline/domain/words';
 import type { Bar } from '@/components/charts/BarChart';
 import { ChartCard } from '@/components/fees/ChartCard';
-import { DayPicker } from '@/components/fees/DayPicker';
+import { DayPicker } from '@/components/ui/DayPicker';
 import { feeTopics, methodLabels } from '@/components/fees/labels';
 import { useReceiptLayout } from '@/components/fees/layouts';
 import { AmountCard } from '@/components/money/AmountCard';

@@ -8,6 +8,7 @@ import { getCellKey, type Cells } from '@/components/exams/markSheet/cells';
 import { EntryControls } from '@/components/exams/markSheet/EntryControls';
 import { MarkGrid } from '@/components/exams/markSheet/MarkGrid';
 import { SheetStatus } from '@/components/exams/markSheet/SheetStatus';
+import { computeSheetTotal } from '@/components/exams/markSheet/totals';
 import { UnsavedMarksGuard } from '@/components/exams/markSheet/UnsavedMarksGuard';
 import { useMarkSheetForm } from '@/components/exams/markSheet/useMarkSheetForm';
 import { PublishActions } from '@/components/exams/ReviewActions';
@@ -16,6 +17,7 @@ import { Banner } from '@/components/ui/Banner';
 import { IconButton } from '@/components/ui/Button';
 import { Segments, type Option } from '@/components/ui/Choices';
 import { LoadedScreen, Screen } from '@/components/ui/Screen';
+import { Text } from '@/components/ui/Text';
 import { useNav } from '@/hooks/useNav';
 import { useProfile } from '@/hooks/useProfile';
 import { useRead } from '@/hooks/useRead';
@@ -35,6 +37,7 @@ function MarkSheetForm({ sheet }: { sheet: MarkSheet }) {
   const { formikRef, ...form } = useMarkSheetForm(sheet, cellFocus);
   const { students, components } = sheet;
   const editable = acceptsMarks(sheet);
+  const averagePercent = editable ? null : computeSheetTotal(sheet).percent;
   const publishable = useProfile().can(publishExam) && sheet.status === 'submitted';
   const hasWeights = components.some(({ outcomeWeights }) => Object.keys(outcomeWeights).length > 0);
 
@@ -45,7 +48,9 @@ function MarkSheetForm({ sheet }: { sheet: MarkSheet }) {
 
   const summary = (
     <>
-      <ExamCard exam={sheet} />
+      <ExamCard exam={sheet}>
+        {averagePercent !== null && <Text weight="semibold">{`Class average ${averagePercent}%`}</Text>}
+      </ExamCard>
       {!editable && <SheetStatus sheet={sheet} />}
       {students.length === 0 && (
         <Banner tone="info" message="Nobody was in this section on the exam's date" />

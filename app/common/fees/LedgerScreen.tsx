@@ -85,6 +85,7 @@ export default function LedgerScreen({ studentId }: { studentId: string }) {
           value: entry.change === 0 ? undefined : formatChange(entry.change),
         })}
         onItemPress={openEntry}
+        isPressable={({ paymentId, invoiceId }) => Boolean(paymentId ?? invoiceId)}
       />
     </Screen>
   );

@@ -3,12 +3,14 @@ import { memo, useDeferredValue, type ReactNode } from 'react';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { acceptsMarks, type ExamComponent } from '@chalkline/domain/exams/exams';
 import type { MarkSheet, RosterStudent } from '@chalkline/domain/exams/marks';
+import { dotted } from '@chalkline/domain/words';
 import { Text } from '@/components/ui/Text';
 import { gutter } from '@/constants/theme';
 import { themedStyles, useWide } from '@/contexts/appearance';
 import type { CellFocus } from './CellFocus';
 import { getCellKey, mergeSavedMarks, type Cells } from './cells';
 import { LockedMarkCell, MarkCell, maxFontScale } from './MarkCell';
+import { computeSheetTotal } from './totals';
 import { useGridViewport } from './useGridViewport';
 
 function useGridMetrics(componentCount: number) {
@@ -46,11 +48,16 @@ interface RowPosition {
   rowHeight: number;
 }
 
-const NameRow = memo(function NameRow({ student, top, rowHeight }: RowPosition & { student: RosterStudent }) {
+interface NameRowProps extends RowPosition {
+  student: RosterStudent;
+  totalText?: string;
+}
+
+const NameRow = memo(function NameRow({ student, totalText, top, rowHeight }: NameRowProps) {
   const styles = useStyles();
   return (
     <View style={[styles.row, styles.positioned, { top, height: rowHeight }]}>
-      <LabelCell title={student.name} caption={`No. ${student.admissionNo}`} />
+      <LabelCell title={student.name} caption={dotted(totalText, `No. ${student.admissionNo}`)} />
     </View>
   );
 });
@@ -98,6 +105,11 @@ const CellRow = memo(function CellRow({ top, rowHeight, ...props }: RowPosition 
     </View>
   );
 });
+
+function formatTotal(sheet: MarkSheet, studentId: string): string | undefined {
+  const { score, maxMarks } = computeSheetTotal(sheet, studentId);
+  return sheet.components.length > 1 && maxMarks > 0 ? `${score}/${maxMarks}` : undefined;
+}
 
 interface MarkGridProps {
   sheet: MarkSheet;
@@ -159,7 +171,7 @@ export function MarkGrid({ sheet, cellFocus, summary }: MarkGridProps) {
       <View style={[styles.body, wide && styles.inset, { height: students.length * rowHeight }]}>
         <View style={{ width: nameWidth }}>
           {mountedRows.map(({ student, top }) => (
-            <NameRow key={student.id} student={student} top={top} rowHeight={rowHeight} />
+            <NameRow key={student.id} student={student} totalText={lockedCells && formatTotal(sheet, student.id)} top={top} rowHeight={rowHeight} />
           ))}
         </View>
         <ScrollView

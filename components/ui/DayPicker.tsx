@@ -1,8 +1,8 @@
 import { addDays } from '@chalkline/domain/dates';
 import { useWide } from '@/contexts/appearance';
-import { IconButton } from '../ui/Button';
-import { DateInput } from '../ui/DateInput';
-import { Grid, Row, Stack } from '../ui/Layout';
+import { IconButton } from './Button';
+import { DateInput } from './DateInput';
+import { Grid, Row, Stack } from './Layout';
 
 interface DayPickerProps {
   /** Empty while a typed date is incomplete. The buttons then step from `today`. */
@@ -24,7 +24,7 @@ export function DayPicker({ value, today, onChange }: DayPickerProps) {
           onPress={() => onChange(addDays(date, -1))}
         />
         <Stack grow>
-          <DateInput hideLabel label="Day" value={value} onChange={onChange} />
+          <DateInput hideLabel label="Date" value={value} onChange={onChange} />
         </Stack>
         <IconButton
           variant="secondary"
