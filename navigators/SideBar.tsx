@@ -13,6 +13,7 @@ import { navigationRef, openScreen } from '@/hooks/useNav';
 import { useProfile } from '@/hooks/useProfile';
 import type { TabName } from './screen';
 import { findParentShortcut, getShortcutGroups } from './shortcuts';
+import { useRevealHighlightedItem } from './useRevealHighlightedItem';
 
 export interface TabItem {
   name: TabName;
@@ -65,6 +66,7 @@ export function SideBar({ tabs, homeStack }: { tabs: TabItem[]; homeStack?: Stac
   const { user } = useProfile();
   const groups = getShortcutGroups(user);
   const activeShortcut = tabs[0]?.focused ? findParentShortcut(user, homeStack?.routes[1]?.name) : undefined;
+  const { scrollViewRef, contentRef, highlightedItemRef, scrollViewProps } = useRevealHighlightedItem(activeShortcut?.name);
   return (
     <View
       role="navigation"
@@ -74,7 +76,8 @@ export function SideBar({ tabs, homeStack }: { tabs: TabItem[]; homeStack?: Stac
         <Logo size={32} />
         <Text variant="title">Chalkline</Text>
       </Row>
-      <ScrollView contentContainerStyle={styles.items}>
+      <ScrollView ref={scrollViewRef} {...scrollViewProps}>
+      <View ref={contentRef} style={styles.items}>
         <View role="tablist">
           {tabs.map(({ name, label, icon, focused, badgeCount, onPress }) => (
             <SideBarItem
@@ -100,6 +103,7 @@ export function SideBar({ tabs, homeStack }: { tabs: TabItem[]; homeStack?: Stac
             {shortcuts.map(({ name, title, topic }) => (
               <SideBarItem
                 key={name}
+                ref={name === activeShortcut?.name ? highlightedItemRef : undefined}
                 label={title}
                 {...topic}
                 highlighted={name === activeShortcut?.name}
@@ -108,6 +112,7 @@ export function SideBar({ tabs, homeStack }: { tabs: TabItem[]; homeStack?: Stac
             ))}
           </View>
         ))}
+      </View>
       </ScrollView>
     </View>
   );

@@ -47,6 +47,7 @@ interface SubmitProps {
   form: FormController;
   submitLabel?: string;
   submitDisabled?: boolean;
+  destructive?: boolean;
   /** Replaces "Could not save" for a 4xx reply, on a form that saves nothing. */
   refusalMessage?: string;
   /** Further buttons, shown before the submit button. */
@@ -58,6 +59,7 @@ export function SubmitControls({
   form,
   submitLabel = 'Save',
   submitDisabled,
+  destructive,
   refusalMessage,
   extraButtons,
 }: SubmitProps) {
@@ -65,7 +67,7 @@ export function SubmitControls({
     <>
       <SubmitError form={form} refusalMessage={refusalMessage} />
       {extraButtons}
-      <Button label={submitLabel} loading={form.submitting} disabled={submitDisabled} onPress={form.submit} />
+      <Button variant={destructive ? 'danger' : 'primary'} label={submitLabel} loading={form.submitting} disabled={submitDisabled} onPress={form.submit} />
     </>
   );
 }

@@ -32,19 +32,21 @@ export function ReasonButton<E extends Endpoint>({
   warning,
   hint,
   multiline,
+  variant = 'danger',
   successMessage,
   onSuccess,
   ...buttonProps
 }: ReasonButtonProps<E>) {
   return (
     <SheetButton
-      variant="danger"
+      variant={variant}
       label={label}
       {...buttonProps}
       renderSheet={(close) => (
         <EndpointSheet
           title={title}
           submitLabel={submitLabel}
+          destructive={variant === 'danger'}
           endpoint={endpoint}
           initialValues={{ ...input, [fieldName]: '' }}
           successMessage={successMessage}

@@ -170,7 +170,7 @@ export function MultiSelectField<Value>({ name, options, ...labelProps }: Option
   const { value, error, setValue } = useFormField<Value[]>(name);
   const selectedValues = value ?? [];
   return (
-    <Labeled {...labelProps} error={error ?? labelProps.error}>
+    <Labeled {...labelProps} errorAbove error={error ?? labelProps.error}>
       <Row wrap role="group" aria-label={labelProps.label}>
         {options.map((option) => {
           const selected = selectedValues.includes(option.value);

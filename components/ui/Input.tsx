@@ -20,7 +20,7 @@ export interface LabelProps {
   onRetry?(): unknown;
 }
 
-/** A label above a control, and its hint or error below. */
+/** A label above a control, and its hint or error below. `errorAbove` is for a control that may be taller than the screen. */
 export function Labeled({
   label,
   hideLabel,
@@ -28,14 +28,20 @@ export function Labeled({
   hint,
   error,
   onRetry,
+  errorAbove,
   children,
-}: PropsWithChildren<LabelProps>) {
+}: PropsWithChildren<LabelProps & { errorAbove?: boolean }>) {
   const styles = useInputStyles();
   const viewRef = useRef<View>(null);
   const revealError = use(RevealErrorContext);
   useEffect(() => {
     if (error && viewRef.current) revealError?.(viewRef.current);
   }, [error, revealError]);
+  const errorText = error ? (
+    <Text role="alert" variant="caption" tone="danger">
+      {error}
+    </Text>
+  ) : null;
   return (
     <View ref={viewRef} style={styles.labeled}>
       {!hideLabel && (
@@ -44,12 +50,9 @@ export function Labeled({
           {optional && <Text muted> (optional)</Text>}
         </Text>
       )}
+      {errorAbove && errorText}
       {children}
-      {error ? (
-        <Text role="alert" variant="caption" tone="danger">
-          {error}
-        </Text>
-      ) : null}
+      {!errorAbove && errorText}
       {hint && !error ? (
         <Text variant="caption" muted>
           {hint}

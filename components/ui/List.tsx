@@ -59,7 +59,7 @@ function VirtualList<Item extends object>({
         </View>
       }
       ListFooterComponent={
-        <Stack gap={gutter} style={styles.footer}>
+        <Stack gap={gutter} style={[styles.footer, !read.data?.length && styles.footerWithoutItems]}>
           <Loaded read={read}>{(items) => items.length === 0 && <EmptyState {...empty} />}</Loaded>
           {read.loadingMore && <LoadingState caption="Loading more…" />}
           {footer}
@@ -140,6 +140,7 @@ const useStyles = themedStyles((colors) => ({
   header: { paddingHorizontal: gutter, paddingTop: gutter },
   filters: { paddingBottom: gutter },
   footer: { padding: gutter },
+  footerWithoutItems: { paddingTop: 0 },
   card: { paddingHorizontal: gutter, paddingBottom: 12 },
   // The divider is a top border: FlashList ignores a 1 px change in a recycled row's height, and would cover it.
   row: {

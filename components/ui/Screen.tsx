@@ -131,7 +131,7 @@ export function LoadedScreen<Data>({
 }) {
   if (read.data !== undefined) return children(read.data);
   return (
-    <Screen>
+    <Screen narrow>
       <Loaded read={read}>{children}</Loaded>
     </Screen>
   );

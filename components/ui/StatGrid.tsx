@@ -17,6 +17,8 @@ export interface Stat {
 
 /** The longest value that fits a half-width phone tile at heading size. */
 const maxHeadingLength = 8;
+/** The longest line that fits it at title size. A longer amount would break between its digits. */
+const maxTitleLength = 13;
 
 interface StatTileProps extends Stat {
   gradient?: boolean;
@@ -60,8 +62,10 @@ export function StatGrid({ stats, gradient }: { stats: Stat[]; gradient?: boolea
   if (stats.length === 0) return null;
   const hasLongValue = stats.some(({ value }) => String(value).length > maxHeadingLength);
   const valueVariant = hasLongValue ? 'title' : 'heading';
+  const lines = stats.flatMap(({ value }) => String(value).split('\n'));
+  const phoneColumnCount = lines.some((line) => line.length > maxTitleLength) ? 1 : 2;
   return (
-    <Grid columnCount={Math.min(stats.length, wide ? 4 : 2)}>
+    <Grid columnCount={Math.min(stats.length, wide ? 4 : phoneColumnCount)}>
       {stats.map((stat) => (
         <StatTile key={stat.label} {...stat} gradient={gradient} valueVariant={valueVariant} />
       ))}

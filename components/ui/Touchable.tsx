@@ -1,16 +1,18 @@
-import { useState, type KeyboardEvent } from 'react';
+import { useState, type KeyboardEvent, type Ref } from 'react';
 import {
   Platform,
   Pressable,
   StyleSheet,
   type PressableProps,
   type StyleProp,
+  type View,
   type ViewStyle,
 } from 'react-native';
 
 export interface TouchableProps extends Omit<PressableProps, 'style'> {
   /** The accessible name. */
   label: string;
+  ref?: Ref<View>;
   style?: StyleProp<ViewStyle>;
 }
 

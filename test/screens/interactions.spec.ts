@@ -126,3 +126,9 @@ test.describe('the page template', () => {
     await expect(page.getByRole('status')).toContainText('Opening Chalkline…');
   });
 });
+
+test('the side bar scrolls to the item of a linked screen', async ({ school, signInAs }) => {
+  const page = await signInAs(school.admin, 'settings', { viewport: { width: 1280, height: 600 } });
+
+  await expect(page.getByRole('navigation').getByRole('button', { name: 'Settings' })).toBeInViewport();
+});
