@@ -66,7 +66,9 @@ export function SideBar({ tabs, homeStack }: { tabs: TabItem[]; homeStack?: Stac
   const { user } = useProfile();
   const groups = getShortcutGroups(user);
   const activeShortcut = tabs[0]?.focused ? findParentShortcut(user, homeStack?.routes[1]?.name) : undefined;
-  const { scrollViewRef, contentRef, highlightedItemRef, scrollViewProps } = useRevealHighlightedItem(activeShortcut?.name);
+  const { scrollViewRef, contentRef, highlightedItemRef, scrollViewProps } = useRevealHighlightedItem(
+    activeShortcut?.name,
+  );
   return (
     <View
       role="navigation"
@@ -77,42 +79,42 @@ export function SideBar({ tabs, homeStack }: { tabs: TabItem[]; homeStack?: Stac
         <Text variant="title">Chalkline</Text>
       </Row>
       <ScrollView ref={scrollViewRef} {...scrollViewProps}>
-      <View ref={contentRef} style={styles.items}>
-        <View role="tablist">
-          {tabs.map(({ name, label, icon, focused, badgeCount, onPress }) => (
-            <SideBarItem
-              key={name}
-              role="tab"
-              title={name}
-              label={label}
-              badgeCount={badgeCount}
-              aria-selected={focused}
-              icon={icon}
-              highlighted={focused && !activeShortcut}
-              onPress={onPress}
-            />
-          ))}
-        </View>
-        {groups.map(({ heading, shortcuts }, index) => (
-          <View key={index} role="group" aria-label={heading} style={styles.group}>
-            {heading ? (
-              <Text variant="caption" weight="semibold" muted style={styles.heading}>
-                {heading}
-              </Text>
-            ) : null}
-            {shortcuts.map(({ name, title, topic }) => (
+        <View ref={contentRef} style={styles.items}>
+          <View role="tablist">
+            {tabs.map(({ name, label, icon, focused, badgeCount, onPress }) => (
               <SideBarItem
                 key={name}
-                ref={name === activeShortcut?.name ? highlightedItemRef : undefined}
-                label={title}
-                {...topic}
-                highlighted={name === activeShortcut?.name}
-                onPress={() => openShortcut(name, homeStack)}
+                role="tab"
+                title={name}
+                label={label}
+                badgeCount={badgeCount}
+                aria-selected={focused}
+                icon={icon}
+                highlighted={focused && !activeShortcut}
+                onPress={onPress}
               />
             ))}
           </View>
-        ))}
-      </View>
+          {groups.map(({ heading, shortcuts }, index) => (
+            <View key={index} role="group" aria-label={heading} style={styles.group}>
+              {heading ? (
+                <Text variant="caption" weight="semibold" muted style={styles.heading}>
+                  {heading}
+                </Text>
+              ) : null}
+              {shortcuts.map(({ name, title, topic }) => (
+                <SideBarItem
+                  key={name}
+                  ref={name === activeShortcut?.name ? highlightedItemRef : undefined}
+                  label={title}
+                  {...topic}
+                  highlighted={name === activeShortcut?.name}
+                  onPress={() => openShortcut(name, homeStack)}
+                />
+              ))}
+            </View>
+          ))}
+        </View>
       </ScrollView>
     </View>
   );

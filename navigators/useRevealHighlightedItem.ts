@@ -12,8 +12,10 @@ export function useRevealHighlightedItem(highlightedName: string | undefined) {
   useEffect(() => {
     if (!contentRef.current || viewportHeight === 0) return;
     highlightedItemRef.current?.measureLayout(contentRef.current, (_left, top, _width, height) => {
-      const isVisible = top >= scrollOffsetRef.current && top + height <= scrollOffsetRef.current + viewportHeight;
-      if (!isVisible) scrollViewRef.current?.scrollTo({ y: Math.max(0, top - viewportHeight / 2), animated: false });
+      const isVisible =
+        top >= scrollOffsetRef.current && top + height <= scrollOffsetRef.current + viewportHeight;
+      if (!isVisible)
+        scrollViewRef.current?.scrollTo({ y: Math.max(0, top - viewportHeight / 2), animated: false });
     });
   }, [highlightedName, viewportHeight]);
 

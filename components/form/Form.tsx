@@ -67,7 +67,13 @@ export function SubmitControls({
     <>
       <SubmitError form={form} refusalMessage={refusalMessage} />
       {extraButtons}
-      <Button variant={destructive ? 'danger' : 'primary'} label={submitLabel} loading={form.submitting} disabled={submitDisabled} onPress={form.submit} />
+      <Button
+        variant={destructive ? 'danger' : 'primary'}
+        label={submitLabel}
+        loading={form.submitting}
+        disabled={submitDisabled}
+        onPress={form.submit}
+      />
     </>
   );
 }

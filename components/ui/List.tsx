@@ -151,5 +151,9 @@ const useStyles = themedStyles((colors) => ({
     borderColor: colors.border,
   },
   firstRow: { borderTopLeftRadius: radius.card, borderTopRightRadius: radius.card },
-  lastRow: { borderBottomWidth: 1, borderBottomLeftRadius: radius.card, borderBottomRightRadius: radius.card },
+  lastRow: {
+    borderBottomWidth: 1,
+    borderBottomLeftRadius: radius.card,
+    borderBottomRightRadius: radius.card,
+  },
 }));

@@ -35,7 +35,11 @@ export function ListRow({
   const largeText = useLargeText();
   const summary =
     value || badge ? (
-      <Stack gap={4} align={largeText ? undefined : 'flex-end'} style={!largeText && (value ? styles.valueSummary : styles.badgeSummary)}>
+      <Stack
+        gap={4}
+        align={largeText ? undefined : 'flex-end'}
+        style={!largeText && (value ? styles.valueSummary : styles.badgeSummary)}
+      >
         {value ? <Text weight="bold">{value}</Text> : null}
         {badge && <Badge {...badge} />}
       </Stack>

@@ -121,13 +121,7 @@ export function ItemRow<Item>({ item, layout }: ItemRowProps<Item>) {
   const wide = useWide();
   const onPress = onItemPress && isPressable?.(item) !== false ? () => onItemPress(item) : undefined;
   if (wide && columns) return <TableRow item={item} layout={layout} onPress={onPress} />;
-  return (
-    <ListRow
-      {...getRow(item)}
-      trailing={renderActions?.(item)}
-      onPress={onPress}
-    />
-  );
+  return <ListRow {...getRow(item)} trailing={renderActions?.(item)} onPress={onPress} />;
 }
 
 export const getItemKey = (item: object, index: number) => String('id' in item ? item.id : index);

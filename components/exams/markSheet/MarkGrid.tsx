@@ -171,7 +171,13 @@ export function MarkGrid({ sheet, cellFocus, summary }: MarkGridProps) {
       <View style={[styles.body, wide && styles.inset, { height: students.length * rowHeight }]}>
         <View style={{ width: nameWidth }}>
           {mountedRows.map(({ student, top }) => (
-            <NameRow key={student.id} student={student} totalText={lockedCells && formatTotal(sheet, student.id)} top={top} rowHeight={rowHeight} />
+            <NameRow
+              key={student.id}
+              student={student}
+              totalText={lockedCells && formatTotal(sheet, student.id)}
+              top={top}
+              rowHeight={rowHeight}
+            />
           ))}
         </View>
         <ScrollView
