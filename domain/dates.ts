@@ -40,3 +40,10 @@ export function formatTime(time: string): string {
 }
 /** A wall-clock time from the server, YYYY-MM-DDTHH:MM, as 15 Jul 2026, 2:05 pm */
 export const formatLocalTime = (local: string) => `${formatDate(local)}, ${formatTime(local.slice(11))}`;
+
+/** Without `today`, the text is not relative. */
+export function formatDueDate(dueDate: string, today?: string): string {
+  if (today && dueDate < today) return `Was due ${formatShortDate(dueDate)}`;
+  if (dueDate === today) return 'Due today';
+  return today && dueDate === addDays(today, 1) ? 'Due tomorrow' : `Due ${formatShortDate(dueDate)}`;
+}

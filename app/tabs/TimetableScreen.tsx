@@ -1,6 +1,5 @@
 import { useState } from 'react';
 import { weekday } from '@chalkline/domain/dates';
-import { createSection } from '@chalkline/domain/sections';
 import { createSlot, listSlots, schoolDays, type Slot } from '@chalkline/domain/timetable';
 import { ChildSwitcher } from '@/components/students/ChildSwitcher';
 import { DayView } from '@/components/timetable/DayView';
@@ -16,7 +15,7 @@ import { Screen } from '@/components/ui/Screen';
 import { EmptyState, Loaded } from '@/components/ui/States';
 import { topics } from '@/constants/topics';
 import { useWide } from '@/contexts/appearance';
-import { useNav } from '@/hooks/useNav';
+import { useAddSectionsAction } from '@/hooks/useAddSectionsAction';
 import { useClock, useInstitution, useProfile } from '@/hooks/useProfile';
 import { useAll } from '@/hooks/useRead';
 
@@ -26,15 +25,15 @@ const viewOptions = [
 ];
 
 function NoSectionState() {
-  const { student, family, can } = useProfile();
-  const nav = useNav();
+  const { student, family } = useProfile();
+  const addSectionsAction = useAddSectionsAction();
   return (
     <EmptyState
       topic={topics.timetable}
       message={
         family ? `${student?.name ?? 'Your child'} is not in a section` : 'A timetable needs a section first'
       }
-      action={can(createSection) && { label: 'Add sections', onPress: () => nav.go('Sections') }}
+      action={addSectionsAction}
     />
   );
 }

@@ -1,4 +1,4 @@
-import { formatDay, formatShortDate } from '@chalkline/domain/dates';
+import { formatDay, formatDueDate, formatShortDate } from '@chalkline/domain/dates';
 import type { ExamSummary } from '@chalkline/domain/exams/exams';
 import type { ExamsHome } from '@chalkline/domain/exams/home';
 import { counted, dotted } from '@chalkline/domain/words';
@@ -6,7 +6,6 @@ import { topics } from '@/constants/topics';
 import { useNav, type Nav } from '@/hooks/useNav';
 import { useProfile } from '@/hooks/useProfile';
 import type { HomePart } from '../home/part';
-import { formatDueDate } from '../training/moduleStatus';
 import { RowGroup } from '../ui/Card';
 import { Section } from '../ui/Layout';
 import { ListRow } from '../ui/ListRow';
@@ -89,7 +88,7 @@ export const getExamsPart: HomePart = ({ home: { exams, today }, profile, nav })
       incompleteModules &&
         incompleteModules.count > 0 && {
           title: `${counted(incompleteModules.count, 'module')} to complete`,
-          subtitle: formatDueDate(incompleteModules.firstDueDate, today),
+          subtitle: incompleteModules.firstDueDate && formatDueDate(incompleteModules.firstDueDate, today),
           topic: topics.training,
           onPress: () => nav.go('Training'),
         },

@@ -40,12 +40,14 @@ function SlotCell({ slot, slots, owner, onEdit }: TimetableViewProps & { slot: S
   const style = [styles.slot, { backgroundColor: tint(useColors().fill[tone]) }];
   const content = (
     <>
-      <Text weight="semibold" tone={tone}>
+      <Text weight="semibold" tone={tone} numberOfLines={3}>
         {getSlotTitle(slot)}
       </Text>
-      <Text variant="caption" tone="neutral">
-        {getSlotDetails(slot, owner).join('\n')}
-      </Text>
+      {getSlotDetails(slot, owner).map((detail, index) => (
+        <Text key={index} variant="caption" tone="neutral" numberOfLines={2}>
+          {detail}
+        </Text>
+      ))}
     </>
   );
   const description = `${getSlotTitle(slot)}, ${dayName(slot.day)} period ${slot.period}`;

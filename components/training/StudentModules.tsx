@@ -1,3 +1,4 @@
+import { formatDueDate } from '@chalkline/domain/dates';
 import { listModules } from '@chalkline/domain/training/modules';
 import { dotted } from '@chalkline/domain/words';
 import { topics } from '@/constants/topics';
@@ -7,7 +8,7 @@ import { usePaged } from '@/hooks/useRead';
 import { Button } from '../ui/Button';
 import { EmptyState, Loaded } from '../ui/States';
 import { Table } from '../ui/Table';
-import { formatDueDate, getCompletionBadge } from './moduleStatus';
+import { getCompletionBadge } from './moduleStatus';
 
 /** A page of modules at the maximum text length still fits one saved read, so it stays readable offline. */
 const pageSize = 12;
@@ -26,7 +27,10 @@ export function StudentModules({ studentId }: { studentId: string }) {
             items={modules}
             getRow={(trainingModule) => ({
               title: trainingModule.title,
-              subtitle: dotted(trainingModule.authorName, formatDueDate(trainingModule.dueDate, today)),
+              subtitle: dotted(
+                trainingModule.authorName,
+                trainingModule.dueDate && formatDueDate(trainingModule.dueDate, today),
+              ),
               badge: getCompletionBadge(trainingModule, studentId, today),
             })}
             onItemPress={({ id }) => nav.go('Module', { id })}

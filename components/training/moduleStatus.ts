@@ -1,15 +1,9 @@
-import { formatShortDate } from '@chalkline/domain/dates';
+import { formatDueDate } from '@chalkline/domain/dates';
 import type { TrainingModule } from '@chalkline/domain/training/modules';
 import { dotted } from '@chalkline/domain/words';
 import { topics } from '@/constants/topics';
 import type { BadgeProps } from '../ui/Badge';
 import type { ListRowProps } from '../ui/ListRow';
-
-export function formatDueDate(dueDate: string | null, today?: string): string | undefined {
-  if (!dueDate) return undefined;
-  if (dueDate === today) return 'Due today';
-  return `${today && dueDate < today ? 'Was due' : 'Due'} ${formatShortDate(dueDate)}`;
-}
 
 export function getCompletionBadge(
   { completedBy, dueDate }: TrainingModule,
@@ -33,6 +27,6 @@ export const getCompletionPercent = ({ completedCount, pendingCount }: TrainingM
 export const getStaffModuleRow = (trainingModule: TrainingModule): ListRowProps => ({
   topic: topics.training,
   title: trainingModule.title,
-  subtitle: `${dotted(trainingModule.sectionLabel, formatDueDate(trainingModule.dueDate))}\n${formatCompletion(trainingModule)}`,
+  subtitle: `${dotted(trainingModule.sectionLabel, trainingModule.dueDate && formatDueDate(trainingModule.dueDate))}\n${formatCompletion(trainingModule)}`,
   value: `${getCompletionPercent(trainingModule)}%`,
 });

@@ -142,7 +142,7 @@ const styles = StyleSheet.create({
   compact: { minHeight: touchSize, paddingHorizontal: 12, gap: 6 },
   wide: { alignSelf: 'flex-start', minWidth: 120 },
   sharedWidth: { flexGrow: 1 },
-  label: { flexShrink: 1 },
+  label: { flexShrink: 1, minWidth: 0 },
   iconButton: {
     width: touchSize,
     height: touchSize,

@@ -4,6 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { deskWidth, gutter, radius } from '@/constants/theme';
 import { NarrowLayout, themedStyles } from '@/contexts/appearance';
 import { ScrollViewContext } from '@/contexts/scrolling';
+import { ExportSourcesContext } from '../exports/exportSources';
 import { ButtonRow, IconButton } from './Button';
 import { Row } from './Layout';
 import { ModalWindow } from './ModalWindow';
@@ -64,23 +65,25 @@ export function Dialog({
           ]}
         >
           <NarrowLayout>
-            {scrollable ? (
-              <ScrollView
-                ref={scrollViewRef}
-                tabIndex={0}
-                keyboardShouldPersistTaps="handled"
-                contentContainerStyle={styles.content}
-              >
-                <ScrollViewContext value={scrollViewRef}>{children}</ScrollViewContext>
-              </ScrollView>
-            ) : (
-              <View style={styles.fill}>{children}</View>
-            )}
-            {footer ? (
-              <View style={styles.footer}>
-                <ButtonRow>{footer}</ButtonRow>
-              </View>
-            ) : null}
+            <ExportSourcesContext value={null}>
+              {scrollable ? (
+                <ScrollView
+                  ref={scrollViewRef}
+                  tabIndex={0}
+                  keyboardShouldPersistTaps="handled"
+                  contentContainerStyle={styles.content}
+                >
+                  <ScrollViewContext value={scrollViewRef}>{children}</ScrollViewContext>
+                </ScrollView>
+              ) : (
+                <View style={styles.fill}>{children}</View>
+              )}
+              {footer ? (
+                <View style={styles.footer}>
+                  <ButtonRow>{footer}</ButtonRow>
+                </View>
+              ) : null}
+            </ExportSourcesContext>
           </NarrowLayout>
         </SwipeDismiss>
       </KeyboardAvoidingView>

@@ -22,6 +22,8 @@ export interface ListRowProps {
   onPress?(): void;
 }
 
+const maxTitleLengthBesideBadge = 40;
+
 export function ListRow({
   title,
   subtitle,
@@ -32,13 +34,13 @@ export function ListRow({
   trailing,
   onPress,
 }: ListRowProps) {
-  const largeText = useLargeText();
+  const stacked = useLargeText() || (!!badge && !value && title.length > maxTitleLengthBesideBadge);
   const summary =
     value || badge ? (
       <Stack
         gap={4}
-        align={largeText ? undefined : 'flex-end'}
-        style={!largeText && (value ? styles.valueSummary : styles.badgeSummary)}
+        align={stacked ? undefined : 'flex-end'}
+        style={!stacked && (value ? styles.valueSummary : styles.badgeSummary)}
       >
         {value ? <Text weight="bold">{value}</Text> : null}
         {badge && <Badge {...badge} />}
@@ -56,9 +58,9 @@ export function ListRow({
             {subtitle}
           </Text>
         ) : null}
-        {largeText && summary}
+        {stacked && summary}
       </Stack>
-      {!largeText && summary}
+      {!stacked && summary}
       {onPress && !trailing && !badge && <Icon name="chevron-forward" size={16} />}
     </>
   );

@@ -13,6 +13,7 @@ export interface SelectProps<Value> extends LabelProps, ChoiceProps<Value> {
 
 // Android's picker pads its own text.
 const androidStyle = { marginLeft: -12, marginRight: -4, backgroundColor: 'transparent' };
+const webStyle = { overflow: 'hidden', textOverflow: 'ellipsis' } as const;
 
 /** The platform's picker. To allow "none" or "all", include an option for it. */
 export function Select<Value extends string | number>({
@@ -50,7 +51,7 @@ export function Select<Value extends string | number>({
       onBlur={() => setFocused(false)}
       dropdownIconColor={colors.muted}
       itemStyle={{ color: colors.text }}
-      style={Platform.OS !== 'ios' && [styles.control, Platform.OS === 'android' && androidStyle]}
+      style={Platform.OS !== 'ios' && [styles.control, Platform.OS === 'android' ? androidStyle : webStyle]}
     >
       {(hasAllOptions ? allOptions : [selectedOption]).map((option) => (
         <Picker.Item key={option.value} value={String(option.value)} label={option.label} />

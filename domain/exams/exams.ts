@@ -60,7 +60,7 @@ const examDetail = exam.extend({
   /** Whether the caller may open the mark sheet. */
   canMark: z.boolean(),
   /** Whether the exam is unsubmitted and either has no marks or is a corrected sheet. False for a family. */
-  deletable: z.boolean(),
+  canDelete: z.boolean(),
 });
 export type ExamDetail = z.infer<typeof examDetail>;
 

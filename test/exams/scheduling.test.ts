@@ -108,13 +108,13 @@ test('only an exam without marks can be deleted', async ({ school }) => {
   expect((await admin.send(api.deleteExam, { id: unmarked.id })).status).toBe(200);
 });
 
-test('an exam is deletable until it has a mark', async ({ school }) => {
-  const { id, deletable } = await addExam(school);
-  expect(deletable).toBe(true);
+test('an exam is canDelete until it has a mark', async ({ school }) => {
+  const { id, canDelete } = await addExam(school);
+  expect(canDelete).toBe(true);
 
   await school.teacher.call(saveMarks, { id, marks: [createMark(await school.enrolStudent(), 0)] });
 
-  expect((await school.admin.call(api.getExam, { id })).deletable).toBe(false);
+  expect((await school.admin.call(api.getExam, { id })).canDelete).toBe(false);
 });
 
 test('an elective is upcoming only for its own students', async ({ school }) => {

@@ -33,7 +33,7 @@ function StaffActions({ exam }: { exam: ExamDetail }) {
           onPress={() => nav.go('EditExam', { id })}
         />
       )}
-      {editable && exam.deletable && (
+      {editable && exam.canDelete && (
         <DeleteButton
           endpoint={deleteExam}
           input={{ id }}

@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { formatDueDate } from '@chalkline/domain/dates';
 import { completeModule, deleteModule, type TrainingModule } from '@chalkline/domain/training/modules';
 import { dotted } from '@chalkline/domain/words';
 import { ProgressBar } from '@/components/charts/ProgressBar';
@@ -8,7 +9,6 @@ import { MarkdownText } from '@/components/training/MarkdownText';
 import { ModuleProgress } from '@/components/training/ModuleProgress';
 import {
   formatCompletion,
-  formatDueDate,
   getCompletionBadge,
   getCompletionPercent,
 } from '@/components/training/moduleStatus';
@@ -59,7 +59,7 @@ function StudentModule({ trainingModule, studentId }: { trainingModule: Training
       <SummaryCard
         topic={topics.training}
         title={title}
-        subtitle={dotted(authorName, formatDueDate(dueDate, today))}
+        subtitle={dotted(authorName, dueDate && formatDueDate(dueDate, today))}
         badge={getCompletionBadge(trainingModule, studentId, today)}
       />
       <ModuleContent trainingModule={trainingModule} />
@@ -78,7 +78,7 @@ function StaffModule({ trainingModule }: { trainingModule: TrainingModule }) {
       <SummaryCard
         topic={topics.training}
         title={title}
-        subtitle={dotted(sectionLabel, authorName, formatDueDate(dueDate))}
+        subtitle={dotted(sectionLabel, authorName, dueDate && formatDueDate(dueDate))}
       >
         {outcomeLabel ? <Text muted>{`For outcome ${outcomeLabel}`}</Text> : null}
         <Text weight="semibold">{formatCompletion(trainingModule)}</Text>

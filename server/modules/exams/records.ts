@@ -85,14 +85,14 @@ export const isExamDeletable = ({ db }: Core, exam: Exam) =>
 export function getExamDetail(ctx: Member, id: string): ExamDetail {
   const exam = getVisibleExam(ctx, id);
   if (isFamily(ctx.user))
-    return { ...exam, studentIds: null, revisionId: null, siblingCount: 0, canMark: false, deletable: false };
+    return { ...exam, studentIds: null, revisionId: null, siblingCount: 0, canMark: false, canDelete: false };
   return {
     ...exam,
     studentIds: getFixedRosterIds(ctx, id),
     revisionId: ctx.db.value('SELECT id FROM exams WHERE revisesId = ?', id) ?? null,
     siblingCount: listSiblingIds(ctx, id).length,
     canMark: ctx.user.role === 'admin' || listTeacherIds(ctx, exam).includes(ctx.user.id),
-    deletable: isExamDeletable(ctx, exam),
+    canDelete: isExamDeletable(ctx, exam),
   };
 }
 
