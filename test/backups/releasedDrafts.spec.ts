@@ -4,6 +4,9 @@ import { listDiary } from '@chalkline/domain/diary';
 import { expect } from '@playwright/test';
 import { test } from '../support/browserTest';
 
+// The stored register has no version.
+test.use({ requireVersion: false });
+
 test('drafts that release 1.0.0 queued on a device are still sent', async ({ school, signInAs }) => {
   const { teacher, section } = school;
   const student = await school.enrolStudent();

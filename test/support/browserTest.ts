@@ -27,6 +27,7 @@ const isMissingVersion = (request: Request) =>
 
 interface Fixtures {
   serverOptions: TestServerOptions;
+  requireVersion: boolean;
   server: TestServer;
   school: School;
   /** A page in its own browser context. The test fails on an uncaught error, a request that leaves loopback or a PUT without `version`. */
@@ -37,6 +38,7 @@ interface Fixtures {
 
 export const test = baseTest.extend<Fixtures>({
   serverOptions: [{}, { option: true }],
+  requireVersion: [true, { option: true }],
 
   async server({ serverOptions }, provide) {
     const server = await createTestServer({ webRoot, ...serverOptions });
@@ -47,7 +49,7 @@ export const test = baseTest.extend<Fixtures>({
 
   school: async ({ server }, provide) => provide(await createSchool(server)),
 
-  async openPage({ browser }, provide) {
+  async openPage({ browser, requireVersion }, provide) {
     const contexts: BrowserContext[] = [];
     const errors: string[] = [];
     await provide(async (url, contextOptions) => {
@@ -58,7 +60,7 @@ export const test = baseTest.extend<Fixtures>({
         const { protocol, hostname } = new URL(request.url());
         if (protocol.startsWith('http') && hostname !== '127.0.0.1')
           errors.push(`External request: ${request.url()}`);
-        if (isMissingVersion(request)) errors.push(`PUT without version: ${request.url()}`);
+        if (requireVersion && isMissingVersion(request)) errors.push(`PUT without version: ${request.url()}`);
       });
       const page = await context.newPage();
       await page.goto(url);
