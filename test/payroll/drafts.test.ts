@@ -95,6 +95,15 @@ test('recalculating drops and names a deactivated person with no leaving date', 
   });
 });
 
+test('approving copies a name that was corrected only in case', async ({ school }) => {
+  const { run } = await createDraft(school);
+  await school.admin.call(updateUser, { id: school.teacher.user.id, name: 'TINA Teacher' });
+
+  await school.admin.call(api.approvePayrollRun, { id: run.id });
+
+  expect((await findPayslip(school, run.id)).name).toBe('TINA Teacher');
+});
+
 test('discarding a draft frees its month', async ({ school }) => {
   const { run, payslip } = await createDraft(school);
   await school.admin.call(updatePayslip, { id: payslip.id, leaveDaysUnpaid: 3 });

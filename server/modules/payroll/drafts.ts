@@ -1,4 +1,3 @@
-import { isDeepStrictEqual } from 'node:util';
 import { groupBy } from '@chalkline/domain/collections';
 import { daysInMonth, formatMonth } from '@chalkline/domain/dates';
 import {
@@ -13,6 +12,7 @@ import type { LeavePeriod } from '@chalkline/domain/payroll/leave';
 import type { PayrollRun } from '@chalkline/domain/payroll/runs';
 import type { SalaryStructure } from '@chalkline/domain/payroll/salaries';
 import type { Scoped } from '../../context';
+import { insertRows } from '../../db/batches';
 import { newId } from '../../db/db';
 import { conflict } from '../../http/errors';
 import { hasRole } from '../users/search';
@@ -56,34 +56,65 @@ function buildPayslip(month: string, { structure, unpaidLeave, corrections, manu
     ...corrections.map(toCorrectionLine),
     ...(manualEntries?.lines.filter(({ source }) => source === 'oneOff') ?? []),
   ];
-  const payInput = { month, basic, lines, leaveDaysUnpaid };
-  const dayCounts = { daysOutOfService, approvedLeaveDays, typedLeaveDays };
-  return { userId, name, staffNo, designation, ...dayCounts, ...payInput, ...calculatePay(payInput) };
+  const { gross, deductions, leaveDeduction, net } = calculatePay({ month, basic, lines, leaveDaysUnpaid });
+  return {
+    fields: {
+      userId,
+      name,
+      staffNo,
+      designation,
+      month,
+      basic,
+      daysOutOfService,
+      approvedLeaveDays,
+      typedLeaveDays,
+      leaveDaysUnpaid,
+      gross,
+      deductions,
+      leaveDeduction,
+      net,
+    },
+    lines,
+  };
 }
 
-/** Inserts `payslip`, or updates `stored` to match it. Returns false when nothing differs. */
-function writePayslip(
-  { db, institution }: Scoped,
-  runId: string,
-  payslip: ReturnType<typeof buildPayslip>,
-  stored?: StoredPayslip,
-): boolean {
-  if (stored && isDeepStrictEqual({ ...stored, ...payslip }, stored)) return false;
-  const { lines, ...fields } = payslip;
-  const id = stored?.id ?? newId();
-  if (stored) {
-    db.update('payslips', id, { ...fields, version: stored.version + 1 });
-    db.run('DELETE FROM payslipLines WHERE payslipId = ?', id);
-  } else {
-    db.insert('payslips', { ...fields, id, runId, institutionId: institution.id });
+type BuiltPayslip = ReturnType<typeof buildPayslip>;
+
+const matchesFields = <Fields extends object>(fields: Fields, stored?: Fields) =>
+  Object.keys(fields).every((key) => fields[key as keyof Fields] === stored?.[key as keyof Fields]);
+
+const matchesPayslip = ({ fields, lines }: BuiltPayslip, stored: StoredPayslip) =>
+  matchesFields(fields, stored) &&
+  lines.length === stored.lines.length &&
+  lines.every((line, position) => matchesFields(line, stored.lines[position]));
+
+type PayslipWrite = BuiltPayslip & { id: string; stored?: StoredPayslip };
+
+/** Inserts the new payslips, and updates those that have a `stored` one. */
+function writePayslips({ db, institution }: Scoped, runId: string, writes: PayslipWrite[]): void {
+  const newRows = [];
+  for (const { id, fields, stored } of writes) {
+    if (stored) {
+      db.update('payslips', id, { ...fields, version: stored.version + 1 });
+      db.run('DELETE FROM payslipLines WHERE payslipId = ?', id);
+    } else newRows.push({ id, runId, institutionId: institution.id, ...fields });
   }
-  for (const [position, { kind, source, name, amount, correctedMonth }] of lines.entries()) {
-    db.run(
-      'INSERT INTO payslipLines (payslipId, position, kind, source, name, amount, correctedMonth) VALUES (?, ?, ?, ?, ?, ?, ?)',
-      [id, position, kind, source, name, amount, correctedMonth],
-    );
-  }
-  return true;
+  insertRows(db, 'payslips', newRows);
+  insertRows(
+    db,
+    'payslipLines',
+    writes.flatMap(({ id: payslipId, lines }) =>
+      lines.map(({ kind, source, name, amount, correctedMonth }, position) => ({
+        payslipId,
+        position,
+        kind,
+        source,
+        name,
+        amount,
+        correctedMonth,
+      })),
+    ),
+  );
 }
 
 function updateRunTotals({ db }: Scoped, runId: string): void {
@@ -134,7 +165,7 @@ export function calculateDraft(
   const leaveByUserId = groupBy(unpaidLeave, ({ userId }) => userId);
   const correctionsByUserId = groupBy(corrections, ({ userId }) => userId);
   const unmatchedPayslips = new Map(payslips.map((payslip) => [payslip.userId, payslip]));
-  let hasChanges = false;
+  const writes: PayslipWrite[] = [];
 
   for (const structure of structures) {
     const { userId, active, leftOn } = structure;
@@ -149,11 +180,13 @@ export function calculateDraft(
       corrections: correctionsByUserId.get(userId) ?? [],
       manualEntries: target?.manualEntries ?? stored,
     });
-    if (writePayslip(ctx, draft.id, payslip, stored)) hasChanges = true;
+    if (!stored || !matchesPayslip(payslip, stored))
+      writes.push({ id: stored?.id ?? newId(), stored, ...payslip });
   }
 
+  writePayslips(ctx, draft.id, writes);
   for (const { id } of unmatchedPayslips.values()) ctx.db.run('DELETE FROM payslips WHERE id = ?', id);
-  if (hasChanges || unmatchedPayslips.size > 0) updateRunTotals(ctx, draft.id);
+  if (writes.length > 0 || unmatchedPayslips.size > 0) updateRunTotals(ctx, draft.id);
 }
 
 function listDrafts({ db, institution }: Scoped): Draft[] {

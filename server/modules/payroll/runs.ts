@@ -102,9 +102,9 @@ export function approveRun(ctx: Scoped, id: string, reviewedVersion?: number): P
   if (run.staffCount === 0) throw conflict('This draft has no payslips. Set a salary for your staff first.');
   // Account edits do not refresh drafts, so the final names are copied here.
   ctx.db.run(
-    `UPDATE payslips SET (name, staffNo, designation) =
-       (SELECT u.name, u.staffNo, u.designation FROM users u WHERE u.id = payslips.userId)
-     WHERE runId = ?`,
+    `UPDATE payslips AS p SET name = u.name, staffNo = u.staffNo, designation = u.designation
+     FROM users u WHERE p.runId = ? AND u.id = p.userId
+       AND (p.name COLLATE BINARY, p.staffNo COLLATE BINARY, p.designation) IS NOT (u.name, u.staffNo, u.designation)`,
     id,
   );
   saveChanges(ctx.db, 'payrollRuns', run, {
