@@ -17,16 +17,16 @@ const computeDigest = (result: unknown) => hash('sha1', JSON.stringify([result])
 export class StagingDb extends Db {
   private isStaging = true;
   private readonly recordedReads: { read: () => unknown; digest: string }[] = [];
-  private readonly queuedWrites: { sql: string; params: unknown[] }[] = [];
   private readonly stagingTables = new Map<string, StagingTable>();
-  /** Shares one string among the writes that build the same SQL. */
-  private readonly internedSql = new Map<string, string>();
+  private queuedWriteCount = 0;
 
   constructor(file: string) {
     super(file);
-    // Staged rows wait in a temporary file, which SQLite deletes, instead of in memory.
+    // Writes wait in a temporary file, which SQLite deletes, instead of in memory.
     this.connection.pragma('temp_store = FILE');
     this.connection.pragma('temp.cache_size = -1000');
+    this.connection.pragma('cache_size = -8000');
+    this.connection.exec('CREATE TEMP TABLE queuedWrites (sql, params)');
   }
 
   private recordRead<Result>(read: () => Result): Result {
@@ -59,8 +59,7 @@ export class StagingDb extends Db {
   override run(sql: string, ...params: unknown[]): number {
     if (!this.isStaging) return super.run(sql, ...params);
     this.queueStagedRows();
-    if (!this.internedSql.has(sql)) this.internedSql.set(sql, sql);
-    this.queuedWrites.push({ sql: this.internedSql.get(sql) ?? sql, params });
+    this.queueWrite(sql, params);
     return 0;
   }
 
@@ -94,25 +93,37 @@ export class StagingDb extends Db {
     return stagingTable;
   }
 
+  private queueWrite(sql: string, params: unknown[]): void {
+    super.run('INSERT INTO temp.queuedWrites VALUES (?, ?)', sql, JSON.stringify(params));
+    this.queuedWriteCount++;
+  }
+
   private queueStagedRows(): void {
     for (const stagingTable of this.stagingTables.values()) {
       const { copySql, rowCount, queuedRowCount } = stagingTable;
-      if (rowCount > queuedRowCount)
-        this.queuedWrites.push({ sql: copySql, params: [queuedRowCount, rowCount] });
+      if (rowCount > queuedRowCount) this.queueWrite(copySql, [queuedRowCount, rowCount]);
       stagingTable.queuedRowCount = rowCount;
     }
   }
 
   /**
    * In one transaction, runs the queued writes and then `finish`, which reads and writes directly.
-   * Returns false, and stores nothing, if any recorded read now has another result. Call once.
+   * Returns false, and stores nothing, if any recorded read now has another result. Call once, and
+   * checkpoint afterwards: an automatic checkpoint would delay the return, and so whoever waits for it.
    */
   commitIfCurrent(finish: () => void): boolean {
+    this.connection.pragma('wal_autocheckpoint = 0');
     this.queueStagedRows();
     this.isStaging = false;
     return this.transaction(() => {
       if (this.recordedReads.some(({ read, digest }) => computeDigest(read()) !== digest)) return false;
-      for (const { sql, params } of this.queuedWrites) this.run(sql, ...params);
+      for (let rowid = 1; rowid <= this.queuedWriteCount; rowid++) {
+        const write = this.get<{ sql: string; params: unknown[] }>(
+          'SELECT sql, params AS "params:json" FROM temp.queuedWrites WHERE rowid = ?',
+          rowid,
+        );
+        if (write) this.run(write.sql, ...write.params);
+      }
       finish();
       return true;
     });

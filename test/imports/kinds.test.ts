@@ -3,9 +3,13 @@ import { getMarkSheet, submitMarks } from '@chalkline/domain/exams/marks';
 import { listInvoices } from '@chalkline/domain/fees/invoices';
 import { createImport } from '@chalkline/domain/imports/imports';
 import { listBooks } from '@chalkline/domain/library/books';
+import { createHold, getHold } from '@chalkline/domain/library/holds';
+import { getPayrollRun } from '@chalkline/domain/payroll/runs';
 import { listSalaryStructures } from '@chalkline/domain/payroll/salaries';
 import { listUsers } from '@chalkline/domain/users';
 import { describe, expect } from 'vitest';
+import { addBookWithCopies, lendOnlyCopy } from '../library/fixtures';
+import { createDraft, setSalary } from '../payroll/fixtures';
 import { test } from '../support/apiTest';
 import type { School } from '../support/school';
 import { checkFile, commitAndWait, importFile } from './support';
@@ -42,6 +46,18 @@ describe('staff', () => {
     });
   });
 
+  test('imported salaries reach an open payroll draft', async ({ school }) => {
+    await setSalary(school);
+    const { run } = await createDraft(school);
+
+    await importFile(school.admin, 'staff', ['Name,Basic', 'Meera Nair,100', 'Tina Teacher,"40,000"']);
+
+    expect(await school.admin.call(getPayrollRun, { id: run.id })).toMatchObject({
+      staffCount: 2,
+      net: 43_100_00,
+    });
+  });
+
   test('a payroll clerk sets salaries but adds no account', async ({ school }) => {
     const clerk = await school.addStaff({ role: 'admin', duties: ['payroll'] });
 
@@ -61,6 +77,24 @@ describe('staff', () => {
 
 describe('books', () => {
   const searchBooks = async ({ admin }: School, q?: string) => (await admin.call(listBooks, { q })).items;
+
+  test('an imported copy goes to a waiting hold', async ({ school }) => {
+    const { book } = await lendOnlyCopy(school);
+    const { userId } = await school.enrolStudent();
+    const { id } = await school.admin.call(createHold, { bookId: book.id, userId });
+
+    await importFile(school.admin, 'books', ['Title,Barcode', 'Matilda,B2']);
+
+    expect((await school.admin.call(getHold, { id })).status).toBe('ready');
+  });
+
+  test('generated barcodes avoid those that are stored or in the file', async ({ school }) => {
+    await addBookWithCopies(school, ['LIB000001']);
+
+    await importFile(school.admin, 'books', ['Title,Barcode,Copies', 'Signals,,1', 'Waves,lib000002,']);
+
+    expect(await searchBooks(school, 'Signals')).toMatchObject([{ copies: [{ barcode: 'LIB000003' }] }]);
+  });
 
   test('an ISBN gets its leading zeros back', async ({ school }) => {
     await importFile(school.admin, 'books', ['title,isbn', 'Signals,306406152']);

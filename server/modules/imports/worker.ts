@@ -7,6 +7,7 @@ import { StagingDb } from '../../db/stagingDb';
 import { forbidden, Refusal } from '../../http/errors';
 import { institutionById } from '../institutions/records';
 import { userById } from '../users/records';
+import type { Plan } from './kinds/importer';
 import { parseUpload } from './parsing';
 import { publishPreviewRows, writePreviewRows } from './previewStore';
 import { createFailure, getImportPaths, type ImportResult, type StoredImport } from './records';
@@ -28,6 +29,7 @@ const progressShares = { parsingInCheck: 0.8, parsingInCommit: 0.45, staging: 0.
 
 /** After this many stale plans, the next is made with other writes paused, so that a commit always ends. */
 const maxStalePlanCount = 2;
+const largeImportRowCount = 5000;
 
 async function withContext<Connection extends Db, Result>(
   { stored, dataDirectory, now }: WorkerTask,
@@ -69,16 +71,32 @@ async function pauseOtherWrites(port: MessagePort): Promise<void> {
   await once(port, 'message');
 }
 
+/** V8 would keep a large import's garbage while SQLite fills its cache. `server/start.sh` exposes `gc`. */
+function collectGarbageAfter({ created, updated, unchanged, refused }: ImportResult): void {
+  if (created + updated + unchanged + refused >= largeImportRowCount) globalThis.gc?.();
+}
+
+/** Plans the import and writes its preview rows. The parsed rows are garbage once it returns. */
+async function planImport(
+  ctx: Member,
+  stored: StoredImport,
+  reportProgress: ProgressReporter,
+  beforePlanning?: () => Promise<void>,
+): Promise<{ result: ImportResult; plan?: Plan }> {
+  const { importer, rows, report, problem } = await parseUpload(ctx, stored, reportProgress);
+  if (problem) return { result: createFailure(problem.message, report, problem.row) };
+  await beforePlanning?.();
+  const plan = ctx.db.readSnapshot(() => importer.createPlan(rows));
+  writePreviewRows(getImportPaths(ctx, stored.id).preview, rows);
+  return { result: { ...summarizePlan(rows, plan, report), status: 'ready' }, plan };
+}
+
 async function checkImport(ctx: Member, { stored }: WorkerTask, reportProgress: ProgressReporter) {
-  const { importer, rows, report, problem } = await parseUpload(ctx, stored, (fraction) =>
+  const { result, plan } = await planImport(ctx, stored, (fraction) =>
     reportProgress(progressShares.parsingInCheck * fraction),
   );
-  if (problem) return createFailure(problem.message, report, problem.row);
-  const plan = ctx.db.readSnapshot(() => importer.createPlan(rows));
-  const previewFile = getImportPaths(ctx, stored.id).preview;
-  writePreviewRows(previewFile, rows);
-  publishPreviewRows(previewFile);
-  return { ...summarizePlan(rows, plan, report), status: 'ready' as const };
+  if (plan) publishPreviewRows(getImportPaths(ctx, stored.id).preview);
+  return result;
 }
 
 /** Plans again, because records may have changed since the preview. Undefined if the new plan went stale. */
@@ -90,30 +108,27 @@ async function tryCommit(
 ): Promise<ImportResult | undefined> {
   const { db } = ctx;
   const { parsingInCommit, staging } = progressShares;
-  const { importer, rows, report, problem } = await parseUpload(ctx, stored, (fraction) =>
-    reportProgress(parsingInCommit * fraction),
+  const { result, plan } = await planImport(
+    ctx,
+    stored,
+    (fraction) => reportProgress(parsingInCommit * fraction),
+    pausesWritesToPlan ? () => pauseOtherWrites(port) : undefined,
   );
-  if (problem) return createFailure(problem.message, report, problem.row);
-
-  if (pausesWritesToPlan) await pauseOtherWrites(port);
-  const plan = db.readSnapshot(() => {
-    const newPlan = importer.createPlan(rows);
-    newPlan.stageWrites?.((fraction) => reportProgress(parsingInCommit + staging * fraction));
-    return newPlan;
+  if (!plan) return result;
+  const doneResult = { ...result, status: 'done' as const };
+  collectGarbageAfter(result);
+  db.readSnapshot(() => {
+    plan.stageWrites?.((fraction) => reportProgress(parsingInCommit + staging * fraction));
+    db.update('imports', stored.id, doneResult);
   });
-  const result = { ...summarizePlan(rows, plan, report), status: 'done' as const };
-  db.update('imports', stored.id, result);
-  const previewFile = getImportPaths(ctx, stored.id).preview;
-  writePreviewRows(previewFile, rows);
+  collectGarbageAfter(result);
 
-  // An automatic checkpoint would run inside the commit call, while the other writes are still paused.
-  db.connection.pragma('wal_autocheckpoint = 0');
   if (!pausesWritesToPlan) await pauseOtherWrites(port);
   const isCommitted = db.commitIfCurrent(() => plan.finishWrites?.());
-  if (isCommitted) publishPreviewRows(previewFile);
+  if (isCommitted) publishPreviewRows(getImportPaths(ctx, stored.id).preview);
   port.postMessage('unlock' satisfies WorkerMessage);
   db.connection.pragma('wal_checkpoint(PASSIVE)');
-  return isCommitted ? result : undefined;
+  return isCommitted ? doneResult : undefined;
 }
 
 async function commitImport(task: WorkerTask, reportProgress: ProgressReporter): Promise<ImportResult> {

@@ -58,7 +58,7 @@ export function parseRow(
       assertReadable(cell);
       const value = parseCell(cell);
       if (value !== undefined)
-        values[fieldKey] = field.repeatable ? [values[fieldKey] ?? [], value].flat() : value;
+        values[fieldKey] = field.repeatable ? ([] as unknown[]).concat(values[fieldKey] ?? [], value) : value;
     } catch (error) {
       if (!(error instanceof Refusal)) throw error;
       errors.push(`${heading} “${formatCell(cell).slice(0, 40)}”: ${error.message}`);

@@ -1,9 +1,9 @@
 import { splitIntoBatches } from '../../../db/batches';
 import { insertBookRow, updateBookRow } from '../../library/books';
-import { generateBarcodes, insertCopy } from '../../library/copies';
+import { generateBarcodes, insertCopy, offerCopiesToHolds } from '../../library/copies';
 import { indexBooks } from '../../library/search';
 import type { CatalogueBook } from './bookCatalogue';
-import { indexBatchSize, type ImportContext } from './importer';
+import { indexBatchSize, type ImportContext, type PlanWriter } from './importer';
 
 interface BookChanges {
   /** The new and the changed books. */
@@ -14,7 +14,7 @@ interface BookChanges {
   findCopy(barcode: string): object | undefined;
 }
 
-export function stageBookWrites(
+function stageBookWrites(
   ctx: ImportContext,
   { books, labelledCopies, unlabelledCopies, findCopy }: BookChanges,
   reportProgress: (fraction: number) => void,
@@ -40,3 +40,17 @@ export function stageBookWrites(
   const barcodes = generateBarcodes(ctx, unlabelledCopies.length, isUsed);
   unlabelledCopies.forEach((book, index) => insertCopy(ctx, getBookId(book), barcodes[index] ?? ''));
 }
+
+export const createBookWriter = (ctx: ImportContext, changes: BookChanges): PlanWriter => ({
+  stageWrites: (reportProgress) => stageBookWrites(ctx, changes, reportProgress),
+  finishWrites() {
+    const booksWithNewCopies = new Set([
+      ...changes.labelledCopies.map(({ book }) => book),
+      ...changes.unlabelledCopies,
+    ]);
+    offerCopiesToHolds(
+      ctx,
+      [...booksWithNewCopies].flatMap(({ stored }) => stored?.id ?? []),
+    );
+  },
+});

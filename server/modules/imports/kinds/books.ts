@@ -2,11 +2,10 @@ import { importLimits } from '@chalkline/domain/imports/imports';
 import { maxCopiesPerBook } from '@chalkline/domain/library/rules';
 import { formatMoney } from '@chalkline/domain/money';
 import { counted, dotted } from '@chalkline/domain/words';
-import { offerCopiesToHolds } from '../../library/copies';
 import { createRowError } from '../fields/field';
 import { getBookKeys, loadCatalogue, type BookDetails, type CatalogueBook } from './bookCatalogue';
 import { importedBookFields, type BookValues } from './bookFields';
-import { stageBookWrites } from './bookWrites';
+import { createBookWriter } from './bookWrites';
 import {
   describeChange,
   planRows,
@@ -145,15 +144,7 @@ function createBookPlan(ctx: ImportContext, rows: ImportRow<BookValues>[]): Plan
       unlabelledCopies.length > 0 &&
         `Barcodes are made for ${counted(unlabelledCopies.length, 'copy', 'copies')}. Print their labels from the library.`,
     ].filter((note) => note !== false),
-    stageWrites: (reportProgress) =>
-      stageBookWrites(ctx, { books, labelledCopies, unlabelledCopies, findCopy }, reportProgress),
-    finishWrites() {
-      const copiedBooks = new Set([...labelledCopies.map(({ book }) => book), ...unlabelledCopies]);
-      offerCopiesToHolds(
-        ctx,
-        [...copiedBooks].flatMap(({ stored }) => stored?.id ?? []),
-      );
-    },
+    ...createBookWriter(ctx, { books, labelledCopies, unlabelledCopies, findCopy }),
   };
 }
 

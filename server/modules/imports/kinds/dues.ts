@@ -11,7 +11,14 @@ import { createAmountParser } from '../fields/amounts';
 import { createDateParser } from '../fields/dates';
 import { createRowError, type Fields } from '../fields/field';
 import { createTextParser } from '../fields/text';
-import { planRows, type ImportContext, type Importer, type ImportRow, type Plan } from './importer';
+import {
+  planRows,
+  type ImportContext,
+  type Importer,
+  type ImportRow,
+  type Plan,
+  type PlanWriter,
+} from './importer';
 import { createDuplicateCheck, createIdentifierLookup } from './matching';
 import { studentFields } from './studentFields';
 import { assertNameMatches } from './studentMatching';
@@ -69,6 +76,14 @@ const dueFields: Fields<DueValues> = {
   },
 };
 
+const createDueWriter = (ctx: ImportContext, invoices: OneOffInvoice[]): PlanWriter => ({
+  stageWrites: (reportProgress) =>
+    invoices.forEach((invoice, index) => {
+      insertOneOffInvoice(ctx, invoice);
+      reportProgress(index / invoices.length);
+    }),
+});
+
 function createDuePlan(ctx: ImportContext, rows: ImportRow<DueValues>[]): Plan {
   const students = ctx.db.all<Pick<Student, 'id' | 'name' | 'admissionNo'>>(
     'SELECT s.id, u.name, s.admissionNo FROM students s JOIN users u ON u.id = s.userId WHERE s.institutionId = ?',
@@ -120,11 +135,7 @@ function createDuePlan(ctx: ImportContext, rows: ImportRow<DueValues>[]): Plan {
   const total = formatMoney(sumField(invoices, 'amount'), ctx.institution);
   return {
     notes: invoices.length > 0 ? [`${counted(invoices.length, 'new invoice')}, for ${total} in all.`] : [],
-    stageWrites: (reportProgress) =>
-      invoices.forEach((invoice, index) => {
-        insertOneOffInvoice(ctx, invoice);
-        reportProgress(index / invoices.length);
-      }),
+    ...createDueWriter(ctx, invoices),
   };
 }
 

@@ -20,8 +20,12 @@ export interface ImportRow<Values = Record<string, unknown>> {
   label?: string;
 }
 
-export interface Plan {
+export interface Plan extends PlanWriter {
   notes: string[];
+}
+
+/** Made outside the planner's function, whose closure would keep every parsed row in memory. */
+export interface PlanWriter {
   /**
    * Queues writes on a `StagingDb` before the write lock is taken, so no read sees them and `run` returns 0.
    * `fraction` runs from 0 to 1.

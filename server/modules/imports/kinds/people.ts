@@ -1,21 +1,16 @@
 import { allows } from '@chalkline/domain/access';
-import { appendToGroup, groupBy } from '@chalkline/domain/collections';
+import { groupBy } from '@chalkline/domain/collections';
 import { createUser, updateUser, type User } from '@chalkline/domain/users';
-import { splitIntoBatches } from '../../../db/batches';
-import { saveChanges } from '../../../db/records';
 import { nameKey } from '../../../db/search';
-import { auditAccountChange, revokeReplacedContacts } from '../../users/accounts';
 import {
   assertMayShareContact,
   listContactHolders,
   type ContactHolder,
   type ContactKind,
 } from '../../users/contacts';
-import { userColumns } from '../../users/records';
-import { indexPeople, type SearchablePerson } from '../../users/search';
 import type { Fields } from '../fields/field';
 import { createTextParser } from '../fields/text';
-import { describeChange, indexBatchSize, type ImportContext, type ImportRow } from './importer';
+import { describeChange, type ImportContext, type ImportRow } from './importer';
 
 export const createNameParser = createTextParser(createUser.input.shape.name);
 
@@ -60,18 +55,18 @@ export type ContactPlanner = ReturnType<typeof createContactPlanner>;
  */
 export function createContactPlanner(ctx: ImportContext, fileContacts: Contacts[]) {
   const canManageAccounts = allows(updateUser.access, ctx.user);
-  const plannedHoldersByContact = new Map<string, ContactHolder[]>();
-  const storedHoldersByContact = new Map<string, ContactHolder[] | undefined>();
+  const noHolders: ContactHolder[] = [];
+  const holdersByContact = new Map<string, ContactHolder[]>();
   for (const kind of contactKinds) {
     const contacts = [...new Set(fileContacts.flatMap((entry) => entry[kind] ?? []))];
-    const holdersByContact = groupBy(listContactHolders(ctx, kind, contacts), ({ contact }) => contact);
-    for (const contact of contacts) storedHoldersByContact.set(contact, holdersByContact.get(contact));
+    const storedHolders = groupBy(listContactHolders(ctx, kind, contacts), ({ contact }) => contact);
+    for (const contact of contacts) holdersByContact.set(contact, storedHolders.get(contact) ?? noHolders);
   }
 
   function listHolders(contact: string): ContactHolder[] {
-    if (!storedHoldersByContact.has(contact))
-      throw new Error('fileContacts lacks a contact that a row uses.');
-    return [...(storedHoldersByContact.get(contact) ?? []), ...(plannedHoldersByContact.get(contact) ?? [])];
+    const holders = holdersByContact.get(contact);
+    if (!holders) throw new Error('fileContacts lacks a contact that a row uses.');
+    return holders;
   }
 
   /** Reserves all of `contacts` for the person, or throws and reserves none. */
@@ -83,9 +78,11 @@ export function createContactPlanner(ctx: ImportContext, fileContacts: Contacts[
     }
     for (const kind of contactKinds) {
       const contact = contacts[kind];
+      if (!contact) continue;
+      const holders = listHolders(contact);
       // One holder of a role stands for all of them, which keeps a widely shared address cheap.
-      if (contact && !plannedHoldersByContact.get(contact)?.some((other) => other.role === role))
-        appendToGroup(plannedHoldersByContact, contact, holder);
+      if (!holders.some((other) => other.role === role && other.institutionId === holder.institutionId))
+        holdersByContact.set(contact, holders.concat(holder));
     }
   }
 
@@ -130,32 +127,3 @@ export function createContactPlanner(ctx: ImportContext, fileContacts: Contacts[
 }
 
 export type AccountChanges = Contacts & { name?: string; staffNo?: string; designation?: string };
-
-/** Stores and audits changes that the plan has checked, and returns the Users as they will be. */
-export function storeAccountChanges(
-  ctx: ImportContext,
-  changesByUserId: Map<string, AccountChanges>,
-): User[] {
-  const users = ctx.db.all<User>(
-    `SELECT ${userColumns} FROM json_each(?) entry CROSS JOIN users u ON u.id = entry.value`,
-    JSON.stringify([...changesByUserId.keys()]),
-  );
-  const revisions = users.map((before) => {
-    const changes = changesByUserId.get(before.id) ?? {};
-    saveChanges(ctx.db, 'users', before, changes);
-    const after = { ...before, ...changes, version: before.version + 1 };
-    revokeReplacedContacts(ctx, before, after);
-    return { before, after };
-  });
-  // After all the updates, so that the audit rows are consecutive inserts.
-  for (const { before, after } of revisions) auditAccountChange(ctx, before, after);
-  return revisions.map(({ after }) => after);
-}
-
-export function indexPlannedPeople({ db, institution }: ImportContext, people: SearchablePerson[]): void {
-  for (const batch of splitIntoBatches(people, indexBatchSize))
-    indexPeople(
-      db,
-      batch.map((person) => ({ ...person, institutionId: institution.id })),
-    );
-}

@@ -1,14 +1,11 @@
 import { roleNames } from '@chalkline/domain/access';
 import { appendToGroup } from '@chalkline/domain/collections';
-import type { SalaryStructure } from '@chalkline/domain/payroll/salaries';
 import type { User } from '@chalkline/domain/users';
 import { dotted } from '@chalkline/domain/words';
 import { newId } from '../../../db/db';
 import { nameKey } from '../../../db/search';
-import { refreshDrafts } from '../../payroll/drafts';
 import { listSalaryStructures } from '../../payroll/records';
-import { storeSalaryTerms, type SalaryTerms } from '../../payroll/salaries';
-import { insertAccount, type NewAccount } from '../../users/accounts';
+import type { NewAccount } from '../../users/accounts';
 import { userColumns } from '../../users/records';
 import { hasRole } from '../../users/search';
 import { createRowError } from '../fields/field';
@@ -27,22 +24,10 @@ import {
   hasCommonWord,
   isNewText,
 } from './matching';
-import {
-  contactKinds,
-  createContactPlanner,
-  getFullName,
-  indexPlannedPeople,
-  storeAccountChanges,
-  type AccountChanges,
-} from './people';
+import { contactKinds, createContactPlanner, getFullName, type AccountChanges } from './people';
 import { staffFields, type StaffValues } from './staffFields';
 import { planSalary } from './staffSalaries';
-
-interface SalaryChange {
-  owner: Pick<SalaryStructure, 'userId' | 'name'>;
-  terms: SalaryTerms;
-  stored?: SalaryStructure;
-}
+import { createStaffWriter, type SalaryChange } from './staffWrites';
 
 function parseRole(role: string): 'faculty' | 'admin' | undefined {
   if (/^(admin|administrator|office)$/i.test(role)) return 'admin';
@@ -186,28 +171,7 @@ function createStaffPlan(ctx: ImportContext, rows: ImportRow<StaffValues>[]): Pl
       newAccounts.some(({ role }) => role === 'admin') &&
         'New administrators start with no duties. Choose those under People.',
     ].filter((note) => note !== false),
-    stageWrites(reportProgress) {
-      const changedUsers = storeAccountChanges(ctx, changesByUserId);
-      for (const account of newAccounts) insertAccount(ctx, account);
-      indexPlannedPeople(
-        ctx,
-        [...changedUsers, ...newAccounts].map(({ id, name, staffNo, phone }) => ({
-          id,
-          name,
-          number: staffNo,
-          phones: [phone],
-        })),
-      );
-      salaries.forEach(({ owner, terms, stored }, index) => {
-        storeSalaryTerms(ctx, owner, terms, stored);
-        reportProgress(index / salaries.length);
-      });
-    },
-    finishWrites: () =>
-      refreshDrafts(
-        ctx,
-        salaries.map(({ owner }) => owner.userId),
-      ),
+    ...createStaffWriter(ctx, { newAccounts, changesByUserId, salaries }),
   };
 }
 

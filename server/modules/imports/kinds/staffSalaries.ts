@@ -47,7 +47,7 @@ export function planSalary(
       changes.push(describeChange(title, before && formatDate(before), formatDate(after)));
   }
   function mergeLines(storedLines: SalaryLine[] = [], fileLines: SalaryLine[] = []): SalaryLine[] {
-    const lines = storedLines.map((line) => ({ ...line }));
+    let lines = storedLines.map((line) => ({ ...line }));
     const totalsLast = fileLines.toSorted(
       (first, second) => Number(isTotalHeading(first.name)) - Number(isTotalHeading(second.name)),
     );
@@ -58,7 +58,8 @@ export function planSalary(
       if (isSum || (!line && amount === 0)) continue;
       compareAmounts(name, line?.amount, amount);
       if (line) line.amount = amount;
-      else lines.push({ name, amount });
+      // `push` would reserve 17 slots in each of 100,000 arrays.
+      else lines = lines.concat({ name, amount });
     }
     if (lines.length > maxLineCount)
       throw createRowError(`A salary has at most ${maxLineCount} allowances and ${maxLineCount} deductions.`);

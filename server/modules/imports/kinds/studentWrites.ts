@@ -9,8 +9,9 @@ import { insertGuardianLink } from '../../students/guardians';
 import { placeStudents } from '../../students/membership';
 import { insertAccount } from '../../users/accounts';
 import type { SearchablePerson } from '../../users/search';
-import type { ImportContext } from './importer';
-import { indexPlannedPeople, storeAccountChanges, type AccountChanges, type Contacts } from './people';
+import type { ImportContext, PlanWriter } from './importer';
+import type { AccountChanges, Contacts } from './people';
+import { indexPlannedPeople, storeAccountChanges } from './peopleWrites';
 import type { GuardianPlan } from './studentGuardians';
 import type { StoredStudent } from './studentMatching';
 import type { PlannedSection } from './studentSections';
@@ -31,7 +32,7 @@ export interface StudentUpdate {
   move?: { from?: PlannedSection; to: PlannedSection };
 }
 
-export interface StudentChanges {
+interface StudentChanges {
   storedStudents: StoredStudent[];
   newSections: Set<PlannedSection>;
   newStudents: NewStudent[];
@@ -111,7 +112,7 @@ function listPeopleToIndex(changes: StudentChanges): SearchablePerson[] {
   ];
 }
 
-export function stageStudentWrites(
+function stageStudentWrites(
   ctx: ImportContext,
   changes: StudentChanges,
   reportProgress: (fraction: number) => void,
@@ -125,10 +126,7 @@ export function stageStudentWrites(
   reportProgress(1);
 }
 
-export function finishStudentWrites(
-  ctx: ImportContext,
-  { newStudents, newSections, updates }: StudentChanges,
-) {
+function finishStudentWrites(ctx: ImportContext, { newStudents, newSections, updates }: StudentChanges) {
   const from = today(ctx);
   placeStudents(
     ctx,
@@ -142,3 +140,8 @@ export function finishStudentWrites(
     [...joinedSections].filter((section) => !newSections.has(section)).map(({ id }) => id),
   );
 }
+
+export const createStudentWriter = (ctx: ImportContext, changes: StudentChanges): PlanWriter => ({
+  stageWrites: (reportProgress) => stageStudentWrites(ctx, changes, reportProgress),
+  finishWrites: () => finishStudentWrites(ctx, changes),
+});

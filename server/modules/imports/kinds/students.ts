@@ -23,12 +23,7 @@ import {
   type StoredStudent,
 } from './studentMatching';
 import { createSectionPlanner, describeNewSections, type PlannedSection } from './studentSections';
-import {
-  finishStudentWrites,
-  stageStudentWrites,
-  type NewStudent,
-  type StudentUpdate,
-} from './studentWrites';
+import { createStudentWriter, type NewStudent, type StudentUpdate } from './studentWrites';
 
 /** An export writes "Left" as the section of a student who has none. */
 const isMarkedLeft = ({ className, section }: StudentValues) =>
@@ -161,12 +156,10 @@ function createStudentPlan(ctx: ImportContext, rows: ImportRow<StudentValues>[])
     studentRows.push({ row, student: storedStudent ?? planNewStudent(row, name) });
   });
   const guardians = planGuardians(ctx, contactPlanner, studentRows);
-  const changes = { storedStudents, newSections, newStudents, updates, guardians };
 
   return {
     notes: listNotes(newStudents, [...newSections], guardians.newParents.size),
-    stageWrites: (reportProgress) => stageStudentWrites(ctx, changes, reportProgress),
-    finishWrites: () => finishStudentWrites(ctx, changes),
+    ...createStudentWriter(ctx, { storedStudents, newSections, newStudents, updates, guardians }),
   };
 }
 
