@@ -30,6 +30,7 @@ export function LessonRow({
     bellTime !== undefined && slot.day === weekday(today) && bellTime.start <= time && time < bellTime.end;
   const ended = bellTime !== undefined && bellTime.end <= time;
   const edgeTone = tone ?? (!ended && 'primary');
+  const details = getSlotDetails(slot, owner);
   const largeText = useLargeText();
   const actions = trailing ? <Row gap={6}>{trailing}</Row> : null;
   return (
@@ -48,7 +49,7 @@ export function LessonRow({
       <Stack grow gap={0}>
         <Text weight="semibold">{getSlotTitle(slot)}</Text>
         <Text variant="caption" muted>
-          {dotted(...getSlotDetails(slot, owner))}
+          {actions ? details.join('\n') : dotted(...details)}
         </Text>
         {largeText && actions}
       </Stack>
