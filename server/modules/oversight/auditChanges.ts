@@ -13,7 +13,8 @@ export interface RecordedChange {
 export const rosterActions = new Set(['attendance.corrected', 'attendance.deleted', 'marks.saved']);
 const summaryChangeCount = 3;
 
-const formatRosterValue = (value: unknown) => (value == null ? null : capitalised(String(value)));
+const formatRosterValue = (value: unknown) =>
+  typeof value === 'string' ? capitalised(value) : (value?.toString() ?? null);
 
 const listRecordedKeys = ({ before, after }: RecordedChange) =>
   [...new Set([...Object.keys(before ?? {}), ...Object.keys(after ?? {})])].filter(

@@ -24,7 +24,12 @@ function indexNextBatch({ db }: Core): number {
       if (rosterChanges.length > 0)
         db.insert('auditSummaries', { id, summary: summarizeChanges(rosterChanges) });
       // A mark sheet repeats each student's name for each component.
-      const studentWords = new Set(rosterChanges.flatMap(({ label }) => label.split(' ')));
+      const studentWords = new Set(
+        rosterChanges
+          .map(({ label }) => label)
+          .join(' ')
+          .split(' '),
+      );
       const { topic, title } = describeAction(action);
       db.run(
         'INSERT INTO auditSearch (rowid, words, topic) VALUES (CAST(? AS INTEGER), ?, ?)',
