@@ -1,7 +1,11 @@
 import { closeSync, fdatasyncSync, openSync } from 'node:fs';
 import Database from 'better-sqlite3';
 
-const flushIntervalBytes = 4 * 2 ** 20;
+const flushIntervalBytes = 2 ** 20;
+
+/** The progress callback of a backup cannot be async. */
+const sleepSync = (durationMs: number) =>
+  Atomics.wait(new Int32Array(new SharedArrayBuffer(4)), 0, 0, durationMs);
 
 /** Copies the database as it is at one instant, while another connection writes to it. */
 export async function copyDatabase(sourceFile: string, destinationFile: string): Promise<void> {
@@ -11,12 +15,16 @@ export async function copyDatabase(sourceFile: string, destinationFile: string):
     source.exec('BEGIN; SELECT count(*) FROM sqlite_schema');
     const pagesPerStep = flushIntervalBytes / Number(source.pragma('page_size', { simple: true }));
     const descriptor = openSync(destinationFile, 'wx', 0o600);
-    // One large flush at the end would stall the server's own commits on the same disk.
+    // The server's commits wait behind a flush on the same disk, so each is small and leaves as much idle time.
     const flushStep = () => {
+      const startMs = performance.now();
       fdatasyncSync(descriptor);
+      sleepSync(performance.now() - startMs);
       return pagesPerStep;
     };
     await source.backup(destinationFile, { progress: flushStep }).finally(() => closeSync(descriptor));
+    // The read transaction has held back checkpoints. Otherwise the server's next commit would catch up.
+    source.exec('COMMIT; PRAGMA wal_checkpoint(PASSIVE)');
   } finally {
     source.close();
   }
