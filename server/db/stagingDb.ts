@@ -25,7 +25,6 @@ export class StagingDb extends Db {
     // Writes wait in a temporary file, which SQLite deletes, instead of in memory.
     this.connection.pragma('temp_store = FILE');
     this.connection.pragma('temp.cache_size = -1000');
-    this.connection.pragma('cache_size = -8000');
     this.connection.exec('CREATE TEMP TABLE queuedWrites (sql, params)');
   }
 

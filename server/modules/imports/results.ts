@@ -1,5 +1,4 @@
 import type { ImportReport, PreviewRow, RowOutcome } from '@chalkline/domain/imports/imports';
-import { dotted } from '@chalkline/domain/words';
 import type { ImportRow, Plan } from './kinds/importer';
 import { emptyCounts, type ImportResult } from './records';
 
@@ -7,7 +6,7 @@ const maxProblemCount = 1000;
 
 function getOutcome({ errors, changes, isNew }: ImportRow): RowOutcome {
   if (errors.length > 0) return 'refused';
-  if (changes.length === 0) return 'unchanged';
+  if (!changes) return 'unchanged';
   return isNew ? 'created' : 'updated';
 }
 
@@ -20,7 +19,7 @@ export function toPreviewRow(row: ImportRow): PreviewRow {
     row: row.number,
     outcome,
     label: row.label ?? String(name ?? title ?? admissionNo ?? staffNo ?? ''),
-    detail: outcome === 'refused' ? '' : dotted(...row.changes),
+    detail: outcome === 'refused' ? '' : row.changes,
     problem: getProblem(row) || null,
   };
 }

@@ -38,6 +38,8 @@ async function withContext<Connection extends Db, Result>(
 ) {
   const db = new DbClass(dataPaths(dataDirectory).database);
   try {
+    // The allocator keeps what the cache took, and a larger one does not shorten a commit.
+    db.connection.pragma('cache_size = -8000');
     // An import sends nothing and signs nobody in, so its context has no senders, tokens or session.
     const core = { db: db as Db, clock: { now: () => now }, settings: { DATA_DIR: dataDirectory } } as Core;
     const { id, name, role, duties, active } = userById(core, stored.actorId);
@@ -71,7 +73,7 @@ async function pauseOtherWrites(port: MessagePort): Promise<void> {
   await once(port, 'message');
 }
 
-/** V8 would keep a large import's garbage while SQLite fills its cache. `server/start.sh` exposes `gc`. */
+/** V8 would keep a large import's garbage while the next phase allocates. `server/start.sh` exposes `gc`. */
 function collectGarbageAfter({ created, updated, unchanged, refused }: ImportResult): void {
   if (created + updated + unchanged + refused >= largeImportRowCount) globalThis.gc?.();
 }
@@ -143,8 +145,11 @@ async function commitImport(task: WorkerTask, reportProgress: ProgressReporter):
 export async function processImport(task: WorkerTask): Promise<ImportResult> {
   const reportProgress = createProgressReporter(task.port);
   try {
-    if (task.stored.status === 'importing') return await commitImport(task, reportProgress);
-    return await withContext(task, Db, (ctx) => checkImport(ctx, task, reportProgress));
+    const result = await (task.stored.status === 'importing'
+      ? commitImport(task, reportProgress)
+      : withContext(task, Db, (ctx) => checkImport(ctx, task, reportProgress)));
+    collectGarbageAfter(result);
+    return result;
   } catch (error) {
     if (error instanceof Refusal) return createFailure(error.message);
     throw error;

@@ -64,5 +64,5 @@ export function parseRow(
       errors.push(`${heading} “${formatCell(cell).slice(0, 40)}”: ${error.message}`);
     }
   }
-  return { number, values, errors, warnings: [], changes: [], isNew: false };
+  return { number, values, errors, warnings: [], changes: '', isNew: false };
 }

@@ -7,6 +7,7 @@ import { getBookKeys, loadCatalogue, type BookDetails, type CatalogueBook } from
 import { importedBookFields, type BookValues } from './bookFields';
 import { createBookWriter } from './bookWrites';
 import {
+  addChanges,
   describeChange,
   planRows,
   type ImportContext,
@@ -60,7 +61,8 @@ function createBookPlan(ctx: ImportContext, rows: ImportRow<BookValues>[]): Plan
       if (details[key] === undefined || decidedBooks[key].has(book)) continue;
       decidedBooks[key].add(book);
       if (!differences[key]) continue;
-      row.changes.push(
+      addChanges(
+        row,
         describeChange(importedBookFields[key].title, formatDetail(book[key]), formatDetail(details[key])),
       );
       Object.assign(book, { [key]: details[key] });
@@ -90,7 +92,7 @@ function createBookPlan(ctx: ImportContext, rows: ImportRow<BookValues>[]): Plan
     labelledCopies.push(...newBarcodes.map((barcode) => ({ book, barcode })));
     unlabelledCopies.push(...Array<CatalogueBook>(unlabelledCount).fill(book));
     if (addedCount > 0)
-      row.changes.push(dotted(counted(addedCount, 'new copy', 'new copies'), newBarcodes.join(', ')));
+      addChanges(row, dotted(counted(addedCount, 'new copy', 'new copies'), newBarcodes.join(', ')));
   }
 
   const booksByRow = new Map<ImportRow<BookValues>, CatalogueBook>();
@@ -118,7 +120,7 @@ function createBookPlan(ctx: ImportContext, rows: ImportRow<BookValues>[]): Plan
     if (!book.title) throw createRowError('A new book needs a title.');
     row.label = book.title;
     row.isNew = !matchedBook?.stored;
-    if (!matchedBook) row.changes.push(dotted(author, details.isbn) || 'New book');
+    if (!matchedBook) addChanges(row, dotted(author, details.isbn) || 'New book');
     planCopies(row, book);
     planDetails(row, book, details, keys.isbnKey);
     booksByRow.set(row, book);

@@ -12,6 +12,7 @@ import { createDateParser } from '../fields/dates';
 import { createRowError, type Fields } from '../fields/field';
 import { createTextParser } from '../fields/text';
 import {
+  addChanges,
   planRows,
   type ImportContext,
   type Importer,
@@ -129,7 +130,7 @@ function createDuePlan(ctx: ImportContext, rows: ImportRow<DueValues>[]): Plan {
       sourceKey,
     });
     row.isNew = true;
-    row.changes.push(`${description}: ${describeInvoice(amount, dueDate ?? currentDate)}`);
+    addChanges(row, `${description}: ${describeInvoice(amount, dueDate ?? currentDate)}`);
   });
 
   const total = formatMoney(sumField(invoices, 'amount'), ctx.institution);

@@ -1,4 +1,5 @@
 import type { SheetValue } from '@chalkline/domain/exports/workbook';
+import { dotted } from '@chalkline/domain/words';
 import type { Actor, Scoped } from '../../../context';
 import { Refusal } from '../../../http/errors';
 import type { Fields } from '../fields/field';
@@ -14,7 +15,7 @@ export interface ImportRow<Values = Record<string, unknown>> {
   /** Problems that do not refuse the row. */
   warnings: string[];
   /** What the row stores, in the user's words. Empty for an unchanged row. */
-  changes: string[];
+  changes: string;
   isNew: boolean;
   /** The name of the row's record. */
   label?: string;
@@ -65,6 +66,11 @@ export function planRows<Values>(rows: ImportRow<Values>[], planRow: (row: Impor
     const error = row.errors.length === 0 && catchRefusal(() => planRow(row));
     if (error) row.errors.push(error);
   }
+}
+
+/** One joined string takes a third of the memory of an array of descriptions. */
+export function addChanges(row: ImportRow<unknown>, ...descriptions: string[]): void {
+  row.changes = dotted(row.changes, ...descriptions);
 }
 
 export const describeChange = (title: string, before: string | null | undefined, after: string) =>

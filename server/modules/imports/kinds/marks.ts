@@ -16,6 +16,7 @@ import { createRowError, isPlaceholder, type Field, type Fields } from '../field
 import { readText } from '../fields/text';
 import { toAsciiDigits } from '../reading/cells';
 import {
+  addChanges,
   describeChange,
   planRows,
   type ImportContext,
@@ -94,7 +95,8 @@ function createMarkPlan(ctx: ImportContext, exam: Exam, rows: ImportRow<MarkValu
       const score = columns[index]?.scores[student.id];
       if (!mark || mark.score === score) return;
       marks.push({ ...mark, studentId: student.id, component: name });
-      row.changes.push(
+      addChanges(
+        row,
         describeChange(name, formatMarkText({ score, absent: score === null }), formatMarkText(mark)),
       );
     });

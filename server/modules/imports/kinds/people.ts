@@ -10,7 +10,7 @@ import {
 } from '../../users/contacts';
 import type { Fields } from '../fields/field';
 import { createTextParser } from '../fields/text';
-import { describeChange, type ImportContext, type ImportRow } from './importer';
+import { addChanges, describeChange, type ImportContext, type ImportRow } from './importer';
 
 export const createNameParser = createTextParser(createUser.input.shape.name);
 
@@ -119,7 +119,7 @@ export function createContactPlanner(ctx: ImportContext, fileContacts: Contacts[
       }
     }
     reserveContacts(person, changes);
-    row.changes.push(...descriptions);
+    addChanges(row, ...descriptions);
     return changes;
   }
 

@@ -10,6 +10,7 @@ import { userColumns } from '../../users/records';
 import { hasRole } from '../../users/search';
 import { createRowError } from '../fields/field';
 import {
+  addChanges,
   describeChange,
   planRows,
   type ImportContext,
@@ -112,7 +113,7 @@ function createStaffPlan(ctx: ImportContext, rows: ImportRow<StaffValues>[]): Pl
       designation,
       duties: [],
     };
-    row.changes.push(dotted(staffNo, roleNames[account.role], designation, phone, email));
+    addChanges(row, dotted(staffNo, roleNames[account.role], designation, phone, email));
     const terms = planSalary(ctx, row, undefined);
     reserveContacts(account, account);
     row.isNew = true;
@@ -134,7 +135,7 @@ function createStaffPlan(ctx: ImportContext, rows: ImportRow<StaffValues>[]): Pl
       if (!isNewText(value, user[key]) || (key === 'staffNo' && user.staffNo)) continue;
       if (canManageAccounts) {
         changes[key] = value;
-        row.changes.push(describeChange(title, user[key], value));
+        addChanges(row, describeChange(title, user[key], value));
       } else
         row.warnings.push(
           `${title} is not changed: only an administrator with full access changes accounts.`,

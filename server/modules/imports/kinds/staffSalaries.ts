@@ -4,7 +4,7 @@ import { formatMoney } from '@chalkline/domain/money';
 import { maxLineCount, type SalaryLine } from '@chalkline/domain/payroll/salaries';
 import type { SalaryTerms } from '../../payroll/salaries';
 import { createRowError } from '../fields/field';
-import { describeChange, type ImportContext, type ImportRow } from './importer';
+import { addChanges, describeChange, type ImportContext, type ImportRow } from './importer';
 import { isNewText } from './matching';
 import type { StaffValues } from './staffFields';
 
@@ -71,6 +71,6 @@ export function planSalary(
   const deductions = mergeLines(stored?.deductions, values.deductions);
   compareDates('Joined', stored?.joinedOn, joinedOn);
   compareDates('Left', stored?.leftOn, leftOn);
-  row.changes.push(...changes);
+  addChanges(row, ...changes);
   return changes.length > 0 ? { basic, allowances, deductions, joinedOn, leftOn } : undefined;
 }

@@ -3,7 +3,7 @@ import type { Student } from '@chalkline/domain/students';
 import type { User } from '@chalkline/domain/users';
 import { newId } from '../../../db/db';
 import { userColumns } from '../../users/records';
-import { catchRefusal, describeChange, type ImportContext, type ImportRow } from './importer';
+import { addChanges, catchRefusal, describeChange, type ImportContext, type ImportRow } from './importer';
 import { getPersonKey } from './matching';
 import type { ContactPlanner, Contacts } from './people';
 import type { StudentValues } from './studentFields';
@@ -116,7 +116,7 @@ export function planGuardians(ctx: ImportContext, contactPlanner: ContactPlanner
     const named = group.find(({ name }) => name);
     if (named?.name && getPersonKey(named.name) !== getPersonKey(parent.name)) {
       if (contactPlanner.canManageAccounts) {
-        named.row.changes.push(describeChange('Guardian', parent.name, named.name));
+        addChanges(named.row, describeChange('Guardian', parent.name, named.name));
         changeParent(parent, { name: named.name });
       } else
         named.row.warnings.push(
@@ -175,7 +175,7 @@ export function planGuardians(ctx: ImportContext, contactPlanner: ContactPlanner
 
     const parent = owner ?? createParent(entry);
     links.push({ student, parent });
-    row.changes.push(`Guardian: ${parent.name}, ${phone}`);
+    addChanges(row, `Guardian: ${parent.name}, ${phone}`);
     planDetails(parent);
   }
 

@@ -49,7 +49,8 @@ function couldBeOneStudent(first: StudentValues, second: StudentValues): boolean
 /** Returns a function that refuses an unnumbered row when a numbered or earlier row could be the same student. */
 export function createNamesakeCheck(rows: ImportRow<StudentValues>[]) {
   const getNameKey = ({ values }: ImportRow<StudentValues>) => nameKey(getFullName(values) ?? '');
-  const rowsByName = groupBy(rows, getNameKey);
+  const hasUnnumberedRow = rows.some(({ values }) => !values.admissionNo);
+  const rowsByName = groupBy(hasUnnumberedRow ? rows : [], getNameKey);
   rowsByName.delete('');
 
   return (row: ImportRow<StudentValues>): void => {

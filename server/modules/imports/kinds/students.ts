@@ -5,6 +5,7 @@ import { nameKey } from '../../../db/search';
 import { today } from '../../../time';
 import { createRowError } from '../fields/field';
 import {
+  addChanges,
   describeChange,
   planRows,
   type ImportContext,
@@ -98,7 +99,8 @@ function createStudentPlan(ctx: ImportContext, rows: ImportRow<StudentValues>[])
     if (section) planSection(section);
     newStudents.push(student);
     row.isNew = true;
-    row.changes.push(
+    addChanges(
+      row,
       dotted(
         admissionNo && `No. ${admissionNo}`,
         section?.label ?? 'Left',
@@ -111,7 +113,7 @@ function createStudentPlan(ctx: ImportContext, rows: ImportRow<StudentValues>[])
   }
 
   function planUpdate(row: ImportRow<StudentValues>, name: string | undefined, student: StoredStudent): void {
-    const { values, changes } = row;
+    const { values } = row;
     assertUniqueStudent(student.id, row.number);
     const current = sectionsById.get(student.sectionId);
     const section = !current || isMarkedLeft(values) ? current : resolveSection(values, current);
@@ -129,17 +131,17 @@ function createStudentPlan(ctx: ImportContext, rows: ImportRow<StudentValues>[])
     if (section && section !== current) {
       planSection(section);
       update.move = { from: current, to: section };
-      changes.push(describeChange('Section', current?.label ?? 'Left', section.label));
+      addChanges(row, describeChange('Section', current?.label ?? 'Left', section.label));
     }
     if (isNewText(name, student.name)) {
       update.accountChanges.name = name;
-      changes.push(describeChange('Name', student.name, name));
+      addChanges(row, describeChange('Name', student.name, name));
     }
     if (values.dob && values.dob !== student.dob) {
       update.dob = values.dob;
-      changes.push(describeChange('Born', student.dob && formatDate(student.dob), formatDate(values.dob)));
+      addChanges(row, describeChange('Born', student.dob && formatDate(student.dob), formatDate(values.dob)));
     }
-    if (changes.length > 0) updates.push(update);
+    if (row.changes) updates.push(update);
   }
 
   planRows(rows, (row) => {
