@@ -62,10 +62,7 @@ export class StagingDb extends Db {
     return 0;
   }
 
-  /**
-   * While staging, consecutive inserts become one statement for each table. Tables are written in the
-   * order of their first insert, so a table that another refers to must have its first insert earlier.
-   */
+  /** While staging, consecutive inserts become one statement for each table, in the order of first use. */
   override insert(table: string, row: object): void {
     if (!this.isStaging) return super.insert(table, row);
     const stagingTable = this.stagingTables.get(table) ?? this.createStagingTable(table);
@@ -116,6 +113,8 @@ export class StagingDb extends Db {
     this.isStaging = false;
     return this.transaction(() => {
       if (this.recordedReads.some(({ read, digest }) => computeDigest(read()) !== digest)) return false;
+      // Rows are copied a table at a time, so a row may precede the row that it refers to.
+      this.connection.pragma('defer_foreign_keys = ON');
       for (let rowid = 1; rowid <= this.queuedWriteCount; rowid++) {
         const write = this.get<{ sql: string; params: unknown[] }>(
           'SELECT sql, params AS "params:json" FROM temp.queuedWrites WHERE rowid = ?',

@@ -46,6 +46,14 @@ describe('staff', () => {
     });
   });
 
+  test('a changed salary and a first salary are imported from one file', async ({ school }) => {
+    await setSalary(school);
+
+    await importFile(school.admin, 'staff', ['Name,Basic,HRA', 'Tina Teacher,100,10', 'Meera Nair,200,20']);
+
+    expect(await getSalary(school)).toMatchObject({ basic: 200_00, allowances: [{ amount: 20_00 }] });
+  });
+
   test('imported salaries reach an open payroll draft', async ({ school }) => {
     await setSalary(school);
     const { run } = await createDraft(school);

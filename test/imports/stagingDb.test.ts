@@ -10,6 +10,7 @@ const test = baseTest.extend<{ connections: { db: Db; stagingDb: StagingDb } }>(
     const directory = mkdtempSync(path.join(tmpdir(), 'chalkline-staging-'));
     const db = new Db(path.join(directory, 'test.db'));
     db.run(`CREATE TABLE pets (id INTEGER PRIMARY KEY, name TEXT UNIQUE, kind TEXT NOT NULL DEFAULT 'cat')`);
+    db.run('CREATE TABLE collars (petId INTEGER REFERENCES pets (id))');
     const stagingDb = new StagingDb(path.join(directory, 'test.db'));
     await provide({ db, stagingDb });
     for (const connection of [stagingDb, db]) connection.close();
@@ -40,6 +41,25 @@ test('a statement runs between the inserts around it', ({ connections: { db, sta
   stagingDb.commitIfCurrent(doNothing);
 
   expect(listNames(db)).toEqual(['TOM', 'Rex']);
+});
+
+test('a staged row may refer to a table that is first used later', ({ connections: { db, stagingDb } }) => {
+  db.insert('pets', { id: 1, name: 'Tom' });
+  stagingDb.insert('collars', { petId: 1 });
+  stagingDb.insert('pets', { id: 2, name: 'Rex' });
+  stagingDb.insert('collars', { petId: 2 });
+
+  stagingDb.commitIfCurrent(doNothing);
+
+  expect(db.column('SELECT petId FROM collars')).toEqual([1, 2]);
+});
+
+test('a staged row that refers to no row stores nothing', ({ connections: { db, stagingDb } }) => {
+  stagingDb.insert('pets', { id: 1, name: 'Tom' });
+  stagingDb.insert('collars', { petId: 2 });
+
+  expect(() => stagingDb.commitIfCurrent(doNothing)).toThrow('FOREIGN KEY');
+  expect(listNames(db)).toEqual([]);
 });
 
 test('a write that changes no recorded read does not stop the commit', ({
