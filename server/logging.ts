@@ -8,7 +8,9 @@ type LoggedError = { type: string; message: string; stack: string; code?: string
 
 /** Any other error's message and properties are dropped, since they can quote a password, mark or amount. */
 export function serializeError(error: unknown): LoggedError {
-  if (!(error instanceof Error)) return { type: typeof error, message: '', stack: '' };
+  // A SqliteError that a worker thread throws arrives as a plain object with only its `code`.
+  if (!(error instanceof Error))
+    return { type: typeof error, code: (error as Partial<LoggedError> | null)?.code, message: '', stack: '' };
   const { code, syscall, message, stack = '', cause } = error as NodeJS.ErrnoException;
   const type = error.constructor.name;
   const frames = stack.replace(`: ${message}`, '').match(/^ {4}at .+$/gm) ?? [];

@@ -20,6 +20,12 @@ test.for([
   expect(JSON.stringify(serializeError(error))).not.toContain('739146');
 });
 
+test('a database error from a worker thread is logged with its code', ({ server }) => {
+  const error = captureError(() => server.db.insert('trusts', { id: 'trust', name: null }));
+
+  expect(serializeError(structuredClone(error)).code).toBe('SQLITE_CONSTRAINT_NOTNULL');
+});
+
 test('a database error is logged with its constraint and location', ({ server }) => {
   const error = captureError(() => server.db.insert('trusts', { id: 'trust', name: null }));
 
