@@ -114,15 +114,18 @@ async function tryCommit(
     ctx,
     stored,
     (fraction) => reportProgress(parsingInCommit * fraction),
-    pausesWritesToPlan ? () => pauseOtherWrites(port) : undefined,
+    async () => {
+      if (pausesWritesToPlan) await pauseOtherWrites(port);
+      // Planning and staging read one snapshot, so that staging cannot refuse what the plan allowed.
+      db.connection.exec('BEGIN DEFERRED');
+    },
   );
   if (!plan) return result;
   const doneResult = { ...result, status: 'done' as const };
   collectGarbageAfter(result);
-  db.readSnapshot(() => {
-    plan.stageWrites?.((fraction) => reportProgress(parsingInCommit + staging * fraction));
-    db.update('imports', stored.id, doneResult);
-  });
+  plan.stageWrites?.((fraction) => reportProgress(parsingInCommit + staging * fraction));
+  db.update('imports', stored.id, doneResult);
+  db.connection.exec('COMMIT');
   collectGarbageAfter(result);
 
   if (!pausesWritesToPlan) await pauseOtherWrites(port);
