@@ -1,7 +1,8 @@
+import { mergeSearchIndexes } from '../db/mergeSearchIndexes';
 import { forgetOldRepeats } from '../http/repeats';
 import { forgetExpiredSecrets } from '../modules/auth/expiry';
 import { removeLooseFiles } from '../modules/files/store';
-import { minutes } from '../time';
+import { days, minutes } from '../time';
 import type { Job } from './timer';
 
 export const housekeepingJobs: Job[] = [
@@ -9,4 +10,5 @@ export const housekeepingJobs: Job[] = [
   { name: 'forget expired secrets', everyMs: minutes(10), run: forgetExpiredSecrets },
   { name: 'forget old repeat keys', everyMs: minutes(10), run: forgetOldRepeats },
   { name: 'remove loose files', everyMs: minutes(60), run: removeLooseFiles },
+  { name: 'merge the search indexes', everyMs: days(1), run: ({ db }) => mergeSearchIndexes(db) },
 ];
