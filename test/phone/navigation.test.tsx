@@ -191,8 +191,8 @@ describe('native inputs', () => {
     await pickValue('staff');
     if (isIos) await pressButton('Done');
 
-    expect(await screen.findByLabelText('All staff')).toBeOnTheScreen();
-    expect(screen.queryAllByLabelText('Everyone').length).toBe(0);
+    expect(await screen.findByLabelText('Remove All staff')).toBeOnTheScreen();
+    expect(screen.queryAllByLabelText('Remove Everyone').length).toBe(0);
   });
 
   test('the Absent button fills the focused mark, because a number pad has no A', async () => {
