@@ -13,11 +13,14 @@ import { LockedMarkCell, MarkCell, maxFontScale } from './MarkCell';
 import { computeSheetTotal } from './totals';
 import { useGridViewport } from './useGridViewport';
 
-function useGridMetrics(componentCount: number) {
+function useGridMetrics(sheet: MarkSheet) {
+  const componentCount = sheet.components.length;
   const { width, fontScale } = useWindowDimensions();
   const wide = useWide();
   const scale = Math.min(Math.max(fontScale, 1), maxFontScale);
-  const columnWidth = Math.round((wide ? 116 : 96) * scale);
+  // An input needs room for its error message.
+  const phoneColumnWidth = acceptsMarks(sheet) ? 96 : 77;
+  const columnWidth = Math.round((wide ? 116 : phoneColumnWidth) * scale);
   const nameWidth = wide ? 260 : Math.max(128, width - componentCount * columnWidth - 10);
   const visibleColumnCount = Math.ceil((width - nameWidth) / columnWidth);
   return { rowHeight: Math.round(56 * scale), columnWidth, nameWidth, visibleColumnCount };
@@ -123,7 +126,7 @@ export function MarkGrid({ sheet, cellFocus, summary }: MarkGridProps) {
   const { students, components } = sheet;
   const styles = useStyles();
   const wide = useWide();
-  const { rowHeight, columnWidth, nameWidth, visibleColumnCount } = useGridMetrics(components.length);
+  const { rowHeight, columnWidth, nameWidth, visibleColumnCount } = useGridMetrics(sheet);
   const { rowScrollerRef, columnScrollerRef, headerScrollerRef, ...viewport } = useGridViewport(
     { rowCount: students.length, columnCount: components.length, rowHeight, columnWidth },
     cellFocus,
