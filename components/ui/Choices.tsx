@@ -1,10 +1,11 @@
 import { useRef } from 'react';
-import { Dimensions, ScrollView, Switch, type LayoutChangeEvent } from 'react-native';
+import { Dimensions, Switch, type LayoutChangeEvent, type ScrollView } from 'react-native';
 import { gutter, narrowWidth, onGradient, palettes, radius, touchSize, type Colors } from '@/constants/theme';
-import { themedStyles, useColors, useWide } from '@/contexts/appearance';
+import { themedStyles, useColors } from '@/contexts/appearance';
 import { IconButton } from './Button';
 import { Icon } from './Icon';
 import { Row, Stack } from './Layout';
+import { ScrollingRow } from './ScrollingRow';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
@@ -67,8 +68,6 @@ export function Chips<Value>({
   inverse,
   onChange,
 }: ChoiceProps<Value> & Pick<ChipProps, 'inverse'>) {
-  const styles = useStyles();
-  const wide = useWide();
   const scrollViewRef = useRef<ScrollView>(null);
   const pressedRef = useRef(false);
 
@@ -84,8 +83,8 @@ export function Chips<Value>({
     if (overflow > 0) scrollViewRef.current?.scrollTo({ x: overflow + gutter, animated: false });
   }
 
-  const chips = (
-    <Row role="radiogroup" aria-label={label} wrap={wide}>
+  return (
+    <ScrollingRow role="radiogroup" aria-label={label} scrollViewRef={scrollViewRef}>
       {options.map((option, index) => (
         <Chip
           key={String(option.value)}
@@ -97,20 +96,7 @@ export function Chips<Value>({
           onLayout={index > 0 && option.value === value ? scrollChipIntoView : undefined}
         />
       ))}
-    </Row>
-  );
-  if (wide) return chips;
-  return (
-    <ScrollView
-      ref={scrollViewRef}
-      horizontal
-      showsHorizontalScrollIndicator={false}
-      keyboardShouldPersistTaps="handled"
-      style={styles.chipScroller}
-      contentContainerStyle={styles.chipScrollerContent}
-    >
-      {chips}
-    </ScrollView>
+    </ScrollingRow>
   );
 }
 
@@ -205,9 +191,6 @@ const thumbColors = { thumbColor: onGradient, activeThumbColor: onGradient };
 const maxControlWidth = narrowWidth - 2 * gutter;
 
 const useStyles = themedStyles((colors) => ({
-  // Extends under the parent's gutter, so that chips scroll off the edge instead of being cut short of it.
-  chipScroller: { flexGrow: 0, flexShrink: 0, marginHorizontal: -gutter },
-  chipScrollerContent: { paddingHorizontal: gutter },
   chip: {
     flexDirection: 'row',
     alignItems: 'center',
