@@ -5,6 +5,7 @@ import { test } from './feeBrowserTest';
 import { createDebtor } from './support';
 
 test('the office can resolve a pending payment only after its checkout expires', async ({
+  gateway,
   server,
   school,
   signInAs,
@@ -14,7 +15,10 @@ test('the office can resolve a pending payment only after its checkout expires',
   await expect(getVisibleText(page, 'Waiting for the bank')).toBeVisible();
   await expect(getButton(page, 'Mark as resolved')).toBeHidden();
 
+  // A gateway that answers would let the re-check job fail the expired payment.
+  gateway.setAvailable(false);
   server.clock.advanceBy(checkoutDurationMs + 2 * 60_000);
+  await server.timer.runAll();
   await page.reload();
 
   await expect(getButton(page, 'Mark as resolved')).toBeVisible();
