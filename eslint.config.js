@@ -14,7 +14,7 @@ const appImports = { group: ['@/*'], message: 'The server and domain/ must not i
 const restrictImports = (...patterns) => ({ 'no-restricted-imports': ['error', { patterns }] });
 
 module.exports = defineConfig([
-  globalIgnores(['.build', 'dist', '**/.expo', 'android', 'ios']),
+  globalIgnores(['.build', 'dist', '**/.expo', 'android', 'ios', '**/*.bundle.mjs']),
   expoConfig,
   {
     files: ['**/*.{ts,tsx,mts}'],

@@ -6,14 +6,19 @@ import { createNightlyBackupJob } from './backups/nightly';
 import { openDataWithBackup } from './backups/upgrade';
 import { runCommand } from './cli/command';
 import { createTimer } from './jobs/timer';
+import { serverDirectory } from './serverDirectory';
 import { createShutdownSignal, drainAndClose } from './shutdown';
+
+/** Holds the pages that a large trust's everyday requests read. */
+const pageCacheKilobytes = 64_000;
 
 // A log file on a full disk must not stop the server.
 process.stdout.on('error', () => undefined);
 
 await runCommand(async (settings) => {
   const db = await openDataWithBackup(settings);
-  const webRoot = settings.WEB_DIR ?? fileURLToPath(new URL('../dist', import.meta.url));
+  db.connection.pragma(`cache_size = -${pageCacheKilobytes}`);
+  const webRoot = settings.WEB_DIR ?? fileURLToPath(new URL('../dist', serverDirectory));
   const { app, core } = await buildServer({ db, clock: Date, settings, ...adaptersFor(settings) }, webRoot);
   const shutdownSignal = createShutdownSignal();
   const shutdownRequested = once(shutdownSignal, 'abort');

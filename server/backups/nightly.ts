@@ -10,7 +10,7 @@ import type { RotationOptions } from './rotation';
 
 const backupHour = 2;
 
-const pool = createWorkerPool(new URL('./rotation.ts', import.meta.url));
+const pool = createWorkerPool('backups/rotation.ts');
 
 /** The date of the last backup that was due at or before `epochMs`. */
 const getBackupDate = (core: Core, epochMs: number) =>

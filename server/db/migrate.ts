@@ -1,7 +1,8 @@
 import { readdirSync, readFileSync } from 'node:fs';
+import { serverDirectory } from '../serverDirectory';
 import type { Db } from './db';
 
-const migrationsDirectory = new URL('./migrations/', import.meta.url);
+const migrationsDirectory = new URL('db/migrations/', serverDirectory);
 
 /** Throws when the database has a migration that this release does not know. */
 export function getMigrationState(db: Db): { applied: string[]; pending: string[] } {

@@ -1,6 +1,7 @@
 import { fileURLToPath } from 'node:url';
 import type { ResourceLimits } from 'node:worker_threads';
 import { Piscina } from 'piscina';
+import { serverDirectory } from '../serverDirectory';
 
 interface WorkerCall {
   /** The name of a function that the pool's module exports. */
@@ -9,14 +10,14 @@ interface WorkerCall {
   task: unknown;
 }
 
-/** One thread, started on demand, that runs the exports of the TypeScript module at `moduleUrl`. */
+/** One thread, started on demand, that runs the exports of the TypeScript module at `server/<modulePath>`. */
 export const createWorkerPool = (
-  moduleUrl: URL,
+  modulePath: string,
   options: { idleTimeout?: number; resourceLimits?: ResourceLimits } = {},
 ) =>
   new Piscina<WorkerCall, unknown>({
-    filename: new URL('./workerEntry.js', import.meta.url).href,
-    workerData: { modulePath: fileURLToPath(moduleUrl) },
+    filename: new URL('jobs/workerEntry.js', serverDirectory).href,
+    workerData: { modulePath: fileURLToPath(new URL(modulePath, serverDirectory)) },
     execArgv: [],
     minThreads: 0,
     maxThreads: 1,

@@ -13,7 +13,7 @@ type TaskName = 'processImport' | 'exportRefusedRows';
 const taskTimeoutMs = minutes(5);
 
 // One thread, started on demand, bounds the memory that reading files can take.
-const pool = createWorkerPool(new URL('./worker.ts', import.meta.url), {
+const pool = createWorkerPool('modules/imports/worker.ts', {
   idleTimeout: minutes(2),
   resourceLimits: { maxOldGenerationSizeMb: 256 },
 });
