@@ -1,6 +1,8 @@
 import { createHmac, timingSafeEqual } from 'node:crypto';
+import { request } from 'undici';
 import { z } from 'zod';
 import type { Settings } from '../settings';
+import { defaultHeaders } from './defaultHeaders';
 
 interface CheckoutRequest {
   orderId: string;
@@ -67,15 +69,19 @@ export function httpGateway(settings: Settings): PaymentGateway | undefined {
   if (!GATEWAY_URL || !GATEWAY_API_KEY || !GATEWAY_WEBHOOK_SECRET) return undefined;
 
   const sendRequest = async (path: string, body?: object): Promise<unknown> => {
-    const response = await fetch(GATEWAY_URL + path, {
+    const response = await request(GATEWAY_URL + path, {
       method: body ? 'POST' : 'GET',
-      headers: { 'api-key': GATEWAY_API_KEY, ...(body && { 'content-type': 'application/json' }) },
+      headers: {
+        ...defaultHeaders,
+        'api-key': GATEWAY_API_KEY,
+        ...(body && { 'content-type': 'application/json' }),
+      },
       body: body && JSON.stringify(body),
-      redirect: 'error',
       signal: AbortSignal.timeout(timeoutMs),
     });
-    const reply: unknown = await response.json();
-    if (!response.ok) throw new GatewayError(response.status, errorSchema.safeParse(reply).data?.error.code);
+    const reply = await response.body.json();
+    if (response.statusCode >= 300)
+      throw new GatewayError(response.statusCode, errorSchema.safeParse(reply).data?.error.code);
     return reply;
   };
   const fetchOrder = (orderId: string) => sendRequest(`/payments/${orderId}?force_sync=true`);

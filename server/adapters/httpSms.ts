@@ -1,4 +1,6 @@
+import { Headers, request } from 'undici';
 import type { Settings } from '../settings';
+import { defaultHeaders } from './defaultHeaders';
 import { SendFailure, type Sms, type SmsSender } from './senders';
 
 type Values = Record<string, string>;
@@ -27,17 +29,18 @@ function bodyOf({ SMS_JSON, SMS_FORM }: Settings, values: Values) {
 export function httpSmsSender(settings: Settings): SmsSender | undefined {
   const { SMS_URL, SMS_HEADERS, SMS_OK_PATTERN } = settings;
   if (!SMS_URL) return undefined;
+  // `Headers` makes the names lower case, so that they replace the defaults.
+  const configuredHeaders = Object.fromEntries(new Headers(SMS_HEADERS));
 
   const call = async (values: Values) => {
     const body = bodyOf(settings, values);
-    const response = await fetch(fill(SMS_URL, values, encodeURIComponent), {
+    const response = await request(fill(SMS_URL, values, encodeURIComponent), {
       method: body ? 'POST' : 'GET',
-      headers: { ...(body && { 'content-type': body.type }), ...SMS_HEADERS },
+      headers: { ...defaultHeaders, ...(body && { 'content-type': body.type }), ...configuredHeaders },
       body: body?.text,
-      redirect: 'manual',
       signal: AbortSignal.timeout(15_000),
     });
-    return { status: response.status, text: await response.text() };
+    return { status: response.statusCode, text: await response.body.text() };
   };
 
   return {
