@@ -29,5 +29,16 @@ export function localTime(at: number | string, timezone: string): string {
   return new Date(epoch + minutes(offset)).toISOString().slice(0, 19);
 }
 
-export const today = (ctx: { clock: Clock; institution: { timezone: string } }) =>
-  localTime(ctx.clock.now(), ctx.institution.timezone).slice(0, 10);
+// A request asks for the date many times, and it too changes only on a quarter hour.
+const latestDatesByTimezone = new Map<string, { quarterHour: number; date: string }>();
+
+export function today({ clock, institution }: { clock: Clock; institution: { timezone: string } }): string {
+  const { timezone } = institution;
+  const now = clock.now();
+  const quarterHour = Math.floor(now / minutes(15));
+  const latest = latestDatesByTimezone.get(timezone);
+  if (latest?.quarterHour === quarterHour) return latest.date;
+  const date = localTime(now, timezone).slice(0, 10);
+  latestDatesByTimezone.set(timezone, { quarterHour, date });
+  return date;
+}

@@ -1,6 +1,7 @@
 import { createHmac, randomBytes } from 'node:crypto';
 import type { Role } from '@chalkline/domain/access';
 import type { JWT } from '@fastify/jwt';
+import { LruMap } from 'toad-cache';
 import { days, minutes, type Clock } from '../time';
 import { unauthorized } from './errors';
 
@@ -9,14 +10,26 @@ interface Claims {
   refresh: { sid: string; generation: number };
 }
 
+interface CommonClaims {
+  kind: string;
+  exp: number;
+}
+
+const rememberedTokenCount = 5000;
+
 export const lifetimes = { access: minutes(15), refresh: days(90) };
 
 export type Tokens = ReturnType<typeof createTokens>;
 
 export function createTokens(jwt: JWT, key: string, clock: Clock) {
+  // Only the signature check is remembered. Expiry and the sign-in itself are checked on every request.
+  const claimsByToken = new LruMap<CommonClaims>(rememberedTokenCount);
+
   function decode(token: string) {
     try {
-      return jwt.verify<{ kind: string; exp: number }>(token);
+      const claims = claimsByToken.get(token) ?? jwt.verify<CommonClaims>(token);
+      claimsByToken.set(token, claims);
+      return claims;
     } catch {
       throw unauthorized();
     }
