@@ -1,6 +1,7 @@
 import { createHash } from 'node:crypto';
 import type { FastifyRequest } from 'fastify';
 import type { Core, SignedIn } from '../context';
+import { commitInGroup } from '../db/groupCommit';
 import { days, instant } from '../time';
 import { conflict, invalid } from './errors';
 
@@ -8,17 +9,17 @@ import { conflict, invalid } from './errors';
  * Runs a request's change in one transaction. With an `Idempotency-Key`, the reply is stored in
  * that same transaction, and a repeat gets it back without the change being made again.
  */
-export function commitOnce<Result>(
+export async function commitOnce<Result>(
   ctx: Core | SignedIn,
   request: FastifyRequest,
   change: () => Result,
   upload?: Buffer,
-): Result {
+): Promise<Result> {
   const { db } = ctx;
   const key = request.headers['idempotency-key'];
   const userId = 'user' in ctx ? ctx.user?.id : undefined;
   if (!key || !userId || request.method !== 'POST' || request.routeOptions.url?.startsWith('/auth/')) {
-    return db.transaction(change);
+    return commitInGroup(db, change);
   }
   if (key.length > 200) throw invalid('Idempotency-Key', 'Use at most 200 characters');
 
@@ -26,7 +27,7 @@ export function commitOnce<Result>(
     .update(request.url)
     .update(upload ?? JSON.stringify(request.body ?? {}))
     .digest('base64url');
-  return db.transaction(() => {
+  return commitInGroup(db, () => {
     const first = db.get<{ fingerprint: string; reply: Result }>(
       'SELECT fingerprint, reply AS "reply:json" FROM repeatKeys WHERE userId = ? AND key = ?',
       userId,

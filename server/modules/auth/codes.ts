@@ -1,6 +1,6 @@
 import { randomInt } from 'node:crypto';
 import type { Core } from '../../context';
-import { invalid, notSetUp, unauthorized } from '../../http/errors';
+import { invalid, notSetUp } from '../../http/errors';
 import { instant, minutes } from '../../time';
 import { enqueue, type Outgoing, type Wording } from '../outbox/queue';
 import { parsePhone } from '../users/contacts';
@@ -52,8 +52,8 @@ export function codeWording(core: Core, { recipient, about }: Outgoing): Wording
   };
 }
 
-/** Uses a code up and returns the contact it proves. Call outside a transaction: a wrong try must count. */
-export function proveCode(core: Core, typed: string, code: string): string {
+/** Uses a right code up and returns the contact it proves. A wrong one costs a try, and gives undefined. */
+export function tryCode(core: Core, typed: string, code: string): string | undefined {
   const phones = JSON.stringify(readings(core, typed));
   const forNumber = 'phone IN (SELECT value FROM json_each(?))';
   const contact = core.db.value(
@@ -67,5 +67,5 @@ export function proveCode(core: Core, typed: string, code: string): string {
     `UPDATE signInCodes SET triesLeft = triesLeft - 1 WHERE ${forNumber} AND triesLeft > 0`,
     phones,
   );
-  throw unauthorized('That code is wrong or has expired.');
+  return undefined;
 }

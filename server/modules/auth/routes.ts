@@ -1,12 +1,13 @@
 import * as api from '@chalkline/domain/auth';
 import type { Core } from '../../context';
-import { conflict, notSetUp } from '../../http/errors';
+import { commitInGroup } from '../../db/groupCommit';
+import { conflict, notSetUp, unauthorized } from '../../http/errors';
 import { asyncRoute, ok, route, type Exchange } from '../../http/route';
 import { lifetimes } from '../../http/tokens';
 import { enqueue } from '../outbox/queue';
 import { userById } from '../users/records';
 import { countAttempt } from './attempts';
-import { proveCode, sendCode } from './codes';
+import { sendCode, tryCode } from './codes';
 import { addressOfLink } from './links';
 import { auditPasswordChange, hashNewPassword, provePassword, storePassword } from './passwords';
 import { endSession, profilesOf, refreshSession, startSession, switchSession } from './sessions';
@@ -46,9 +47,15 @@ export const authRoutes = [
 
   route(api.requestCode, (core, { phone }) => ({ sentBy: sendCode(core, phone) })),
 
-  asyncRoute(api.verifyCode, async (core, { phone, code }, exchange) =>
-    signInAs(core, exchange, proveCode(core, phone, code)),
-  ),
+  asyncRoute(api.verifyCode, async (core, { phone, code }, exchange) => {
+    const signIn = await commitInGroup(core.db, () => {
+      const contact = tryCode(core, phone, code);
+      return contact && signInAs(core, exchange, contact);
+    });
+    // Thrown after the commit, because a wrong try must count.
+    if (!signIn) throw unauthorized('That code is wrong or has expired.');
+    return signIn;
+  }),
 
   asyncRoute(api.refresh, async (core, { refreshToken, userId }, exchange) =>
     handOver(core, exchange, refreshSession(core, refreshToken ?? cookieToken(exchange) ?? '', userId)),

@@ -2,6 +2,7 @@ import { randomBytes } from 'node:crypto';
 import { getReturnPath } from '@chalkline/domain/fees/payments';
 import { checkoutDurationMs } from '@chalkline/domain/fees/rules';
 import type { Member } from '../../context';
+import { commitInGroup } from '../../db/groupCommit';
 import { found, Refusal } from '../../http/errors';
 import { instant, today } from '../../time';
 import { findOrder, getGatewayProfileId, requireGateway } from './orderRecords';
@@ -54,6 +55,5 @@ export async function ensureCheckoutUrl(ctx: Member, { orderId, paymentId }: Ord
         'The payment service is not answering. Nothing was charged.',
       );
     });
-  await ctx.db.externalWrite;
-  ctx.db.update('gatewayOrders', orderId, { checkoutUrl });
+  await commitInGroup(ctx.db, () => ctx.db.update('gatewayOrders', orderId, { checkoutUrl }));
 }

@@ -15,11 +15,14 @@ const ageBuckets = [
 
 export const getDuesParams = (ctx: Scoped) => ({ scope: ctx.institution.id, today: today(ctx) });
 
-/** A FROM clause, needing `getDuesParams`: `d` has a row for each student with overdue fees. */
-export const defaulterSource = `(
+/** A FROM clause, needing `@today`: `d` has a row for each student with overdue invoices that meet `condition`. */
+export const buildDefaulterSource = (condition: string) => `(
     SELECT studentId, sum(balance) AS overdue, min(dueDate) AS oldestDueDate
-    FROM invoices i WHERE institutionId = @scope AND ${isOverdueSql} GROUP BY studentId
+    FROM invoices i WHERE ${condition} AND ${isOverdueSql} GROUP BY studentId
   ) d`;
+
+/** The whole institution's defaulters. Needs `getDuesParams`. */
+export const defaulterSource = buildDefaulterSource('institutionId = @scope');
 
 /** A condition on `defaulterSource`: the student is now in `@className`, or that is null. */
 export const isInClassSql = `(@className IS NULL OR d.studentId IN (

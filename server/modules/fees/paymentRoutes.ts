@@ -50,7 +50,7 @@ export const paymentRoutes = [
   asyncRoute(api.createPayment, async (ctx, input, { request }) => {
     const { method, reference } = input;
     if (method === 'online') {
-      const order = commitOnce(ctx, request, () => createOrder(ctx, input));
+      const order = await commitOnce(ctx, request, () => createOrder(ctx, input));
       await ensureCheckoutUrl(ctx, order);
       return getVisiblePayment(ctx, order.paymentId);
     }

@@ -4,7 +4,7 @@ import { yieldBetweenWrites } from '../../db/batches';
 import { scopedTo } from '../institutions/records';
 import { sendNotice, type Notice } from '../messages/notices';
 import { familyUserIds } from '../students/scope';
-import { defaulterSource, getDuesParams, isInClassSql } from './dues';
+import { buildDefaulterSource, defaulterSource, getDuesParams, isInClassSql } from './dues';
 import { getOverdueAmount } from './invoiceRecords';
 
 const batchSize = 50;
@@ -24,9 +24,11 @@ export function queueReminders(
     channels = [],
   }: { className?: string; studentId?: string } & Pick<Notice, 'channels'>,
 ): number {
+  const source = studentId
+    ? buildDefaulterSource('studentId = @studentId AND +institutionId = @scope')
+    : defaulterSource;
   return ctx.db.run(
-    `INSERT INTO feeReminders SELECT d.studentId, @today, @channels FROM ${defaulterSource}
-     WHERE ${isInClassSql} AND d.studentId = coalesce(@studentId, d.studentId)
+    `INSERT INTO feeReminders SELECT d.studentId, @today, @channels FROM ${source} WHERE ${isInClassSql}
      ON CONFLICT DO UPDATE SET remindedOn = @today, queuedChannels = @channels WHERE remindedOn < @today`,
     { ...getDuesParams(ctx), className, studentId, channels: JSON.stringify(channels) },
   );

@@ -53,7 +53,7 @@ export const reportRoutes = [
 
   asyncRoute(api.sendFeeReminders, async (ctx, input, { request }) => {
     if (input.studentId) visibleStudent(ctx, input.studentId);
-    const reply = commitOnce(ctx, request, () => ({ sentCount: queueReminders(ctx, input) }));
+    const reply = await commitOnce(ctx, request, () => ({ sentCount: queueReminders(ctx, input) }));
     await sendQueuedReminders(ctx);
     return reply;
   }),

@@ -1,6 +1,7 @@
 import { checkoutDurationMs } from '@chalkline/domain/fees/rules';
 import type { OrderState } from '../../adapters/gateway';
 import type { Core, Scoped } from '../../context';
+import { commitInGroup } from '../../db/groupCommit';
 import { conflict, found } from '../../http/errors';
 import { instant } from '../../time';
 import { audit } from '../audit/trail';
@@ -64,8 +65,7 @@ export async function syncOrder(core: Core, orderId: string): Promise<OrderState
   const state = await requireGateway(core)
     .getOrderState(orderId)
     .catch((err: unknown) => void core.log.warn({ err, orderId }, 'getOrderState failed'));
-  await core.db.externalWrite;
-  if (state) core.db.transaction(() => applyOrderState(core, orderId, state));
+  if (state) await commitInGroup(core.db, () => applyOrderState(core, orderId, state));
   return state;
 }
 

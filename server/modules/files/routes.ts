@@ -48,8 +48,7 @@ export const fileRoutes = [
     };
     try {
       await writeFile(storedPath(ctx, id), upload.bytes, { flush: true });
-      await ctx.db.externalWrite;
-      return commitOnce(ctx, request, record, upload.bytes);
+      return await commitOnce(ctx, request, record, upload.bytes);
     } finally {
       if (!ctx.db.has('SELECT 1 FROM files WHERE id = ?', id)) await rm(storedPath(ctx, id), { force: true });
     }

@@ -16,7 +16,7 @@ export async function removeOrphanedFiles(core: Core, id: string): Promise<void>
 export async function storeUpload<Result>(
   core: Core,
   bytes: Buffer,
-  insertImport: (id: string) => Result,
+  insertImport: (id: string) => Promise<Result>,
 ): Promise<Result> {
   const id = newId();
   const { directory, upload } = getImportPaths(core, id);
@@ -24,8 +24,7 @@ export async function storeUpload<Result>(
   try {
     await mkdir(directory, { recursive: true, mode: 0o700 });
     await writeFile(upload, bytes, { flush: true });
-    await core.db.externalWrite;
-    return insertImport(id);
+    return await insertImport(id);
   } finally {
     pendingUploadIds.delete(id);
     await removeOrphanedFiles(core, id);

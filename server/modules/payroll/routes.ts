@@ -1,23 +1,13 @@
 import * as payslipApi from '@chalkline/domain/payroll/payslips';
 import * as runApi from '@chalkline/domain/payroll/runs';
 import * as salaryApi from '@chalkline/domain/payroll/salaries';
-import type { FastifyRequest } from 'fastify';
-import type { Member } from '../../context';
-import { yieldBetweenWrites } from '../../db/batches';
-import { commitOnce } from '../../http/repeats';
-import { asyncRoute, ok, route, type Route } from '../../http/route';
+import { ok, route, type Route } from '../../http/route';
 import { leaveRoutes } from '../leave/routes';
 import { adjustPayslip, getVisiblePayslip, listVisiblePayslips } from './payslips';
 import { getRun, getStaffSalary } from './records';
 import { approveRun, createRun, discardRun, getRunDetails, listRuns, payRun, recalculateRun } from './runs';
 import { listStaffSalaries, removeSalaryStructure, saveSalaryStructure } from './salaries';
 import { getTrustPayroll } from './totals';
-
-/** Serves the requests that have already arrived first, so that none waits for two whole runs in a row. */
-async function commitRunChange(ctx: Member, request: FastifyRequest, changeRun: () => runApi.PayrollRun) {
-  await yieldBetweenWrites(ctx.db);
-  return commitOnce(ctx, request, () => getRunDetails(ctx, changeRun()));
-}
 
 export const payrollRoutes: Route[] = [
   route(salaryApi.listSalaryStructures, listStaffSalaries),
@@ -29,16 +19,10 @@ export const payrollRoutes: Route[] = [
   }),
 
   route(runApi.listPayrollRuns, listRuns),
-  asyncRoute(runApi.createPayrollRun, (ctx, { month }, { request }) =>
-    commitRunChange(ctx, request, () => createRun(ctx, month)),
-  ),
+  route(runApi.createPayrollRun, (ctx, { month }) => getRunDetails(ctx, createRun(ctx, month))),
   route(runApi.getPayrollRun, (ctx, { id }) => getRunDetails(ctx, getRun(ctx, id))),
-  asyncRoute(runApi.recalculatePayrollRun, (ctx, { id }, { request }) =>
-    commitRunChange(ctx, request, () => recalculateRun(ctx, id)),
-  ),
-  asyncRoute(runApi.approvePayrollRun, (ctx, { id, version }, { request }) =>
-    commitRunChange(ctx, request, () => approveRun(ctx, id, version)),
-  ),
+  route(runApi.recalculatePayrollRun, (ctx, { id }) => getRunDetails(ctx, recalculateRun(ctx, id))),
+  route(runApi.approvePayrollRun, (ctx, { id, version }) => getRunDetails(ctx, approveRun(ctx, id, version))),
   route(runApi.payPayrollRun, (ctx, input) => getRunDetails(ctx, payRun(ctx, input))),
   route(runApi.discardPayrollRun, (ctx, { id }) => {
     discardRun(ctx, id);
