@@ -3,16 +3,6 @@ import { minorPerUnit, shareOf } from '../money';
 export const invoiceStatuses = ['unpaid', 'partial', 'paid', 'waived'] as const;
 export type InvoiceStatus = (typeof invoiceStatuses)[number];
 
-export function getInvoiceStatus({
-  total,
-  paid,
-  waived,
-}: Record<'total' | 'paid' | 'waived', number>): InvoiceStatus {
-  if (waived === total) return 'waived';
-  if (paid + waived === total) return 'paid';
-  return paid + waived === 0 ? 'unpaid' : 'partial';
-}
-
 /** How long a payment page stays open, and the age at which a pending order is first re-checked. */
 export const checkoutDurationMs = 30 * 60_000;
 

@@ -18,29 +18,40 @@ export interface Attainment {
   reached: boolean;
 }
 
-/** Σ(score ÷ max × weight) ÷ Σ(weight) × 100 as an exact fraction. `reached` compares before rounding. */
-export function computeAttainment(scores: WeightedScore[], target: number): Attainment {
-  let numerator = 0n;
-  let commonMax = 1n;
-  let weightSum = 0;
-  for (const { score, maxMarks, weight } of scores) {
-    if (score === null) continue;
-    const scaledMax = BigInt(toHundredths(maxMarks));
-    const scaledWeight = Math.round(weight * 10 ** weightDigitCount);
-    if (commonMax % scaledMax !== 0n) {
-      numerator *= scaledMax;
-      commonMax *= scaledMax;
+/** Σ(score ÷ max × weight) ÷ Σ(weight) × 100, as an exact fraction to which more scores can be added. */
+export class AttainmentSum {
+  private numerator = 0n;
+  private commonMax = 1n;
+  private weightSum = 0;
+
+  add(scores: WeightedScore[]): this {
+    for (const { score, maxMarks, weight } of scores) {
+      if (score === null) continue;
+      const scaledMax = BigInt(toHundredths(maxMarks));
+      const scaledWeight = Math.round(weight * 10 ** weightDigitCount);
+      if (this.commonMax % scaledMax !== 0n) {
+        this.numerator *= scaledMax;
+        this.commonMax *= scaledMax;
+      }
+      this.numerator += BigInt(toHundredths(score) * scaledWeight) * (this.commonMax / scaledMax);
+      this.weightSum += scaledWeight;
     }
-    numerator += BigInt(toHundredths(score) * scaledWeight) * (commonMax / scaledMax);
-    weightSum += scaledWeight;
+    return this;
   }
-  if (weightSum === 0) return { percent: null, reached: false };
-  const denominator = commonMax * BigInt(weightSum);
-  return {
-    percent: toPercent(numerator, denominator),
-    reached: numerator * 10_000n >= BigInt(toHundredths(target)) * denominator,
-  };
+
+  /** `reached` compares before rounding. */
+  getAttainment(target: number): Attainment {
+    if (this.weightSum === 0) return { percent: null, reached: false };
+    const denominator = this.commonMax * BigInt(this.weightSum);
+    return {
+      percent: toPercent(this.numerator, denominator),
+      reached: this.numerator * 10_000n >= BigInt(toHundredths(target)) * denominator,
+    };
+  }
 }
+
+export const computeAttainment = (scores: WeightedScore[], target: number): Attainment =>
+  new AttainmentSum().add(scores).getAttainment(target);
 
 export const isBelowTarget = ({ percent, reached }: Attainment) => percent !== null && !reached;
 
@@ -60,6 +71,6 @@ export const averageHundredths = (sum: number, count: number) => toPercent(sum, 
 
 /** The mean of the assessed students' percentages. */
 export function computeAveragePercent(attainments: Attainment[]): number | null {
-  const percents = attainments.flatMap(({ percent }) => percent ?? []);
+  const percents = attainments.map(({ percent }) => percent).filter((percent) => percent !== null);
   return percents.length > 0 ? averageHundredths(sumBy(percents, toHundredths), percents.length) : null;
 }

@@ -1,7 +1,14 @@
 import type { Page } from '@chalkline/domain/endpoint';
+import type { pageOf } from '@chalkline/domain/fields';
 import { z } from 'zod';
 import type { Db } from '../db/db';
 import { invalid } from './errors';
+import { getJsonObjectSql, SerializedReply } from './serializedReply';
+
+interface PageQuery {
+  limit?: number;
+  after?: string;
+}
 
 interface Listing {
   select: string;
@@ -28,28 +35,56 @@ function readCursor(after: string, length: number) {
   }
 }
 
-/** One page by keyset, so the last page costs what the first does. */
-export function page<Item>(db: Db, query: { limit?: number; after?: string }, listing: Listing): Page<Item> {
+/** Selects one row more than `limit`, which shows whether there is a further page. */
+function buildPageQuery(query: PageQuery, listing: Listing) {
   const { select, from, orderBy, descending } = listing;
   const { limit = 50, after } = query;
   const keys = orderBy.join();
   const past = `(${keys}) ${descending ? '<' : '>'} (${orderBy.map((_, index) => `@after${index}`).join()})`;
   const where = [...listing.where, after && past].filter(Boolean).map((condition) => `(${condition})`);
   // Without the CAST, SQLite prepares the statement again for each bound LIMIT.
-  const rows = db.all<Item & { cursor: string }>(
-    `SELECT ${select}, json_array(${keys}) AS cursor FROM ${from} WHERE ${where.join(' AND ') || 'true'}
-     ORDER BY ${orderBy.map((key) => (descending ? `${key} DESC` : key)).join()} LIMIT CAST(@limit AS INTEGER)`,
-    { ...query, ...listing.params, ...(after ? readCursor(after, orderBy.length) : {}), limit: limit + 1 },
-  );
+  const sql = `SELECT ${select}, json_array(${keys}) AS cursor FROM ${from} WHERE ${where.join(' AND ') || 'true'}
+     ORDER BY ${orderBy.map((key) => (descending ? `${key} DESC` : key)).join()} LIMIT CAST(@limit AS INTEGER)`;
+  const cursorParams = after ? readCursor(after, orderBy.length) : {};
+  return { sql, params: { ...query, ...listing.params, ...cursorParams, limit: limit + 1 }, limit };
+}
+
+/** One page by keyset, so the last page costs what the first does. */
+export function page<Item>(db: Db, query: PageQuery, listing: Listing): Page<Item> {
+  const { sql, params, limit } = buildPageQuery(query, listing);
+  const rows = db.all<Item & { cursor: string }>(sql, params);
   const last = rows.length > limit ? rows[limit - 1] : undefined;
   return { items: rows.slice(0, limit), next: last ? encodeCursor(last.cursor) : null };
+}
+
+/** A `page` whose JSON SQLite writes, at about half the cost. For rows that need no work in JavaScript. */
+export function serializePage<ItemSchema extends z.ZodObject>(
+  db: Db,
+  { reply }: { reply: ReturnType<typeof pageOf<ItemSchema>> },
+  query: PageQuery,
+  listing: Listing,
+): SerializedReply<Page<z.output<ItemSchema>>> {
+  const { sql, params, limit } = buildPageQuery(query, listing);
+  // Compact JSON holds no line break, so each row is one line.
+  const { itemLines = '', cursorLines = '' } =
+    db.get<{ itemLines: string; cursorLines: string }>(
+      `SELECT group_concat(${getJsonObjectSql(reply.shape.items.element)}, ',\n') AS itemLines,
+         group_concat(cursor, '\n') AS cursorLines
+       FROM (${sql}) HAVING count(*) > 0`,
+      params,
+    ) ?? {};
+  const cursors = cursorLines.split('\n');
+  const lastCursor = cursors.length > limit ? cursors[limit - 1] : undefined;
+  const itemsJson = lastCursor ? itemLines.slice(0, itemLines.lastIndexOf(',\n')) : itemLines;
+  const nextJson = JSON.stringify(lastCursor ? encodeCursor(lastCursor) : null);
+  return new SerializedReply(`{"items":[${itemsJson}],"next":${nextJson}}`);
 }
 
 /** A list that is short by nature, in the shape of a page. */
 export const whole = <Item>(items: Item[]): Page<Item> => ({ items, next: null });
 
 /** One page of a short list that is computed whole. Without `limit`, it holds all the remaining items. */
-export function slicePage<Item>(items: Item[], query: { limit?: number; after?: string }): Page<Item> {
+export function slicePage<Item>(items: Item[], query: PageQuery): Page<Item> {
   const startIndex = query.after ? Number(readCursor(query.after, 1).after0) : 0;
   const endIndex = startIndex + (query.limit ?? items.length);
   return {

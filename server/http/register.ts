@@ -7,6 +7,7 @@ import { minutes } from '../time';
 import { authenticate } from './authenticate';
 import { Refusal, tooOften } from './errors';
 import type { Route } from './route';
+import { SerializedReply } from './serializedReply';
 
 declare module 'fastify' {
   interface FastifyRequest {
@@ -105,7 +106,7 @@ export function registerRoutes(api: FastifyInstance, core: Core, routes: Route[]
   });
   api.setSerializerCompiler<z.ZodType>(({ schema }) => {
     const getSchema = compileLazily(schema);
-    return (data) => JSON.stringify(getSchema().parse(data));
+    return (data) => (data instanceof SerializedReply ? data.json : JSON.stringify(getSchema().parse(data)));
   });
   api.addHook('onRoute', ({ method, url, config }) => {
     if (!config?.endpoint?.access.length)

@@ -2,6 +2,7 @@ import type { Checked, Endpoint, Reply } from '@chalkline/domain/endpoint';
 import type { FastifyReply, FastifyRequest } from 'fastify';
 import type { Caller, Core, Member, SignedIn } from '../context';
 import { commitOnce } from './repeats';
+import type { SerializedReply } from './serializedReply';
 
 type ContextFor<E extends Endpoint> = E['access'] extends 'public'
   ? Core
@@ -22,6 +23,11 @@ type Handler<E extends Endpoint, Result> = (
   exchange: Exchange,
 ) => Result;
 
+/** A POST's reply is stored for its `Idempotency-Key` as a value, so it cannot be serialized already. */
+type HandlerReply<E extends Endpoint> = E['method'] extends 'POST'
+  ? Reply<E>
+  : Reply<E> | SerializedReply<Reply<E>>;
+
 export interface Route {
   endpoint: Endpoint;
   handle(ctx: Core, input: object, exchange: Exchange): unknown;
@@ -33,7 +39,7 @@ export function asyncRoute<E extends Endpoint>(endpoint: E, handle: Handler<E, P
 }
 
 /** The handler runs in one transaction. Unless it is a GET, it may write, and honours `Idempotency-Key`. */
-export function route<E extends Endpoint>(endpoint: E, handler: Handler<E, Reply<E>>): Route {
+export function route<E extends Endpoint>(endpoint: E, handler: Handler<E, HandlerReply<E>>): Route {
   const handle = handler as Route['handle'];
   return {
     endpoint,

@@ -43,7 +43,7 @@ describe.each(readdirSync(fixturesDirectory).filter((name) => name.endsWith('.ta
           `SELECT name FROM pragma_table_list WHERE type = 'table' AND name NOT GLOB 'sqlite_*' AND name <> 'migrations'`,
         );
         expect(tables).toEqual(expect.arrayContaining(['marks', 'receipts', 'payslips']));
-        for (const table of tables) {
+        for (const table of tables.filter((name) => name !== 'monthlyCollections')) {
           const columns = original
             .column('SELECT name FROM pragma_table_info(?)', table)
             .map((name) => `"${name}"`);
@@ -53,6 +53,35 @@ describe.each(readdirSync(fixturesDirectory).filter((name) => name.endsWith('.ta
       });
       expect(server.db.all('PRAGMA foreign_key_check')).toEqual([]);
       expect(server.db.value('PRAGMA integrity_check')).toBe('ok');
+    });
+
+    test('the daily collections add up to the stored monthly ones', ({ server, directories }) => {
+      const expected = readDatabase(directories.backup, (original) =>
+        original.all('SELECT * FROM monthlyCollections ORDER BY institutionId, month'),
+      );
+
+      expect(expected).not.toEqual([]);
+      expect(
+        server.db.all(
+          `SELECT institutionId, substr(date, 1, 7) AS month, sum(amount) AS amount FROM dailyCollections
+           GROUP BY 1, 2 ORDER BY 1, 2`,
+        ),
+      ).toEqual(expected);
+    });
+
+    test("the students' results hold exactly the marks that count", ({ server: { db } }) => {
+      const expected = db.all(
+        `SELECT studentId, examId, position, score FROM marks JOIN exams ON id = examId
+         WHERE effective ORDER BY 1, 2, 3`,
+      );
+
+      expect(expected).not.toEqual([]);
+      expect(
+        db.all(
+          `SELECT studentId, examId, key AS position, value AS score FROM studentResults, json_each(scores)
+           ORDER BY 1, 2, 3`,
+        ),
+      ).toEqual(expected);
     });
 
     test('every upload downloads unchanged', async ({ server, directories }) => {

@@ -11,6 +11,7 @@ import { ApiClient } from '../../dev/apiClient';
 import { ManualClock } from '../../dev/clock';
 import { createPushRelay } from '../../dev/standIns/pushRelay';
 import type { ReceivedMail } from '../../dev/standIns/smtpServer';
+import { checkSerializedReplies } from './checkSerializedReplies';
 
 /** Wednesday 1 July 2026, 10:00 in Asia/Kolkata. */
 export const startInstant = '2026-07-01T04:30:00.000Z';
@@ -67,6 +68,7 @@ export async function createTestServer(options: TestServerOptions = {}) {
     ...options.parts,
   };
   const server = await buildServer(parts, options.webRoot);
+  checkSerializedReplies(server.app);
   if (pushRelay) await server.app.register(pushRelay.registerRoutes);
 
   return {

@@ -1,8 +1,8 @@
 import { isFamily } from '@chalkline/domain/access';
 import type { Checked } from '@chalkline/domain/endpoint';
-import type { Exam, listExams } from '@chalkline/domain/exams/exams';
+import { listExams } from '@chalkline/domain/exams/exams';
 import type { Member } from '../../context';
-import { page } from '../../http/paging';
+import { serializePage } from '../../http/paging';
 import { today } from '../../time';
 import { courseInScope } from '../courses/records';
 import { visibleSection } from '../sections/scope';
@@ -26,7 +26,7 @@ export function listVisibleExams(ctx: Member, query: Checked<typeof listExams>) 
   const student = studentId ? visibleStudent(ctx, studentId) : undefined;
   // For staff a checked section implies the scope, and leaving the scope out selects the section's index.
   const isScopeImplied = !isFamily(ctx.user) && (sectionId || student);
-  return page<Exam>(ctx.db, query, {
+  return serializePage(ctx.db, listExams, query, {
     select: getExamColumns(ctx),
     from: 'exams e',
     where: [

@@ -1,18 +1,13 @@
 import { groupBy } from '@chalkline/domain/collections';
 import type { Exam } from '@chalkline/domain/exams/exams';
-import {
-  validateMark,
-  type Mark,
-  type MarkInput,
-  type MarkSheet,
-  type RosterStudent,
-} from '@chalkline/domain/exams/marks';
+import { validateMark, type MarkInput, type RosterStudent } from '@chalkline/domain/exams/marks';
 import type { Core, Scoped } from '../../context';
 import { saveChanges } from '../../db/records';
 import { invalid } from '../../http/errors';
 import { getStudentInScope } from '../students/scope';
 import { assertExamStatus, auditExam } from './records';
 import { getRoster } from './roster';
+import { scorePairsSql, toScoreMap, type WithScorePairs } from './scoreMaps';
 
 /** Null is an absence; undefined is a blank cell. */
 type CellValue = number | null | undefined;
@@ -22,44 +17,18 @@ export interface ScoreColumn {
   position: number;
   name: string;
   maxMarks: number;
-  scores: Record<string, CellValue>;
+  scores: Map<string, CellValue>;
 }
 
-export const listScoreColumns = ({ db }: Core, examId: string) =>
-  db.all<ScoreColumn>(
-    `SELECT position, name, maxMarks,
-       (SELECT json_group_object(studentId, score) FROM marks WHERE examId = c.examId AND position = c.position) AS "scores:json"
+export const listScoreColumns = ({ db }: Core, examId: string): ScoreColumn[] =>
+  db
+    .all<WithScorePairs<ScoreColumn>>(
+      `SELECT position, name, maxMarks,
+       (SELECT ${scorePairsSql} FROM marks WHERE examId = c.examId AND position = c.position) AS "scores:json"
      FROM examComponents c WHERE examId = ? ORDER BY position`,
-    examId,
-  );
-
-export const toMark = (
-  examId: string,
-  studentId: string,
-  { position, name }: Pick<ScoreColumn, 'position' | 'name'>,
-  score: number | null,
-): Mark => ({
-  id: `${examId}.${position}.${studentId}`,
-  examId,
-  studentId,
-  component: name,
-  score,
-  absent: score === null,
-});
-
-function buildMarkSheet(exam: Exam, students: RosterStudent[], columns: ScoreColumn[]): MarkSheet {
-  const marks: Mark[] = [];
-  for (const student of students) {
-    for (const column of columns) {
-      const score = column.scores[student.id];
-      if (score !== undefined) marks.push(toMark(exam.id, student.id, column, score));
-    }
-  }
-  return { ...exam, students, marks };
-}
-
-export const loadMarkSheet = (ctx: Core, exam: Exam) =>
-  buildMarkSheet(exam, getRoster(ctx, exam), listScoreColumns(ctx, exam.id));
+      examId,
+    )
+    .map(toScoreMap);
 
 /** Validates every mark, and resolves it to its student and column. */
 function resolveCells(ctx: Scoped, marks: MarkInput[], students: RosterStudent[], columns: ScoreColumn[]) {
@@ -86,9 +55,9 @@ function resolveCells(ctx: Scoped, marks: MarkInput[], students: RosterStudent[]
 /** One statement a column, because SQLite journals a page for each statement that a trigger may abort. */
 function writeCells({ db }: Core, examId: string, cells: ReturnType<typeof resolveCells>): void {
   for (const [position, columnCells] of groupBy(cells, ({ column }) => column.position)) {
-    const scores: ScoreColumn['scores'] = {};
+    const scores: [studentId: string, score: number | null][] = [];
     for (const { student, value } of columnCells) {
-      if (value !== undefined) scores[student.id] = value;
+      if (value !== undefined) scores.push([student.id, value]);
       else
         db.run(
           'DELETE FROM marks WHERE examId = ? AND studentId = ? AND position = ?',
@@ -98,7 +67,7 @@ function writeCells({ db }: Core, examId: string, cells: ReturnType<typeof resol
         );
     }
     db.run(
-      'INSERT OR REPLACE INTO marks SELECT ?, key, ?, value FROM json_each(?)',
+      'INSERT OR REPLACE INTO marks SELECT ?, value ->> 0, ?, value ->> 1 FROM jsonb_each(?)',
       examId,
       position,
       JSON.stringify(scores),
@@ -108,25 +77,31 @@ function writeCells({ db }: Core, examId: string, cells: ReturnType<typeof resol
 
 const toAuditValue = (value: CellValue) => (value === null ? 'absent' : value);
 
+export interface SavedDraft {
+  exam: Exam;
+  students: RosterStudent[];
+  columns: ScoreColumn[];
+}
+
 /** Saves these cells as a draft, or none when one is invalid. `version` is the exam's, as it was read. */
-export function saveDraftMarks(ctx: Scoped, exam: Exam, marks: MarkInput[], version?: number): MarkSheet {
+export function saveDraftMarks(ctx: Scoped, exam: Exam, marks: MarkInput[], version?: number): SavedDraft {
   assertExamStatus(exam, 'scheduled', 'marking');
   saveChanges(ctx.db, 'exams', exam, { status: 'marking', version });
   const students = getRoster(ctx, exam);
   const columns = listScoreColumns(ctx, exam.id);
   const changedCells = resolveCells(ctx, marks, students, columns).filter(
-    ({ student, column, value }) => column.scores[student.id] !== value,
+    ({ student, column, value }) => column.scores.get(student.id) !== value,
   );
 
   const before: Record<string, unknown> = {};
   const after: Record<string, unknown> = {};
   for (const { student, column, value } of changedCells) {
     const cellLabel = `${student.name} (${student.admissionNo}), ${column.name}`;
-    before[cellLabel] = toAuditValue(column.scores[student.id]);
+    before[cellLabel] = toAuditValue(column.scores.get(student.id));
     after[cellLabel] = toAuditValue(value);
-    column.scores[student.id] = value;
+    column.scores.set(student.id, value);
   }
   writeCells(ctx, exam.id, changedCells);
   if (changedCells.length > 0) auditExam(ctx, 'marks.saved', exam, { before, after });
-  return buildMarkSheet({ ...exam, status: 'marking', version: exam.version + 1 }, students, columns);
+  return { exam: { ...exam, status: 'marking', version: exam.version + 1 }, students, columns };
 }

@@ -3,8 +3,10 @@ import * as markApi from '@chalkline/domain/exams/marks';
 import { whole } from '../../http/paging';
 import { ok, route } from '../../http/route';
 import { listVisibleExams } from './listing';
-import { loadMarkSheet, saveDraftMarks } from './marks';
+import { saveDraftMarks } from './marks';
+import { serializeMarkSheet } from './markSheet';
 import { getExamDetail, getExamInScope, getMarkableExam, listSiblingIds } from './records';
+import { getRoster } from './roster';
 import { changeExam, removeExam, scheduleClassExams, scheduleExam } from './scheduling';
 import { openCorrectedSheet, publishResults, sendSheetBack, submitSheet } from './workflow';
 
@@ -29,11 +31,15 @@ export const examsRoutes = [
     return ok;
   }),
 
-  route(markApi.getMarkSheet, (ctx, { id }) => loadMarkSheet(ctx, getMarkableExam(ctx, id))),
+  route(markApi.getMarkSheet, (ctx, { id }) => {
+    const exam = getMarkableExam(ctx, id);
+    return serializeMarkSheet(ctx, exam, getRoster(ctx, exam));
+  }),
 
-  route(markApi.saveMarks, (ctx, { id, marks, version }) =>
-    saveDraftMarks(ctx, getMarkableExam(ctx, id), marks, version),
-  ),
+  route(markApi.saveMarks, (ctx, { id, marks, version }) => {
+    const { exam, students } = saveDraftMarks(ctx, getMarkableExam(ctx, id), marks, version);
+    return serializeMarkSheet(ctx, exam, students);
+  }),
 
   route(markApi.submitMarks, (ctx, { id, marks, version }) =>
     submitSheet(ctx, getMarkableExam(ctx, id), marks, version),

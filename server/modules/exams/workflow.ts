@@ -1,5 +1,5 @@
 import type { Exam } from '@chalkline/domain/exams/exams';
-import type { MarkInput, MarkSheet } from '@chalkline/domain/exams/marks';
+import type { MarkInput } from '@chalkline/domain/exams/marks';
 import { counted } from '@chalkline/domain/words';
 import type { Scoped } from '../../context';
 import { newId } from '../../db/db';
@@ -9,16 +9,16 @@ import { sendNotice } from '../messages/notices';
 import { takePublicationNo } from '../outcomes/evidence';
 import { refillAfterPublishing } from '../outcomes/refill';
 import { familyUserIds } from '../students/scope';
-import { listScoreColumns, saveDraftMarks } from './marks';
+import { listScoreColumns, saveDraftMarks, type SavedDraft } from './marks';
 import { assertExamStatus, auditExam, getExamInScope, getFixedRosterIds, listTeacherIds } from './records';
 import { setRoster } from './roster';
 import { replaceComponents } from './scheduling';
 
-function assertSheetIsComplete({ students, components, marks }: MarkSheet) {
+function assertSheetIsComplete({ students, columns }: SavedDraft) {
   if (students.length === 0) throw invalid('marks', 'This exam has no students.');
-  const markCounts = new Map<string, number>();
-  for (const { studentId } of marks) markCounts.set(studentId, (markCounts.get(studentId) ?? 0) + 1);
-  const [first, ...others] = students.filter(({ id }) => markCounts.get(id) !== components.length);
+  const [first, ...others] = students.filter(({ id }) =>
+    columns.some(({ scores }) => scores.get(id) === undefined),
+  );
   if (!first) return;
   const names = others.length > 0 ? `${first.name} and ${counted(others.length, 'other')}` : first.name;
   throw invalid('marks', `Enter a score or mark absent for ${names}.`);
@@ -65,7 +65,7 @@ function listStudentsWithChangedMarks(ctx: Scoped, examId: string, previousId: s
   const columns = listScoreColumns(ctx, examId);
   const previousColumns = listScoreColumns(ctx, previousId);
   return studentIds.filter((id) =>
-    columns.some(({ position, scores }) => scores[id] !== previousColumns[position]?.scores[id]),
+    columns.some(({ position, scores }) => scores.get(id) !== previousColumns[position]?.scores.get(id)),
   );
 }
 

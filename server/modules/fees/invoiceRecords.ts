@@ -1,6 +1,6 @@
 import { sumField } from '@chalkline/domain/collections';
 import type { Invoice } from '@chalkline/domain/fees/invoices';
-import { allocateAmount, getInvoiceStatus } from '@chalkline/domain/fees/rules';
+import { allocateAmount } from '@chalkline/domain/fees/rules';
 import { formatMoney } from '@chalkline/domain/money';
 import type { Member, Scoped } from '../../context';
 import { conflict, found, invalid, notFound } from '../../http/errors';
@@ -13,6 +13,9 @@ export const isSettledSql = 'i.balance = 0 AND i.voidReason IS NULL';
 /** Needs `@today`. */
 export const isOverdueSql = `${isOpenSql} AND i.dueDate < @today`;
 
+const statusSql = `CASE WHEN i.waived = i.total THEN 'waived' WHEN i.balance = 0 THEN 'paid'
+  WHEN i.balance = i.total THEN 'unpaid' ELSE 'partial' END`;
+
 export const invoiceItemsColumn = `(SELECT json_group_array(json_object('feeHeadId', feeHeadId, 'name', name, 'amount', amount))
   FROM invoiceItems WHERE invoiceId = i.id) AS "items:json"`;
 
@@ -20,19 +23,14 @@ export const invoiceSource =
   'invoices i CROSS JOIN students st ON st.id = i.studentId CROSS JOIN users u ON u.id = st.userId';
 export const invoiceColumns = `i.id, i.studentId, u.name AS studentName, st.admissionNo, i.title, i.total, i.paid,
   i.waived, i.balance, i.issuedOn, i.dueDate, i.voidReason, i.voidReason IS NOT NULL AS "voided:bool",
-  ${isOverdueSql} AS "overdue:bool", ${invoiceItemsColumn}`;
-
-export type InvoiceRow = Omit<Invoice, 'status'>;
-export const addStatus = (row: InvoiceRow): Invoice => Object.assign(row, { status: getInvoiceStatus(row) });
+  ${isOverdueSql} AS "overdue:bool", ${statusSql} AS status, ${invoiceItemsColumn}`;
 
 /** `clauses` is the SQL after WHERE. Checks no scope. */
 export const selectInvoices = (ctx: Scoped, clauses: string, params: object): Invoice[] =>
-  ctx.db
-    .all<InvoiceRow>(`SELECT ${invoiceColumns} FROM ${invoiceSource} WHERE ${clauses}`, {
-      ...params,
-      today: today(ctx),
-    })
-    .map(addStatus);
+  ctx.db.all<Invoice>(`SELECT ${invoiceColumns} FROM ${invoiceSource} WHERE ${clauses}`, {
+    ...params,
+    today: today(ctx),
+  });
 
 export const getVisibleInvoice = (ctx: Member, id: string): Invoice =>
   found(

@@ -1,6 +1,6 @@
 import { isFamily } from '@chalkline/domain/access';
 import * as api from '@chalkline/domain/fees/invoices';
-import { page, whole } from '../../http/paging';
+import { page, serializePage, whole } from '../../http/paging';
 import { commitOnce } from '../../http/repeats';
 import { asyncRoute, route } from '../../http/route';
 import { today } from '../../time';
@@ -14,14 +14,12 @@ import {
   startInvoiceRun,
 } from './generation';
 import {
-  addStatus,
   getVisibleInvoice,
   invoiceColumns,
   invoiceSource,
   isOpenSql,
   isOverdueSql,
   isSettledSql,
-  type InvoiceRow,
 } from './invoiceRecords';
 import { issueOneOffInvoice } from './issuing';
 import { getScopeCondition, getScopeParams } from './scope';
@@ -39,7 +37,7 @@ export const invoiceRoutes = [
     const { studentId, runId, view, q } = query;
     if (studentId) visibleStudent(ctx, studentId);
     if (runId) getRunInScope(ctx, runId);
-    const { items, next } = page<InvoiceRow>(ctx.db, query, {
+    return serializePage(ctx.db, api.listInvoices, query, {
       select: invoiceColumns,
       from: invoiceSource,
       where: [
@@ -59,7 +57,6 @@ export const invoiceRoutes = [
         match: q && buildUserMatch(ctx.institution.id, q),
       },
     });
-    return { items: items.map(addStatus), next };
   }),
 
   route(api.createInvoice, issueOneOffInvoice),
@@ -82,10 +79,13 @@ export const invoiceRoutes = [
     return whole(previews.filter(({ invoiceCount }) => invoiceCount > 0));
   }),
 
-  asyncRoute(api.generateInvoices, (ctx, { className, year = ctx.institution.currentYear }, { request }) => {
-    const { id } = commitOnce(ctx, request, () => startInvoiceRun(ctx, { className, year }));
-    return completeInvoiceRun(ctx, id);
-  }),
+  asyncRoute(
+    api.generateInvoices,
+    async (ctx, { className, year = ctx.institution.currentYear }, { request }) => {
+      const { id } = await commitOnce(ctx, request, () => startInvoiceRun(ctx, { className, year }));
+      return completeInvoiceRun(ctx, id);
+    },
+  ),
 
   route(api.listInvoiceRuns, ({ db, institution }, query) =>
     page<api.InvoiceRun>(db, query, {
@@ -98,9 +98,9 @@ export const invoiceRoutes = [
     }),
   ),
 
-  asyncRoute(api.voidInvoiceRun, (ctx, { id, reason }, { request }) => {
+  asyncRoute(api.voidInvoiceRun, async (ctx, { id, reason }, { request }) => {
     const run = getRunInScope(ctx, id);
-    const plan = commitOnce(ctx, request, () => planRunVoiding(ctx, id));
+    const plan = await commitOnce(ctx, request, () => planRunVoiding(ctx, id));
     return voidInvoiceRun(ctx, run, plan, reason);
   }),
 ];

@@ -15,7 +15,7 @@ const sumLines = (lines: Takings['byCashier']) => ({
 
 export const getCollectedToday = (ctx: Scoped): number =>
   ctx.db.number(
-    'SELECT sum(collected) FROM receipts WHERE institutionId = ? AND date = ?',
+    'SELECT amount FROM dailyCollections WHERE institutionId = ? AND date = ?',
     ctx.institution.id,
     today(ctx),
   );
@@ -49,9 +49,9 @@ export function getMonthlyCollections(ctx: Scoped): { month: string; amount: num
     addMonths(currentMonth, index + 1 - chartMonthCount),
   );
   return ctx.db.all(
-    `SELECT value AS month, coalesce(amount, 0) AS amount
-     FROM json_each(?) LEFT JOIN monthlyCollections ON institutionId = ? AND month = value ORDER BY value`,
-    JSON.stringify(months),
-    ctx.institution.id,
+    `SELECT value AS month, (SELECT total(amount) FROM dailyCollections
+       WHERE institutionId = @scope AND date BETWEEN value || '-01' AND value || '-31') AS amount
+     FROM json_each(@months) ORDER BY value`,
+    { months: JSON.stringify(months), scope: ctx.institution.id },
   );
 }

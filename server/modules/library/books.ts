@@ -1,12 +1,12 @@
 import type { Checked } from '@chalkline/domain/endpoint';
-import type { Book, BookFields, listBooks, updateBook } from '@chalkline/domain/library/books';
+import { listBooks, type Book, type BookFields, type updateBook } from '@chalkline/domain/library/books';
 import { getIsbnKey } from '@chalkline/domain/library/isbn';
 import type { Scoped } from '../../context';
 import { newId } from '../../db/db';
 import { deleteUnused, saveChanges } from '../../db/records';
 import { getTextKey } from '../../db/search';
 import { conflict, found } from '../../http/errors';
-import { page } from '../../http/paging';
+import { serializePage } from '../../http/paging';
 import { audit } from '../audit/trail';
 import { buildBookMatch, indexBooks, unindexBook } from './search';
 
@@ -54,8 +54,9 @@ export function searchBooks(
   // When such titles fill the first page, as for "the", the other matches need not be read and sorted.
   const lastKey =
     match && !after && available === undefined ? findPrefixedTitleKey(ctx, queryKey, limit) : undefined;
-  return page<Book>(
+  return serializePage(
     ctx.db,
+    listBooks,
     { limit, after },
     {
       select: bookColumns,

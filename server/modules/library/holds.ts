@@ -16,7 +16,8 @@ export const isOpenHold = `h.status IN ('waiting', 'ready')`;
 
 const holdTables = 'holds h CROSS JOIN books b ON b.id = h.bookId CROSS JOIN users u ON u.id = h.userId';
 const holdColumns = `h.id, h.bookId, b.title, h.userId, u.name AS borrowerName, ${borrowerDetail} AS borrowerDetail,
-  h.status, h.placedOn, h.expiresAt, (SELECT barcode FROM bookCopies WHERE id = h.copyId) AS barcode,
+  h.status, h.placedOn, h.expiresAt,
+  (SELECT barcode FROM bookCopies INDEXED BY copiesByBook WHERE bookId = h.bookId AND id = h.copyId) AS barcode,
   iif(h.status = 'waiting',
     (SELECT count(*) FROM holds WHERE bookId = h.bookId AND status = 'waiting' AND id <= h.id), NULL) AS position`;
 

@@ -14,6 +14,8 @@ import { buildPersonDetailSql } from '../users/records';
 import { channelSql } from './copies';
 import { getSentMessage } from './mailbox';
 
+const largeAudienceSize = 500;
+
 const contactsByChannel = {
   sms: { column: 'phone', whenMissing: 'No phone number' },
   email: { column: 'email', whenMissing: 'No e-mail address' },
@@ -50,13 +52,21 @@ const conditionsByFilter: Record<RecipientFilter, string> = {
 
 export function listMessageRecipients(ctx: Member, query: Checked<typeof listRecipients>): Page<Recipient> {
   const { id, key, channels } = getSentMessage(ctx, query.id);
+  const isLargeAudience = ctx.db.has(
+    `SELECT 1 FROM mailboxEntries WHERE messageKey = ? LIMIT 1 OFFSET ${largeAudienceSize}`,
+    key,
+  );
+  // Reading the institution's users in name order fills a page sooner than sorting a large audience does.
+  const readsUsersFirst = isLargeAudience && (!query.filter || query.filter === 'unread');
   // The page is chosen first, so that copies are looked up for its rows only.
   const { items, next } = page<{ userKey: number }>(ctx.db, query, {
     select: 'x.userKey',
-    from: 'mailboxEntries x CROSS JOIN users u ON u.searchId = x.userKey',
+    from: readsUsersFirst
+      ? 'users u CROSS JOIN mailboxEntries x ON u.institutionId = @scope AND u.searchId = x.userKey'
+      : 'mailboxEntries x CROSS JOIN users u ON u.searchId = x.userKey',
     where: ['x.messageKey = @key AND x.received = 1', query.filter && conditionsByFilter[query.filter]],
     orderBy: ['u.name', 'x.userKey'],
-    params: { key },
+    params: { key, scope: ctx.institution.id },
   });
   const selectCopy = (channel: CopyChannel) =>
     channels.includes(channel) ? buildCopyColumn(channel) : 'NULL';

@@ -1,11 +1,14 @@
+import { groupBy } from '@chalkline/domain/collections';
 import type { Trend } from '@chalkline/domain/outcomes/attainment';
 import {
+  AttainmentSum,
   computeAttainment,
   computeAveragePercent,
   type Attainment,
   type WeightedScore,
 } from '@chalkline/domain/outcomes/rules';
 import type { Core, Scoped } from '../../context';
+import { scorePairsSql, toScoreMap, type WithScorePairs } from '../exams/scoreMaps';
 import { nextNumber } from '../institutions/counters';
 
 /** A published component's weight for one outcome, with its scores. */
@@ -20,7 +23,7 @@ export interface WeightedComponent {
   maxMarks: number;
   weight: number;
   /** Keyed by student id. Null is an absence. */
-  scores: Record<string, number | null>;
+  scores: Map<string, number | null>;
 }
 
 /** One student's mark in a published component, as it counts toward one outcome. */
@@ -48,19 +51,18 @@ export const listExaminedCourseIds = ({ db }: Core, studentIds: string[], year: 
     { ids: JSON.stringify(studentIds), year },
   );
 
-/** A FROM clause for the weights `w` and components `c` of the exams `e` that count for the students `@ids`. */
-const buildWeightSource = (courseId?: string) => `sections s
-  CROSS JOIN exams e INDEXED BY examsByClass ON e.sectionId = s.id AND s.id IN (${attendedSectionsSql})
-    AND e.status = 'published' AND e.effective ${courseId ? 'AND e.courseId = @courseId' : ''}
-  CROSS JOIN outcomeWeights w ON w.examId = e.id
+/** Joins the weights `w` and their components `c` to `exams e`. */
+const weightJoinsSql = `CROSS JOIN outcomeWeights w ON w.examId = e.id
   CROSS JOIN examComponents c ON c.examId = e.id AND c.position = w.position`;
 
 /** A student's published marks, from any section, in no order. */
 export const listStudentScores = ({ db }: Core, studentId: string, courseId?: string) =>
   db.all<OutcomeScore>(
-    `SELECT w.outcomeId, e.courseId, s.year, c.maxMarks, w.weight, m.score FROM ${buildWeightSource(courseId)}
-     CROSS JOIN marks m ON m.examId = e.id AND m.position = w.position AND m.studentId = @studentId`,
-    { ids: JSON.stringify([studentId]), studentId, courseId },
+    `SELECT w.outcomeId, e.courseId, s.year, c.maxMarks, w.weight, r.scores ->> w.position AS score
+     FROM studentResults r CROSS JOIN exams e ON e.id = r.examId CROSS JOIN sections s ON s.id = e.sectionId
+     ${weightJoinsSql} WHERE r.studentId = ? AND e.courseId = coalesce(?, e.courseId)`,
+    studentId,
+    courseId,
   );
 
 /** The published components in which any of these students has a mark, from any section, by exam date. */
@@ -69,17 +71,20 @@ export function listWeightedComponents({ db }: Core, filter: ComponentFilter): W
   // For one student a key lookup is cheapest; for a class, the plus makes SQLite read the component's range.
   const studentCondition =
     studentIds.length === 1 ? 'studentId = @firstId' : '+studentId IN (SELECT value FROM json_each(@ids))';
-  const components = db.all<WeightedComponent>(
+  const components = db.all<WithScorePairs<WeightedComponent>>(
     `SELECT w.outcomeId, e.courseId, e.name AS examName, e.date, s.year, e.publicationNo,
        c.name AS component, c.maxMarks, w.weight,
-       (SELECT json_group_object(studentId, score) FROM marks
+       (SELECT ${scorePairsSql} FROM marks
         WHERE examId = e.id AND position = c.position AND ${studentCondition}) AS "scores:json"
-     FROM ${buildWeightSource(courseId)}
+     FROM sections s
+     CROSS JOIN exams e INDEXED BY examsByClass ON e.sectionId = s.id AND s.id IN (${attendedSectionsSql})
+       AND e.status = 'published' AND e.effective ${courseId ? 'AND e.courseId = @courseId' : ''}
+     ${weightJoinsSql}
      WHERE s.year <= coalesce(@maxYear, s.year) AND w.outcomeId = coalesce(@outcomeId, w.outcomeId)
      ORDER BY e.date, e.publicationNo, c.position`,
     { ids: JSON.stringify(studentIds), firstId: studentIds[0], courseId, outcomeId, maxYear },
   );
-  return components.filter(({ scores }) => studentIds.some((studentId) => studentId in scores));
+  return components.filter(({ scores }) => scores.length > 0).map(toScoreMap);
 }
 
 export const pickStudentScores = (components: WeightedComponent[], studentId: string) =>
@@ -89,7 +94,7 @@ export const pickStudentScores = (components: WeightedComponent[], studentId: st
     year,
     maxMarks,
     weight,
-    score: scores[studentId] ?? null,
+    score: scores.get(studentId) ?? null,
   }));
 
 export const computeStudentAttainment = (
@@ -100,11 +105,11 @@ export const computeStudentAttainment = (
 
 /** The students' mean cumulative attainment at each exam date. `components` are one outcome's, by date. */
 export function computeTrend(components: WeightedComponent[], studentIds: string[], target: number): Trend {
-  return [...new Set(components.map(({ date }) => date))].flatMap((date) => {
-    const componentsToDate = components.filter((component) => component.date <= date);
-    const percent = computeAveragePercent(
-      studentIds.map((studentId) => computeStudentAttainment(componentsToDate, studentId, target)),
-    );
+  const componentsByDate = [...groupBy(components, ({ date }) => date)];
+  const studentSums = studentIds.map((studentId) => ({ studentId, sum: new AttainmentSum() }));
+  return componentsByDate.flatMap(([date, componentsOfDate]) => {
+    for (const { studentId, sum } of studentSums) sum.add(pickStudentScores(componentsOfDate, studentId));
+    const percent = computeAveragePercent(studentSums.map(({ sum }) => sum.getAttainment(target)));
     return percent === null ? [] : { date, percent };
   });
 }

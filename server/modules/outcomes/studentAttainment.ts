@@ -50,7 +50,10 @@ export function getStudentOutcomeDetail(ctx: Core, studentId: string, outcome: D
   return {
     ...outcome,
     ...computeStudentAttainment(components, studentId, target),
-    evidence: components.map((component) => ({ ...component, score: component.scores[studentId] ?? null })),
+    evidence: components.map((component) => ({
+      ...component,
+      score: component.scores.get(studentId) ?? null,
+    })),
     trend: computeTrend(components, [studentId], target),
   };
 }

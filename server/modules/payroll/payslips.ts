@@ -2,11 +2,11 @@ import { daysInMonth, formatMonth } from '@chalkline/domain/dates';
 import type { Checked } from '@chalkline/domain/endpoint';
 import { hasPayrollDuty } from '@chalkline/domain/payroll/access';
 import { filterLines, toPayslipLines } from '@chalkline/domain/payroll/calculation';
-import type { listPayslips, Payslip, updatePayslip } from '@chalkline/domain/payroll/payslips';
+import { listPayslips, type Payslip, type updatePayslip } from '@chalkline/domain/payroll/payslips';
 import type { Member } from '../../context';
 import { saveChanges } from '../../db/records';
 import { found, invalid } from '../../http/errors';
-import { page } from '../../http/paging';
+import { serializePage } from '../../http/paging';
 import { audit } from '../audit/trail';
 import { assertRunIsDraft, calculateDraft } from './drafts';
 import { getRun, payslipColumns, payslipTables } from './records';
@@ -49,7 +49,7 @@ export function listVisiblePayslips(ctx: Member, query: Checked<typeof listPaysl
   const filters = userId
     ? ['p.userId = @userId', run && 'p.month = @month']
     : [run ? 'p.runId = @runId' : 'p.institutionId = @institutionId'];
-  return page<Payslip>(ctx.db, query, {
+  return serializePage(ctx.db, listPayslips, query, {
     select,
     from: payslipTables,
     where: [condition, ...filters],

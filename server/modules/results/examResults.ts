@@ -1,8 +1,8 @@
 import type { Checked } from '@chalkline/domain/endpoint';
-import type { ExamResult, listResults } from '@chalkline/domain/results/results';
+import { listResults, type ExamResult } from '@chalkline/domain/results/results';
 import type { Core } from '../../context';
-import { page } from '../../http/paging';
-import { toMark } from '../exams/marks';
+import { serializePage } from '../../http/paging';
+import { buildMarkFieldsSql } from '../exams/markSheet';
 
 export interface ResultRow extends ExamResult {
   courseId: string;
@@ -10,18 +10,20 @@ export interface ResultRow extends ExamResult {
 }
 
 /** The exams that count, as `e`, for the student `r.studentId`, with their sections as `s`. */
-const resultSource = `examStudents r CROSS JOIN exams e ON e.id = r.examId AND e.effective
+const resultSource = `studentResults r CROSS JOIN exams e ON e.id = r.examId
   CROSS JOIN sections s ON s.id = e.sectionId`;
 
-const resultColumns = `e.id AS examId, e.name, e.date, e.courseId, e.revisesId IS NOT NULL AS "corrected:bool",
+/** `markFieldsSql` gives the arguments of `json_object` for the component `c` and its score `c.score`. */
+const buildResultColumns = (markFieldsSql: string) =>
+  `e.id AS examId, e.name, e.date, e.courseId, e.revisesId IS NOT NULL AS "corrected:bool",
   (SELECT title FROM courses WHERE id = e.courseId) AS courseTitle,
-  (SELECT json_group_array(json_object('component', name, 'score', score, 'maxMarks', maxMarks))
-   FROM (SELECT c.name, m.score, c.maxMarks FROM examComponents c CROSS JOIN marks m USING (examId, position)
-         WHERE c.examId = e.id AND m.studentId = r.studentId ORDER BY c.position)) AS "marks:json"`;
+  (SELECT json_group_array(json_object(${markFieldsSql}, 'maxMarks', c.maxMarks))
+   FROM (SELECT *, r.scores ->> position AS score FROM examComponents WHERE examId = e.id ORDER BY position) c
+  ) AS "marks:json"`;
 
-export function listResultsOfStudent({ db }: Core, query: Checked<typeof listResults>) {
-  const { items, next } = page<ResultRow>(db, query, {
-    select: resultColumns,
+export const listResultsOfStudent = ({ db }: Core, query: Checked<typeof listResults>) =>
+  serializePage(db, listResults, query, {
+    select: buildResultColumns(buildMarkFieldsSql('r.studentId', 'c.score')),
     from: resultSource,
     where: [
       'r.studentId = @id',
@@ -31,19 +33,12 @@ export function listResultsOfStudent({ db }: Core, query: Checked<typeof listRes
     orderBy: ['e.date', 'e.id'],
     descending: true,
   });
-  const addMarkFields = (result: ResultRow) => ({
-    ...result,
-    marks: result.marks.map(({ component, score, maxMarks }, position) =>
-      Object.assign(toMark(result.examId, query.id, { position, name: component }, score), { maxMarks }),
-    ),
-  });
-  return { items: items.map(addMarkFields), next };
-}
 
 /** By course title, then by date. */
 export const listResultsOfYear = ({ db }: Core, studentId: string, year: number) =>
   db.all<ResultRow>(
-    `SELECT ${resultColumns} FROM ${resultSource} WHERE r.studentId = ? AND s.year = ?
+    `SELECT ${buildResultColumns(`'component', c.name, 'score', c.score`)}
+     FROM ${resultSource} WHERE r.studentId = ? AND s.year = ?
      ORDER BY courseTitle COLLATE NOCASE, e.courseId, e.date, e.publicationNo`,
     studentId,
     year,

@@ -1,6 +1,6 @@
 import * as api from '@chalkline/domain/students';
 import { saveChanges } from '../../db/records';
-import { page, whole } from '../../http/paging';
+import { serializePage, whole } from '../../http/paging';
 import { route } from '../../http/route';
 import { today } from '../../time';
 import { audit } from '../audit/trail';
@@ -21,7 +21,7 @@ export const studentRoutes = [
     if (guardianId) userInScope(ctx, guardianId);
     const scope = ctx.institution.id;
     const wholeInstitution = ctx.user.role === 'admin' && !sectionId && !guardianId;
-    return page<api.Student>(ctx.db, query, {
+    return serializePage(ctx.db, api.listStudents, query, {
       select: getStudentColumns(ctx.user),
       from: `${usersMatching(q)} ${q ? 'CROSS JOIN' : 'JOIN'} students s ON s.userId = u.id`,
       where: [

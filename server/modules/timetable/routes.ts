@@ -1,7 +1,7 @@
 import { isFamily } from '@chalkline/domain/access';
 import * as api from '@chalkline/domain/timetable';
 import { saveChanges } from '../../db/records';
-import { page } from '../../http/paging';
+import { serializePage } from '../../http/paging';
 import { ok, route } from '../../http/route';
 import { inOwnSections, visibleSection } from '../sections/scope';
 import { userInScope } from '../users/records';
@@ -15,8 +15,9 @@ export const timetableRoutes = [
     if (query.teacherId) userInScope(ctx, query.teacherId);
     const teacherId = query.teacherId ?? (user.role === 'faculty' && !sectionId ? user.id : undefined);
     // A week comes whole unless a limit is asked for.
-    return page<api.Slot>(
+    return serializePage(
       ctx.db,
+      api.listSlots,
       { limit: 200, ...query },
       {
         select: slotColumns,

@@ -47,7 +47,7 @@ export function listModuleAssignees(ctx: Scoped, { id, outcomeId }: TrainingModu
   const earlierComponents = components.filter((component) => component.publicationNo < publicationNo);
   const laterComponents = components.filter((component) => component.publicationNo > publicationNo);
   return students.map((student) => {
-    const isReassessed = laterComponents.some(({ scores }) => scores[student.id] != null);
+    const isReassessed = laterComponents.some(({ scores }) => scores.get(student.id) != null);
     const before = computeStudentAttainment(earlierComponents, student.id, target);
     const after = computeStudentAttainment(isReassessed ? components : [], student.id, target);
     return {

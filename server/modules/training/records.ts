@@ -1,9 +1,9 @@
 import { isFamily } from '@chalkline/domain/access';
 import type { Checked } from '@chalkline/domain/endpoint';
-import type { listModules, TrainingModule } from '@chalkline/domain/training/modules';
+import { listModules, type TrainingModule } from '@chalkline/domain/training/modules';
 import type { Member } from '../../context';
 import { found } from '../../http/errors';
-import { page } from '../../http/paging';
+import { serializePage } from '../../http/paging';
 import { heldFiles } from '../files/holding';
 import { getOutcomeInScope } from '../outcomes/records';
 import { inOwnSections, visibleSection } from '../sections/scope';
@@ -58,7 +58,7 @@ export function listVisibleModules(ctx: Member, query: Checked<typeof listModule
   const student = studentId ? visibleStudent(ctx, studentId) : undefined;
   // For staff a checked section implies the scope, and leaving the scope out selects the section's index.
   const isScopeImplied = !isFamily(ctx.user) && (sectionId || student);
-  return page<TrainingModule>(ctx.db, query, {
+  return serializePage(ctx.db, listModules, query, {
     select: getModuleColumns(ctx),
     from: 'modules m',
     where: [

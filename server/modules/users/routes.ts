@@ -1,7 +1,7 @@
 import * as api from '@chalkline/domain/users';
 import type { Caller } from '../../context';
 import { conflict, found, invalid, notSetUp } from '../../http/errors';
-import { page, whole } from '../../http/paging';
+import { page, serializePage, whole } from '../../http/paging';
 import { ok, route } from '../../http/route';
 import { setPushToken } from '../auth/sessions';
 import { institutionInScope } from '../institutions/records';
@@ -50,7 +50,7 @@ export const userRoutes = [
   }),
 
   route(api.listPeople, ({ db, institution, user }, query) =>
-    page<api.Person>(db, query, {
+    serializePage(db, api.listPeople, query, {
       select: `u.id, u.name, u.role, ${buildPersonDetailSql(maySeeStudent({ user }))} AS detail`,
       from: usersMatching(query.q),
       where: [

@@ -89,10 +89,10 @@ function createMarkPlan(ctx: ImportContext, exam: Exam, rows: ImportRow<MarkValu
     const student = getStudent(row.values);
     row.label = student.name;
     assertUniqueStudent(student.id, row.number);
-    row.isNew = columns.every(({ scores }) => scores[student.id] === undefined);
+    row.isNew = columns.every(({ scores }) => scores.get(student.id) === undefined);
     exam.components.forEach(({ name }, index) => {
       const mark = row.values[`component${index}`];
-      const score = columns[index]?.scores[student.id];
+      const score = columns[index]?.scores.get(student.id);
       if (!mark || mark.score === score) return;
       marks.push({ ...mark, studentId: student.id, component: name });
       addChanges(
@@ -132,7 +132,7 @@ export function createMarkImporter(ctx: ImportContext, getExam: () => Exam): Imp
       return getRoster(ctx, exam).map(({ id, admissionNo, name }) => [
         admissionNo,
         name,
-        ...columns.map(({ scores }) => (scores[id] === null ? 'A' : scores[id])),
+        ...columns.map(({ scores }) => (scores.get(id) === null ? 'A' : scores.get(id))),
       ]);
     },
   };
