@@ -1,5 +1,6 @@
 import { closeSync, fdatasyncSync, openSync } from 'node:fs';
 import Database from 'better-sqlite3';
+import { checkpointFully } from '../db/checkpoint';
 
 const flushIntervalBytes = 2 ** 20;
 
@@ -24,7 +25,8 @@ export async function copyDatabase(sourceFile: string, destinationFile: string):
     };
     await source.backup(destinationFile, { progress: flushStep }).finally(() => closeSync(descriptor));
     // The read transaction has held back checkpoints. Otherwise the server's next commit would catch up.
-    source.exec('COMMIT; PRAGMA wal_checkpoint(PASSIVE)');
+    source.exec('COMMIT');
+    checkpointFully(source);
   } finally {
     source.close();
   }

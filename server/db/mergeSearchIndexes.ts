@@ -3,7 +3,7 @@ import type { Db } from './db';
 
 /** `auditSearch` is left out: it is never edited, and grows without limit. */
 const editedSearchTables = ['userSearch', 'bookSearch'];
-const pagesPerStep = 32;
+const pagesPerStep = 8;
 
 /** Returns whether the step merged anything. A negative `pageCount` starts a merge of all segments. */
 function runMergeStep(db: Db, table: string, pageCount: number): boolean {

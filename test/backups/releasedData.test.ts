@@ -185,6 +185,22 @@ describe.each(readdirSync(fixturesDirectory).filter((name) => name.endsWith('.ta
       expect(rows).toEqual(pickSectionRows(recomputeFigures(server)));
     });
 
+    test("each section's count of students is right after a student leaves", async ({ server }) => {
+      const signIn = await logInAs(server, sampleLogins.admin.email);
+      const id = server.db.value(
+        'SELECT id FROM students WHERE institutionId = ? AND sectionId IS NOT NULL',
+        signIn.institution.id,
+      );
+
+      await new UserClient(server, signIn.user.id).call(recordLeaving, { id, reason: 'Moved away' });
+
+      expect(server.db.column('SELECT studentCount FROM sections ORDER BY id')).toEqual(
+        server.db.column(
+          'SELECT (SELECT count(*) FROM students WHERE sectionId = c.id) FROM sections c ORDER BY id',
+        ),
+      );
+    });
+
     test('the lists and searches return the stored records', async ({ server }) => {
       const authorization = withToken(await logInAs(server, sampleLogins.admin.email));
       const listItems = async (url: string) =>

@@ -1,6 +1,7 @@
 import { mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
+import { getDataVersion, watchChanges } from '@chalkline/server/db/changeWatcher';
 import { Db } from '@chalkline/server/db/db';
 import { StagingDb } from '@chalkline/server/db/stagingDb';
 import { test as baseTest, expect } from 'vitest';
@@ -41,6 +42,28 @@ test('a statement runs between the inserts around it', ({ connections: { db, sta
   stagingDb.commitIfCurrent(doNothing);
 
   expect(listNames(db)).toEqual(['TOM', 'Rex']);
+});
+
+test('a group applies its inserts after its other writes', ({ connections: { db, stagingDb } }) => {
+  db.insert('pets', { id: 1, name: 'Tom' });
+  stagingDb.groupWrites(() => {
+    stagingDb.insert('pets', { name: 'Tom' });
+    stagingDb.update('pets', '1', { name: 'Old Tom' });
+    stagingDb.run('UPDATE pets SET name = upper(name)');
+  });
+
+  stagingDb.commitIfCurrent(doNothing);
+
+  expect(listNames(db)).toEqual(['Old Tom', 'Tom']);
+});
+
+test('a change after the report was taken stops the commit', ({ connections: { db, stagingDb } }) => {
+  const watcher = watchChanges(db, ['pets']);
+  stagingDb.all('SELECT name FROM pets');
+  const knownChanges = { dataVersion: getDataVersion(stagingDb), report: watcher.takeReport() };
+  db.insert('pets', { name: 'Rex' });
+
+  expect(stagingDb.commitIfCurrent(doNothing, knownChanges)).toBe(false);
 });
 
 test('a staged row may refer to a table that is first used later', ({ connections: { db, stagingDb } }) => {

@@ -2,10 +2,11 @@ import { getPendingInvites, sendPendingInvites } from '@chalkline/domain/imports
 import { recordLeaving } from '@chalkline/domain/leaving';
 import { listSections } from '@chalkline/domain/sections';
 import { getStudent, listStudents } from '@chalkline/domain/students';
+import { waitForImports } from '@chalkline/server/modules/imports/runner';
 import { expect } from 'vitest';
 import { test } from '../support/apiTest';
 import type { School } from '../support/school';
-import { checkFile, importFile, studentHeadings } from './support';
+import { checkFile, createStudentCsv, importFile, studentHeadings } from './support';
 
 const ashaRow = '2041,Asha Rao,5,A,25/03/2014,Ravi Rao,98765 43210';
 const siblingFile = [studentHeadings, ashaRow, '2040,Dev Rao,6,B,01/02/2013,Mr. Ravi Rao,9876543210'];
@@ -212,3 +213,11 @@ test.for(['5E+00', '5.00E+00', '"5,00E+00"'])(
     expect(await getStudents(school)).toMatchObject([{ sectionId: school.section.id }]);
   },
 );
+
+test('a large import leaves its students in a search index of one segment', async ({ server, school }) => {
+  await importFile(school.admin, 'students', createStudentCsv(5000));
+  await waitForImports(server.core);
+
+  expect(await getStudents(school, 'Student 4999')).toMatchObject([{ admissionNo: '6000' }]);
+  expect(server.db.number('SELECT count(DISTINCT segid) FROM userSearch_idx')).toBe(1);
+});

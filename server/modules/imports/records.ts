@@ -28,6 +28,11 @@ export const emptyReport: ImportReport = {
   fields: [],
 };
 
+const largeImportRowCount = 5000;
+
+export const isLargeImport = ({ created, updated, unchanged, refused }: ImportResult) =>
+  created + updated + unchanged + refused >= largeImportRowCount;
+
 export const createFailure = (
   message: string,
   report = emptyReport,

@@ -20,7 +20,7 @@ import {
   summaryColumns,
   type StoredImport,
 } from './records';
-import { getProgressPercent, runWorkerTask, startImport } from './runner';
+import { exportRefusedRows, getProgressPercent, startImport } from './runner';
 import { removeOrphanedFiles, storeUpload } from './uploads';
 import { writeTemplate } from './workbooks';
 
@@ -148,7 +148,7 @@ export const importsRoutes = [
   asyncRoute(api.getRefusedRows, async (ctx, { id }, { reply }) => {
     const stored = { ...getImportWithStatus(ctx, id, 'ready', 'done'), actorId: ctx.user.id };
     assertMayImport(ctx, stored);
-    return sendWorkbook(reply, 'refused-rows.xlsx', await runWorkerTask(ctx, 'exportRefusedRows', stored));
+    return sendWorkbook(reply, 'refused-rows.xlsx', await exportRefusedRows(ctx, stored));
   }),
 
   ...inviteRoutes,

@@ -2,10 +2,13 @@ import { MessageChannel } from 'node:worker_threads';
 import { isRunning } from '@chalkline/domain/imports/imports';
 import pLimit from 'p-limit';
 import type { Core } from '../../context';
+import { yieldBetweenWrites } from '../../db/batches';
 import type { Db } from '../../db/db';
+import { mergeSearchIndexes } from '../../db/mergeSearchIndexes';
 import { createWorkerPool } from '../../jobs/workerPool';
 import { minutes } from '../../time';
-import { createFailure, findImport, type ImportResult, type StoredImport } from './records';
+import { serveWorker } from './mainThread';
+import { createFailure, findImport, isLargeImport, type ImportResult, type StoredImport } from './records';
 import type * as worker from './worker';
 
 type TaskName = 'processImport' | 'exportRefusedRows';
@@ -13,10 +16,12 @@ type TaskName = 'processImport' | 'exportRefusedRows';
 const taskTimeoutMs = minutes(5);
 
 // One thread, started on demand, bounds the memory that reading files can take.
-const pool = createWorkerPool('modules/imports/worker.ts', {
-  idleTimeout: minutes(2),
-  resourceLimits: { maxOldGenerationSizeMb: 256 },
-});
+const createPool = () =>
+  createWorkerPool('modules/imports/worker.ts', {
+    idleTimeout: minutes(2),
+    resourceLimits: { maxOldGenerationSizeMb: 256 },
+  });
+let pool = createPool();
 // Tasks wait here and not in the pool, so that waiting does not count toward their timeout.
 const enqueueTask = pLimit(1);
 
@@ -26,16 +31,9 @@ export const getProgressPercent = (id: string) => activeRuns.get(id)?.progressPe
 
 async function runInWorker(core: Core, name: TaskName, stored: StoredImport): Promise<unknown> {
   const { port1: mainPort, port2: port } = new MessageChannel();
-  let resumeWrites: (() => void) | undefined;
-  mainPort.on('message', (message: worker.WorkerMessage) => {
+  const stopServing = serveWorker(core.db, mainPort, (percent) => {
     const run = activeRuns.get(stored.id);
-    if (message === 'lock') {
-      core.db.externalWrite = new Promise<void>((resolve) => (resumeWrites = resolve)).then(() => {
-        core.db.externalWrite = undefined;
-      });
-      mainPort.postMessage('paused');
-    } else if (message === 'unlock') resumeWrites?.();
-    else if (run) run.progressPercent = message;
+    if (run) run.progressPercent = percent;
   });
   try {
     const task: worker.WorkerTask = {
@@ -49,13 +47,14 @@ async function runInWorker(core: Core, name: TaskName, stored: StoredImport): Pr
       { transferList: [port], signal: AbortSignal.timeout(taskTimeoutMs) },
     );
   } finally {
-    mainPort.removeAllListeners('message').close();
-    resumeWrites?.();
+    stopServing();
   }
 }
 
-export const runWorkerTask = <Name extends TaskName>(core: Core, name: Name, stored: StoredImport) =>
-  enqueueTask(() => runInWorker(core, name, stored)) as ReturnType<(typeof worker)[Name]>;
+export const exportRefusedRows = (core: Core, stored: StoredImport) =>
+  enqueueTask(() => runInWorker(core, 'exportRefusedRows', stored)) as ReturnType<
+    typeof worker.exportRefusedRows
+  >;
 
 const oversizeMessage =
   'The file is too large to read. Copy the rows and columns that you need into a new file.';
@@ -67,10 +66,21 @@ const messagesByErrorCode: Record<string, string> = {
   ENOENT: 'The server no longer has this file. Upload it again.',
 };
 
+async function processInWorker(core: Core, stored: StoredImport): Promise<ImportResult> {
+  const result = (await runInWorker(core, 'processImport', stored)) as ImportResult;
+  // A thread keeps much of the memory that a large import took, until it ends.
+  if (isLargeImport(result)) {
+    const usedPool = pool;
+    pool = createPool();
+    await usedPool.destroy();
+  }
+  return result;
+}
+
 async function runImport(core: Core, id: string): Promise<void> {
   const stored = findImport(core, id);
   if (!stored || !isRunning(stored)) return;
-  const result = await runWorkerTask(core, 'processImport', stored).catch(
+  const result = await enqueueTask(() => processInWorker(core, stored)).catch(
     (err: { code?: string }): ImportResult => {
       core.log.error({ err, importId: id }, 'Import failed');
       return createFailure(
@@ -81,6 +91,10 @@ async function runImport(core: Core, id: string): Promise<void> {
   );
   // A successful commit has stored its result already, in its own transaction.
   if (findImport(core, id)?.status === stored.status) core.db.update('imports', id, result);
+  if (result.status !== 'done' || !isLargeImport(result)) return;
+  // The commit has left its index segments unmerged.
+  await yieldBetweenWrites(core.db);
+  await mergeSearchIndexes(core.db);
 }
 
 /** Checks or commits the import, as its status asks, once the current transaction is over. */

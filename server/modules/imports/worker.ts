@@ -1,16 +1,30 @@
-import { once } from 'node:events';
 import type { MessagePort } from 'node:worker_threads';
 import type { Core, Member } from '../../context';
 import { dataPaths } from '../../dataDir';
+import { checkpointFully } from '../../db/checkpoint';
 import { Db } from '../../db/db';
-import { StagingDb } from '../../db/stagingDb';
+import { StagingDb, type KnownChanges } from '../../db/stagingDb';
 import { forbidden, Refusal } from '../../http/errors';
 import { institutionById } from '../institutions/records';
 import { userById } from '../users/records';
-import type { Plan } from './kinds/importer';
+import type { FinishWrites, Plan } from './kinds/importer';
+import {
+  createProgressReporter,
+  pauseOtherWrites,
+  resumeOtherWrites,
+  takeChangeReport,
+  takeKnownChanges,
+  type ProgressReporter,
+} from './mainThread';
 import { parseUpload } from './parsing';
 import { publishPreviewRows, writePreviewRows } from './previewStore';
-import { createFailure, getImportPaths, type ImportResult, type StoredImport } from './records';
+import {
+  createFailure,
+  getImportPaths,
+  isLargeImport,
+  type ImportResult,
+  type StoredImport,
+} from './records';
 import { summarizePlan } from './results';
 import { writeRefusedRows } from './workbooks';
 
@@ -21,15 +35,16 @@ export interface WorkerTask {
   port: MessagePort;
 }
 
-/** A number is the progress in percent. The main thread replies to `lock` once it has paused its writes. */
-export type WorkerMessage = number | 'lock' | 'unlock';
-
 /** The shares of the progress bar. */
 const progressShares = { parsingInCheck: 0.8, parsingInCommit: 0.45, staging: 0.4 };
 
 /** After this many stale plans, the next is made with other writes paused, so that a commit always ends. */
 const maxStalePlanCount = 2;
-const largeImportRowCount = 5000;
+/** After this many repeats of a plan's reads that other changes overtook, the next is made with writes paused. */
+const maxUnlockedCheckCount = 5;
+
+/** A commit changes index pages at random, and has the memory that its plan has released. */
+const cacheKilobytes = { planning: 2000, committing: 16_000 };
 
 async function withContext<Connection extends Db, Result>(
   { stored, dataDirectory, now }: WorkerTask,
@@ -38,8 +53,7 @@ async function withContext<Connection extends Db, Result>(
 ) {
   const db = new DbClass(dataPaths(dataDirectory).database);
   try {
-    // The allocator keeps what the cache took, and a larger one does not shorten a commit.
-    db.connection.pragma('cache_size = -8000');
+    db.connection.pragma(`cache_size = -${cacheKilobytes.planning}`);
     // An import sends nothing and signs nobody in, so its context has no senders, tokens or session.
     const core = { db: db as Db, clock: { now: () => now }, settings: { DATA_DIR: dataDirectory } } as Core;
     const { id, name, role, duties, active } = userById(core, stored.actorId);
@@ -55,27 +69,9 @@ async function withContext<Connection extends Db, Result>(
   }
 }
 
-/** Takes a fraction from 0 to 1, and never moves the progress bar back. */
-function createProgressReporter(port: MessagePort) {
-  let lastPercent = 0;
-  return (fraction: number): void => {
-    const percent = Math.floor(100 * fraction);
-    if (percent <= lastPercent) return;
-    port.postMessage(percent satisfies WorkerMessage);
-    lastPercent = percent;
-  };
-}
-
-type ProgressReporter = ReturnType<typeof createProgressReporter>;
-
-async function pauseOtherWrites(port: MessagePort): Promise<void> {
-  port.postMessage('lock' satisfies WorkerMessage);
-  await once(port, 'message');
-}
-
 /** V8 would keep a large import's garbage while the next phase allocates. `server/start.sh` exposes `gc`. */
-function collectGarbageAfter({ created, updated, unchanged, refused }: ImportResult): void {
-  if (created + updated + unchanged + refused >= largeImportRowCount) globalThis.gc?.();
+function collectGarbageAfter(result: ImportResult): void {
+  if (isLargeImport(result)) globalThis.gc?.();
 }
 
 /** Plans the import and writes its preview rows. The parsed rows are garbage once it returns. */
@@ -101,13 +97,13 @@ async function checkImport(ctx: Member, { stored }: WorkerTask, reportProgress: 
   return result;
 }
 
-/** Plans again, because records may have changed since the preview. Undefined if the new plan went stale. */
-async function tryCommit(
+/** Plans again, because records may have changed since the preview. The plan is garbage once it returns. */
+async function stageImport(
   ctx: Member & { db: StagingDb },
   { stored, port }: WorkerTask,
   reportProgress: ProgressReporter,
   pausesWritesToPlan: boolean,
-): Promise<ImportResult | undefined> {
+): Promise<{ result: ImportResult; finishWrites?: FinishWrites }> {
   const { db } = ctx;
   const { parsingInCommit, staging } = progressShares;
   const { result, plan } = await planImport(
@@ -120,24 +116,58 @@ async function tryCommit(
       db.connection.exec('BEGIN DEFERRED');
     },
   );
-  if (!plan) return result;
+  if (!plan) return { result };
   const doneResult = { ...result, status: 'done' as const };
   collectGarbageAfter(result);
-  plan.stageWrites?.((fraction) => reportProgress(parsingInCommit + staging * fraction));
+  const finishWrites = plan.stageWrites(db, (fraction) =>
+    reportProgress(parsingInCommit + staging * fraction),
+  );
   db.update('imports', stored.id, doneResult);
   db.connection.exec('COMMIT');
+  return { result: doneResult, finishWrites };
+}
+
+/**
+ * Pauses other writes at a moment when they have changed nothing that the plan read, so that the commit
+ * need not repeat its large reads. Undefined, with writes resumed, if the plan is stale.
+ */
+async function pauseWhenCurrent(db: StagingDb, port: MessagePort): Promise<KnownChanges | undefined> {
+  for (let checkCount = 0; ; checkCount++) {
+    await pauseOtherWrites(port);
+    const changes = await takeKnownChanges(db, port);
+    if (checkCount >= maxUnlockedCheckCount || !db.reads.areAffectedBy(changes.report)) return changes;
+    resumeOtherWrites(port);
+    if (!db.reads.areCurrent(changes.report)) return undefined;
+  }
+}
+
+/** Undefined if the plan went stale. */
+async function tryCommit(
+  ctx: Member & { db: StagingDb },
+  task: WorkerTask,
+  reportProgress: ProgressReporter,
+  pausesWritesToPlan: boolean,
+): Promise<ImportResult | undefined> {
+  const { db } = ctx;
+  const { stored, port } = task;
+  const { result, finishWrites } = await stageImport(ctx, task, reportProgress, pausesWritesToPlan);
+  if (result.status !== 'done') return result;
   collectGarbageAfter(result);
 
-  if (!pausesWritesToPlan) await pauseOtherWrites(port);
-  const isCommitted = db.commitIfCurrent(() => plan.finishWrites?.());
+  const changes = await (pausesWritesToPlan ? takeKnownChanges(db, port) : pauseWhenCurrent(db, port));
+  if (!changes) return undefined;
+  db.connection.pragma(`cache_size = -${cacheKilobytes.committing}`);
+  const isCommitted = db.commitIfCurrent(finishWrites, changes);
   if (isCommitted) publishPreviewRows(getImportPaths(ctx, stored.id).preview);
-  port.postMessage('unlock' satisfies WorkerMessage);
-  db.connection.pragma('wal_checkpoint(PASSIVE)');
-  return isCommitted ? doneResult : undefined;
+  resumeOtherWrites(port);
+  checkpointFully(db.connection);
+  return isCommitted ? result : undefined;
 }
 
 async function commitImport(task: WorkerTask, reportProgress: ProgressReporter): Promise<ImportResult> {
   for (let stalePlanCount = 0; ; stalePlanCount++) {
+    // Starts the watch before the first read, and discards what preceded it.
+    await takeChangeReport(task.port);
     const result = await withContext(task, StagingDb, (ctx) =>
       tryCommit(ctx, task, reportProgress, stalePlanCount >= maxStalePlanCount),
     );
@@ -148,11 +178,9 @@ async function commitImport(task: WorkerTask, reportProgress: ProgressReporter):
 export async function processImport(task: WorkerTask): Promise<ImportResult> {
   const reportProgress = createProgressReporter(task.port);
   try {
-    const result = await (task.stored.status === 'importing'
+    return await (task.stored.status === 'importing'
       ? commitImport(task, reportProgress)
       : withContext(task, Db, (ctx) => checkImport(ctx, task, reportProgress)));
-    collectGarbageAfter(result);
-    return result;
   } catch (error) {
     if (error instanceof Refusal) return createFailure(error.message);
     throw error;

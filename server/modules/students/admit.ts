@@ -33,7 +33,7 @@ interface StudentRecord {
 
 /**
  * Stores the student record of a new User, with a first membership if it has a `sectionId`.
- * The caller indexes the User and updates that section's cohort.
+ * The caller indexes the User and updates that section's count and cohort.
  */
 export function insertStudent(
   { db, institution }: Scoped,

@@ -1,9 +1,10 @@
-import { splitIntoBatches } from '../../../db/batches';
+import type { StagingDb } from '../../../db/stagingDb';
 import { insertBookRow, updateBookRow } from '../../library/books';
 import { generateBarcodes, insertCopy, offerCopiesToHolds } from '../../library/copies';
 import { indexBooks } from '../../library/search';
 import type { CatalogueBook } from './bookCatalogue';
-import { indexBatchSize, type ImportContext, type PlanWriter } from './importer';
+import type { FinishWrites, ImportContext, PlanWriter } from './importer';
+import { indexInBatches } from './indexing';
 
 interface BookChanges {
   /** The new and the changed books. */
@@ -16,6 +17,7 @@ interface BookChanges {
 
 function stageBookWrites(
   ctx: ImportContext,
+  db: StagingDb,
   { books, labelledCopies, unlabelledCopies, findCopy }: BookChanges,
   reportProgress: (fraction: number) => void,
 ): void {
@@ -23,15 +25,18 @@ function stageBookWrites(
   const getBookId = (book: CatalogueBook) => book.stored?.id ?? newIdsByBook.get(book) ?? '';
   const pickFields = ({ title, author, isbn, value }: CatalogueBook) => ({ title, author, isbn, value });
 
-  for (const book of books) if (book.stored) updateBookRow(ctx, book.stored, pickFields(book));
+  db.groupWrites(() => {
+    for (const book of books) if (book.stored) updateBookRow(ctx, book.stored, pickFields(book));
+  });
   for (const book of books) if (!book.stored) newIdsByBook.set(book, insertBookRow(ctx, pickFields(book)));
-  splitIntoBatches(books, indexBatchSize).forEach((batch, index, batches) => {
+  reportProgress(0.3);
+  indexInBatches(db, 'bookSearch', books, (batch) =>
     indexBooks(
       ctx,
       batch.map((book) => ({ ...pickFields(book), id: getBookId(book) })),
-    );
-    reportProgress(0.3 + (0.5 * index) / batches.length);
-  });
+    ),
+  );
+  reportProgress(0.8);
 
   for (const { book, barcode } of labelledCopies) insertCopy(ctx, getBookId(book), barcode);
   if (unlabelledCopies.length === 0) return;
@@ -41,14 +46,19 @@ function stageBookWrites(
   unlabelledCopies.forEach((book, index) => insertCopy(ctx, getBookId(book), barcodes[index] ?? ''));
 }
 
+const createFinisher =
+  (ctx: ImportContext, bookIds: string[]): FinishWrites =>
+  () =>
+    offerCopiesToHolds(ctx, bookIds);
+
 export const createBookWriter = (ctx: ImportContext, changes: BookChanges): PlanWriter => ({
-  stageWrites: (reportProgress) => stageBookWrites(ctx, changes, reportProgress),
-  finishWrites() {
+  stageWrites(db, reportProgress) {
+    stageBookWrites(ctx, db, changes, reportProgress);
     const booksWithNewCopies = new Set([
       ...changes.labelledCopies.map(({ book }) => book),
       ...changes.unlabelledCopies,
     ]);
-    offerCopiesToHolds(
+    return createFinisher(
       ctx,
       [...booksWithNewCopies].flatMap(({ stored }) => stored?.id ?? []),
     );

@@ -78,11 +78,13 @@ const dueFields: Fields<DueValues> = {
 };
 
 const createDueWriter = (ctx: ImportContext, invoices: OneOffInvoice[]): PlanWriter => ({
-  stageWrites: (reportProgress) =>
+  stageWrites(_db, reportProgress) {
     invoices.forEach((invoice, index) => {
       insertOneOffInvoice(ctx, invoice);
       reportProgress(index / invoices.length);
-    }),
+    });
+    return undefined;
+  },
 });
 
 function createDuePlan(ctx: ImportContext, rows: ImportRow<DueValues>[]): Plan {

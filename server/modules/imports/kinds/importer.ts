@@ -1,6 +1,7 @@
 import type { SheetValue } from '@chalkline/domain/exports/workbook';
 import { dotted } from '@chalkline/domain/words';
 import type { Actor, Scoped } from '../../../context';
+import type { StagingDb } from '../../../db/stagingDb';
 import { Refusal } from '../../../http/errors';
 import type { Fields } from '../fields/field';
 
@@ -25,19 +26,20 @@ export interface Plan extends PlanWriter {
   notes: string[];
 }
 
+/**
+ * Makes the writes that read the staged ones. It holds the write lock, so it does as little as it can.
+ * It is made outside the writer's function, whose closure would keep the whole plan in memory.
+ */
+export type FinishWrites = () => void;
+
 /** Made outside the planner's function, whose closure would keep every parsed row in memory. */
 export interface PlanWriter {
   /**
-   * Queues writes on a `StagingDb` before the write lock is taken, so no read sees them and `run` returns 0.
-   * `fraction` runs from 0 to 1.
+   * Queues writes before the write lock is taken, so no read sees them and `run` returns 0.
+   * `db` is the context's connection, and `fraction` runs from 0 to 1.
    */
-  stageWrites?(reportProgress: (fraction: number) => void): void;
-  /** Makes the writes that read the staged ones. It holds the write lock, so it does as little as it can. */
-  finishWrites?(): void;
+  stageWrites(db: StagingDb, reportProgress: (fraction: number) => void): FinishWrites | undefined;
 }
-
-/** Records in one statement to a search index. It bounds the memory that the statement takes. */
-export const indexBatchSize = 5000;
 
 /** One kind of import. The rest of the pipeline is the same for every kind. */
 export interface Importer<Values = Record<string, unknown>> {

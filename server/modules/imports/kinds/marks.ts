@@ -106,7 +106,7 @@ function createMarkPlan(ctx: ImportContext, exam: Exam, rows: ImportRow<MarkValu
     notes: [
       `The marks go into the draft of ${exam.name}, ${exam.courseTitle}, ${exam.sectionLabel}. Submit it from the mark sheet.`,
     ],
-    finishWrites() {
+    stageWrites: () => () => {
       if (marks.length > 0) saveDraftMarks(ctx, exam, marks);
     },
   };

@@ -1,6 +1,7 @@
 import { allows } from '@chalkline/domain/access';
 import { groupBy } from '@chalkline/domain/collections';
 import { createUser, updateUser, type User } from '@chalkline/domain/users';
+import { splitIntoBatches } from '../../../db/batches';
 import { nameKey } from '../../../db/search';
 import {
   assertMayShareContact,
@@ -47,21 +48,40 @@ const contactTitles: Record<ContactKind, string> = { email: 'E-mail', phone: 'Ph
 export type Contacts = Partial<Record<ContactKind, string>>;
 type Person = Pick<User, 'id' | 'role' | 'name'>;
 
+const contactBatchSize = 2000;
+
+function loadContactHolders(ctx: ImportContext, fileContacts: Contacts[]): Map<string, ContactHolder[]> {
+  const noHolders: ContactHolder[] = [];
+  const holdersByContact = new Map<string, ContactHolder[]>();
+  // Only the role of a holder in another institution matters, so one object for each role saves memory.
+  const outsidersByRole = new Map<string, ContactHolder>();
+  function compactHolder({ id, role, name, institutionId }: ContactHolder): ContactHolder {
+    if (institutionId === ctx.institution.id) return { id, role, name, institutionId: ctx.institution.id };
+    const outsider = outsidersByRole.get(role) ?? { id, role, name, institutionId };
+    outsidersByRole.set(role, outsider);
+    return outsider;
+  }
+
+  for (const kind of contactKinds) {
+    const contacts = [...new Set(fileContacts.flatMap((entry) => entry[kind] ?? []))];
+    for (const batch of splitIntoBatches(contacts, contactBatchSize)) {
+      const storedHolders = groupBy(listContactHolders(ctx, kind, batch), ({ contact }) => contact);
+      for (const contact of batch)
+        holdersByContact.set(contact, storedHolders.get(contact)?.map(compactHolder) ?? noHolders);
+    }
+  }
+  return holdersByContact;
+}
+
 export type ContactPlanner = ReturnType<typeof createContactPlanner>;
 
 /**
  * Applies the contact rules to stored accounts and to those that earlier rows will create.
- * `fileContacts` has every contact of the file, so that their holders are read in one query.
+ * `fileContacts` has every contact of the file, so that their holders are read in bulk.
  */
 export function createContactPlanner(ctx: ImportContext, fileContacts: Contacts[]) {
   const canManageAccounts = allows(updateUser.access, ctx.user);
-  const noHolders: ContactHolder[] = [];
-  const holdersByContact = new Map<string, ContactHolder[]>();
-  for (const kind of contactKinds) {
-    const contacts = [...new Set(fileContacts.flatMap((entry) => entry[kind] ?? []))];
-    const storedHolders = groupBy(listContactHolders(ctx, kind, contacts), ({ contact }) => contact);
-    for (const contact of contacts) holdersByContact.set(contact, storedHolders.get(contact) ?? noHolders);
-  }
+  const holdersByContact = loadContactHolders(ctx, fileContacts);
 
   function listHolders(contact: string): ContactHolder[] {
     const holders = holdersByContact.get(contact);

@@ -1,37 +1,47 @@
 import type { User } from '@chalkline/domain/users';
 import { splitIntoBatches } from '../../../db/batches';
 import { saveChanges } from '../../../db/records';
+import type { StagingDb } from '../../../db/stagingDb';
 import { auditAccountChange, revokeReplacedContacts } from '../../users/accounts';
 import { userColumns } from '../../users/records';
 import { indexPeople, type SearchablePerson } from '../../users/search';
-import { indexBatchSize, type ImportContext } from './importer';
+import type { ImportContext } from './importer';
+import { indexInBatches } from './indexing';
 import type { AccountChanges } from './people';
 
-/** Stores and audits changes that the plan has checked, and returns the Users as they will be. */
+/** Bounds the stored Users that are in memory at one time. */
+const readBatchSize = 2000;
+
+/** Stores and audits changes that the plan has checked. `onChange` gets each User as they will be. */
 export function storeAccountChanges(
   ctx: ImportContext,
+  db: StagingDb,
   changesByUserId: Map<string, AccountChanges>,
-): User[] {
-  const users = ctx.db.all<User>(
-    `SELECT ${userColumns} FROM json_each(?) entry CROSS JOIN users u ON u.id = entry.value`,
-    JSON.stringify([...changesByUserId.keys()]),
-  );
-  const revisions = users.map((before) => {
-    const changes = changesByUserId.get(before.id) ?? {};
-    saveChanges(ctx.db, 'users', before, changes);
-    const after = { ...before, ...changes, version: before.version + 1 };
-    revokeReplacedContacts(ctx, before, after);
-    return { before, after };
+  onChange?: (user: User) => void,
+): void {
+  db.groupWrites(() => {
+    for (const userIds of splitIntoBatches([...changesByUserId.keys()], readBatchSize)) {
+      const users = db.all<User>(
+        `SELECT ${userColumns} FROM json_each(?) entry CROSS JOIN users u ON u.id = entry.value`,
+        JSON.stringify(userIds),
+      );
+      for (const before of users) {
+        const changes = changesByUserId.get(before.id) ?? {};
+        saveChanges(db, 'users', before, changes);
+        const after = { ...before, ...changes, version: before.version + 1 };
+        revokeReplacedContacts(ctx, before, after);
+        auditAccountChange(ctx, before, after);
+        onChange?.(after);
+      }
+    }
   });
-  // After all the updates, so that the audit rows are consecutive inserts.
-  for (const { before, after } of revisions) auditAccountChange(ctx, before, after);
-  return revisions.map(({ after }) => after);
 }
 
 export function indexPlannedPeople({ db, institution }: ImportContext, people: SearchablePerson[]): void {
-  for (const batch of splitIntoBatches(people, indexBatchSize))
+  indexInBatches(db, 'userSearch', people, (batch) =>
     indexPeople(
       db,
       batch.map((person) => ({ ...person, institutionId: institution.id })),
-    );
+    ),
+  );
 }

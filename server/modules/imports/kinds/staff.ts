@@ -6,7 +6,6 @@ import { newId } from '../../../db/db';
 import { nameKey } from '../../../db/search';
 import { listSalaryStructures } from '../../payroll/records';
 import type { NewAccount } from '../../users/accounts';
-import { userColumns } from '../../users/records';
 import { hasRole } from '../../users/search';
 import { createRowError } from '../fields/field';
 import {
@@ -30,6 +29,11 @@ import { staffFields, type StaffValues } from './staffFields';
 import { planSalary } from './staffSalaries';
 import { createStaffWriter, type SalaryChange } from './staffWrites';
 
+type StoredStaff = Pick<
+  User,
+  'id' | 'role' | 'name' | 'email' | 'phone' | 'active' | 'staffNo' | 'designation'
+>;
+
 function parseRole(role: string): 'faculty' | 'admin' | undefined {
   if (/^(admin|administrator|office)$/i.test(role)) return 'admin';
   if (/^(student|parent|trust ?admin.*)$/i.test(role))
@@ -39,19 +43,23 @@ function parseRole(role: string): 'faculty' | 'admin' | undefined {
 
 /** Matches by staff number, else by contact, else by name when nothing else could tell the two apart. */
 function createStaffMatcher({ db, institution }: ImportContext) {
-  const users = db.all<User>(
-    `SELECT ${userColumns} FROM users u WHERE u.institutionId = ? AND ${hasRole.staff}`,
+  const users = db.all<StoredStaff>(
+    `SELECT u.id, u.role, u.name, u.email, u.phone, u.active AS "active:bool", u.staffNo, u.designation
+     FROM users u WHERE u.institutionId = ? AND ${hasRole.staff}`,
     institution.id,
   );
   const findByStaffNo = createIdentifierLookup(users, ({ staffNo }) => staffNo);
-  const usersByContact = new Map<string | null | undefined, User[]>();
-  const usersByName = new Map<string, User[]>();
+  const usersByContact = new Map<string | null | undefined, StoredStaff[]>();
+  const usersByName = new Map<string, StoredStaff[]>();
   for (const user of users) {
     for (const kind of contactKinds) appendToGroup(usersByContact, user[kind], user);
     appendToGroup(usersByName, getPersonKey(user.name), user);
   }
 
-  return ({ staffNo, name, email, phone, role }: StaffValues, isNameUnique: boolean): User | undefined => {
+  return (
+    { staffNo, name, email, phone, role }: StaffValues,
+    isNameUnique: boolean,
+  ): StoredStaff | undefined => {
     const numberedUser = staffNo && findByStaffNo(staffNo, (user) => !name || hasCommonWord(name, user.name));
     if (numberedUser) return numberedUser;
     let candidates = [...new Set([email, phone].flatMap((contact) => usersByContact.get(contact) ?? []))];
@@ -121,7 +129,7 @@ function createStaffPlan(ctx: ImportContext, rows: ImportRow<StaffValues>[]): Pl
     if (terms) salaries.push({ owner: { userId: account.id, name }, terms });
   }
 
-  function planUpdate(row: ImportRow<StaffValues>, user: User): void {
+  function planUpdate(row: ImportRow<StaffValues>, user: StoredStaff): void {
     const { values } = row;
     assertUniquePerson(user.id, row.number);
     if (values.role && (parseRole(values.role) ?? user.role) !== user.role)

@@ -2,7 +2,6 @@ import { appendToGroup, groupBy } from '@chalkline/domain/collections';
 import type { Student } from '@chalkline/domain/students';
 import type { User } from '@chalkline/domain/users';
 import { newId } from '../../../db/db';
-import { userColumns } from '../../users/records';
 import { addChanges, catchRefusal, describeChange, type ImportContext, type ImportRow } from './importer';
 import { getPersonKey } from './matching';
 import type { ContactPlanner, Contacts } from './people';
@@ -73,8 +72,10 @@ export type GuardianPlan = ReturnType<typeof planGuardians>;
 
 /** A problem with a guardian is a warning: the student is imported without that link. */
 export function planGuardians(ctx: ImportContext, contactPlanner: ContactPlanner, studentRows: StudentRow[]) {
-  const storedParents = ctx.db.all<User>(
-    `SELECT ${userColumns} FROM users u WHERE u.institutionId = ? AND u.role = 'parent'`,
+  const storedParents = ctx.db.all<Parent & Pick<User, 'active'>>(
+    `SELECT u.id, u.role, u.name, u.phone, u.email, u.active AS "active:bool",
+       (SELECT json_group_array(studentId) FROM guardians WHERE userId = u.id) AS "studentIds:json"
+     FROM users u WHERE u.institutionId = ? AND u.role = 'parent'`,
     ctx.institution.id,
   );
   const parentsByPhone = new Map<string | null, Parent>(

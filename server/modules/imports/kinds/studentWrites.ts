@@ -1,4 +1,5 @@
 import { saveChanges } from '../../../db/records';
+import type { StagingDb } from '../../../db/stagingDb';
 import { today } from '../../../time';
 import { audit } from '../../audit/trail';
 import { insertCohortStudent } from '../../outcomes/cohorts';
@@ -6,10 +7,10 @@ import { refillAfterPlacement } from '../../outcomes/placement';
 import { insertSection } from '../../sections/records';
 import { insertStudent, reserveAdmissionNumbers } from '../../students/admit';
 import { insertGuardianLink } from '../../students/guardians';
-import { placeStudents } from '../../students/membership';
+import { recountSections, storePlacements } from '../../students/membership';
 import { insertAccount } from '../../users/accounts';
 import type { SearchablePerson } from '../../users/search';
-import type { ImportContext, PlanWriter } from './importer';
+import type { FinishWrites, ImportContext, PlanWriter } from './importer';
 import type { AccountChanges, Contacts } from './people';
 import { indexPlannedPeople, storeAccountChanges } from './peopleWrites';
 import type { GuardianPlan } from './studentGuardians';
@@ -61,12 +62,14 @@ function storeNewStudents(
     if (section && newSections.has(section)) insertCohortStudent(ctx, section.id, id);
     reportProgress(index / newStudents.length);
   });
+  recountSections(ctx, [...new Set(newStudents.flatMap(({ section }) => section?.id ?? []))]);
 }
 
-function storeUpdates(ctx: ImportContext, updates: StudentUpdate[]): void {
+function storeUpdates(ctx: ImportContext, db: StagingDb, updates: StudentUpdate[]): void {
   for (const { student, dob } of updates) if (dob) saveChanges(ctx.db, 'students', student, { dob });
   storeAccountChanges(
     ctx,
+    db,
     new Map(
       updates.filter(hasAccountChanges).map((update) => [update.student.userId, update.accountChanges]),
     ),
@@ -78,8 +81,12 @@ function storeUpdates(ctx: ImportContext, updates: StudentUpdate[]): void {
   }
 }
 
-function storeGuardians(ctx: ImportContext, { changesByParent, newParents, links }: GuardianPlan): void {
-  storeAccountChanges(ctx, new Map([...changesByParent].map(([{ id }, changes]) => [id, changes])));
+function storeGuardians(
+  ctx: ImportContext,
+  db: StagingDb,
+  { changesByParent, newParents, links }: GuardianPlan,
+): void {
+  storeAccountChanges(ctx, db, new Map([...changesByParent].map(([{ id }, changes]) => [id, changes])));
   for (const parent of newParents) insertAccount(ctx, parent);
   for (const { student, parent } of links) insertGuardianLink(ctx, student, parent);
 }
@@ -114,34 +121,42 @@ function listPeopleToIndex(changes: StudentChanges): SearchablePerson[] {
 
 function stageStudentWrites(
   ctx: ImportContext,
+  db: StagingDb,
   changes: StudentChanges,
   reportProgress: (fraction: number) => void,
 ): void {
   for (const section of changes.newSections) insertSection(ctx, section.id, section);
   storeNewStudents(ctx, changes, (fraction) => reportProgress(0.5 * fraction));
-  storeUpdates(ctx, changes.updates);
-  storeGuardians(ctx, changes.guardians);
+  storeUpdates(ctx, db, changes.updates);
+  storeGuardians(ctx, db, changes.guardians);
   reportProgress(0.8);
   indexPlannedPeople(ctx, listPeopleToIndex(changes));
   reportProgress(1);
 }
 
-function finishStudentWrites(ctx: ImportContext, { newStudents, newSections, updates }: StudentChanges) {
+/** Returns the sections that students leave or join. */
+function storeMoves(ctx: ImportContext, updates: StudentUpdate[]): string[] {
   const from = today(ctx);
-  placeStudents(
+  return storePlacements(
     ctx,
     updates.flatMap(({ student, move }) =>
       move ? { studentId: student.id, sectionId: move.to.id, from } : [],
     ),
   );
-  const joinedSections = new Set(newStudents.flatMap(({ section }) => section ?? []));
-  refillAfterPlacement(
-    ctx,
-    [...joinedSections].filter((section) => !newSections.has(section)).map(({ id }) => id),
-  );
 }
 
+const listJoinedSectionIds = ({ newStudents, newSections }: StudentChanges) =>
+  newStudents.flatMap(({ section }) => (section && !newSections.has(section) ? section.id : []));
+
+const createFinisher =
+  (ctx: ImportContext, sectionIds: Set<string>): FinishWrites =>
+  () =>
+    refillAfterPlacement(ctx, sectionIds);
+
 export const createStudentWriter = (ctx: ImportContext, changes: StudentChanges): PlanWriter => ({
-  stageWrites: (reportProgress) => stageStudentWrites(ctx, changes, reportProgress),
-  finishWrites: () => finishStudentWrites(ctx, changes),
+  stageWrites(db, reportProgress) {
+    stageStudentWrites(ctx, db, changes, reportProgress);
+    const movedSectionIds = storeMoves(ctx, changes.updates);
+    return createFinisher(ctx, new Set([...movedSectionIds, ...listJoinedSectionIds(changes)]));
+  },
 });
