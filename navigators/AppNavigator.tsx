@@ -4,7 +4,6 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useEffect, useState } from 'react';
 import { Keyboard, Platform } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { enableScreens } from 'react-native-screens';
 import { useOpenedPush } from '@/components/push/useOpenedPush';
 import { useColors, useWide } from '@/contexts/appearance';
 import { navigationRef } from '@/hooks/useNav';
@@ -12,10 +11,8 @@ import { useProfile } from '@/hooks/useProfile';
 import { createLinking } from './linking';
 import { prefetchScreens, ScreenHost } from './ScreenHost';
 import { getTabs } from './screens';
+import { stackScreenOptions } from './ScreenFrame';
 import { TabBar } from './TabBar';
-
-// Off by default in a browser, where inactive tabs would then stay reachable by keyboard.
-if (Platform.OS === 'web') enableScreens();
 
 const Tabs = createBottomTabNavigator();
 const Stack = createNativeStackNavigator();
@@ -65,7 +62,7 @@ export function AppNavigator({ startAtHome }: { startAtHome: boolean }) {
               <Stack.Navigator
                 initialRouteName={tab.name}
                 screenListeners={screenListeners}
-                screenOptions={{ headerShown: false }}
+                screenOptions={stackScreenOptions}
               >
                 {tab.screens.map((screen) => (
                   <Stack.Screen key={screen.name} name={screen.name} options={{ title: screen.title }}>

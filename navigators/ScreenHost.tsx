@@ -6,6 +6,7 @@ import { Screen } from '@/components/ui/Screen';
 import { ErrorState, LoadingState } from '@/components/ui/States';
 import { ScreenContext } from '@/contexts/screen';
 import { send } from '@/services/api/http';
+import { ScreenFrame } from './ScreenFrame';
 import type { RegisteredScreen } from './screens';
 
 const loadedComponents = new Map<string, ComponentType<object>>();
@@ -68,10 +69,12 @@ export function ScreenHost({ screen }: { screen: RegisteredScreen }) {
   const focused = useIsFocused();
   const goBack = screen.name === screen.tab ? undefined : () => navigation.goBack();
   return (
-    <ScreenContext value={{ title: screen.title, focused, goBack }}>
-      <CrashBoundary>
-        <LazyScreen screen={screen} params={params} />
-      </CrashBoundary>
-    </ScreenContext>
+    <ScreenFrame visible={focused}>
+      <ScreenContext value={{ title: screen.title, focused, goBack }}>
+        <CrashBoundary>
+          <LazyScreen screen={screen} params={params} />
+        </CrashBoundary>
+      </ScreenContext>
+    </ScreenFrame>
   );
 }

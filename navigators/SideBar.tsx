@@ -22,7 +22,7 @@ export interface TabItem {
   badgeCount: number;
   icon: IconName;
   focused: boolean;
-  onPress(): void;
+  onSelect(name: TabName): void;
 }
 
 type StackState = NavigationState | PartialState<NavigationState>;
@@ -81,7 +81,7 @@ export function SideBar({ tabs, homeStack }: { tabs: TabItem[]; homeStack?: Stac
       <ScrollView ref={scrollViewRef} {...scrollViewProps}>
         <View ref={contentRef} style={styles.items}>
           <View role="tablist">
-            {tabs.map(({ name, label, icon, focused, badgeCount, onPress }) => (
+            {tabs.map(({ name, label, icon, focused, badgeCount, onSelect }) => (
               <SideBarItem
                 key={name}
                 role="tab"
@@ -91,7 +91,7 @@ export function SideBar({ tabs, homeStack }: { tabs: TabItem[]; homeStack?: Stac
                 aria-selected={focused}
                 icon={icon}
                 highlighted={focused && !activeShortcut}
-                onPress={onPress}
+                onPress={() => onSelect(name)}
               />
             ))}
           </View>

@@ -1,6 +1,6 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import { BlurView } from 'expo-blur';
-import { useSyncExternalStore } from 'react';
+import { memo, useSyncExternalStore } from 'react';
 import { Keyboard, Platform, StyleSheet, View } from 'react-native';
 import { UnreadBadge } from '@/components/messages/UnreadBadge';
 import { useUnreadCount } from '@/components/messages/useUnreadCount';
@@ -19,11 +19,17 @@ function subscribeToKeyboard(listener: () => void) {
   return () => subscriptions.forEach((subscription) => subscription.remove());
 }
 
-function BottomTab({ name, label, icon, focused, badgeCount, onPress }: TabItem) {
+const BottomTab = memo(function BottomTab({ name, label, icon, focused, badgeCount, onSelect }: TabItem) {
   const styles = useStyles();
   const tone = focused ? 'primary' : undefined;
   return (
-    <Touchable role="tab" label={label} aria-selected={focused} onPress={onPress} style={styles.tab}>
+    <Touchable
+      role="tab"
+      label={label}
+      aria-selected={focused}
+      onPress={() => onSelect(name)}
+      style={styles.tab}
+    >
       <Icon name={icon} size={24} tone={tone} />
       <Text variant="caption" weight="semibold" muted tone={tone} maxFontSizeMultiplier={1.3}>
         {name}
@@ -31,7 +37,7 @@ function BottomTab({ name, label, icon, focused, badgeCount, onPress }: TabItem)
       <UnreadBadge count={badgeCount} style={styles.badge} />
     </Touchable>
   );
-}
+});
 
 function BottomBar({ tabs, bottomInset }: { tabs: TabItem[]; bottomInset: number }) {
   const styles = useStyles();
@@ -55,14 +61,20 @@ function BottomBar({ tabs, bottomInset }: { tabs: TabItem[]; bottomInset: number
 export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
   const wide = useWide();
   const unreadCount = useUnreadCount();
+
+  // Reads the state when called, so that the tabs do not render again when a stack changes.
+  function selectTab(name: TabName) {
+    const { routes, index } = navigation.getState();
+    const route = routes.find((candidate) => candidate.name === `${name}Tab`);
+    if (!route) return;
+    // The tab's stack listens for this event, and pops to its first screen when already focused.
+    navigation.emit({ type: 'tabPress', target: route.key, canPreventDefault: true });
+    if (route !== routes[index]) navigation.navigate(route.name);
+  }
+
   const tabs = state.routes.map((route, index): TabItem => {
     const name = route.name.replace(/Tab$/, '') as TabName;
     const focused = index === state.index;
-    function onPress() {
-      // The tab's stack listens for this event, and pops to its first screen when already focused.
-      navigation.emit({ type: 'tabPress', target: route.key, canPreventDefault: true });
-      if (!focused) navigation.navigate(route.name);
-    }
     const badgeCount = name === 'Messages' ? unreadCount : 0;
     const label = badgeCount > 0 ? `${name}, ${badgeCount} unread` : name;
     return {
@@ -71,7 +83,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
       focused,
       badgeCount,
       icon: tabIcons[name][focused ? 'focused' : 'unfocused'],
-      onPress,
+      onSelect: selectTab,
     };
   });
   return wide ? (

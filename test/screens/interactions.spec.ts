@@ -9,6 +9,7 @@ import {
   getActiveView,
   getField,
   getVisibleText,
+  openTab,
   pressButton,
   test,
 } from '../support/browserTest';
@@ -115,6 +116,32 @@ test('Space selects the focused radio button', async ({ school, signInAs }) => {
   await dayOption.press('Space');
 
   await expect(dayOption).toBeChecked();
+});
+
+test('a covered screen and an inactive tab cannot take the focus', async ({ school, signInAs }) => {
+  const page = await signInAs(school.teacher);
+  await pressButton(page, 'Diary');
+  await getVisibleText(page, 'This week').waitFor();
+  await openTab(page, 'Profile');
+
+  for (const label of ['Diary', 'Previous week']) {
+    const control = page.locator(`[aria-label="${label}"]`);
+    await control.focus();
+
+    await expect(control).not.toBeFocused();
+  }
+});
+
+test('a revisited screen reloads its cached data', async ({ school, signInAs }) => {
+  const page = await signInAs(school.teacher, 'diary');
+  await getVisibleText(page, 'No diary entries for this week').waitFor();
+  await pressButton(page, 'Back');
+  const entry = { sectionId: school.section.id, date: '2026-07-01', title: 'Fractions', body: 'Exercise 4' };
+  await school.teacher.call(createDiaryEntry, entry);
+
+  await pressButton(page, 'Diary');
+
+  await expect(getVisibleText(page, 'Exercise 4')).toBeVisible();
 });
 
 test.describe('the page template', () => {
