@@ -4,6 +4,7 @@ import {
   useInfiniteQuery,
   useQuery,
   type InfiniteData,
+  type QueryKey,
 } from '@tanstack/react-query';
 import { use, useEffect } from 'react';
 import type { Endpoint, Input, Page, Reply } from '@chalkline/domain/endpoint';
@@ -58,6 +59,11 @@ function useQueryOptions(endpoint: Endpoint, shape: string, input: object | fals
   };
 }
 
+/** A screen with cached data paints it before the request is built. Without any, the request starts at once. */
+async function yieldIfCached({ queryKey }: { queryKey: QueryKey }) {
+  if (queryClient.getQueryData(queryKey) !== undefined) await new Promise((resolve) => setTimeout(resolve));
+}
+
 /** What the server now refuses is no longer shown from memory. */
 const getVisibleData = <Data>(data: Data, error: Error | null) => (isRefusal(error) ? undefined : data);
 
@@ -68,7 +74,7 @@ export function useRead<E extends Endpoint>(
 ): Read<Reply<E>> {
   const { data, error, refetch } = useQuery<unknown>({
     ...useQueryOptions(endpoint, 'one', input, options),
-    queryFn: () => request(endpoint, input as Input<E>),
+    queryFn: (context) => yieldIfCached(context).then(() => request(endpoint, input as Input<E>)),
   });
   return { data: getVisibleData(data as Reply<E> | undefined, error), error, refetch };
 }
@@ -93,7 +99,8 @@ export function usePaged<E extends Endpoint>(endpoint: E, input: Asked<E>, optio
   const { data, error, refetch, hasNextPage, isFetchingNextPage, fetchNextPage } = useInfiniteQuery({
     ...queryOptions,
     initialPageParam: {},
-    queryFn: ({ pageParam }) => requestPage(endpoint, { ...input, ...pageParam }),
+    queryFn: (context) =>
+      yieldIfCached(context).then(() => requestPage(endpoint, { ...input, ...context.pageParam })),
     getNextPageParam: ({ next }: Page<ItemOf<E>>, pages) =>
       next ? { after: next, ...(pages.length >= smallPageCount && { limit: maxPageSize }) } : null,
   });
@@ -144,7 +151,7 @@ export function useAll<E extends Endpoint>(
 ): Read<ItemOf<E>[]> {
   const { data, error, refetch } = useQuery<ItemOf<E>[]>({
     ...useQueryOptions(endpoint, 'all', input, options),
-    queryFn: () => requestAll(endpoint, input as Input<E>),
+    queryFn: (context) => yieldIfCached(context).then(() => requestAll(endpoint, input as Input<E>)),
   });
   return { data: getVisibleData(data, error), error, refetch };
 }

@@ -1,4 +1,4 @@
-import { StyleSheet } from 'react-native';
+import { StyleSheet, type ViewProps } from 'react-native';
 import { radius, tint, type Tone } from '@/constants/theme';
 import { useColors } from '@/contexts/appearance';
 import { getBackgroundStyle } from '@/utils/memoizeStyle';
@@ -12,17 +12,24 @@ export interface BadgeProps {
   icon: IconName;
 }
 
-export function Badge({ label, tone, icon }: BadgeProps) {
+/** A Badge whose parent is a row. */
+export function RowBadge({ label, tone, icon, style }: BadgeProps & Pick<ViewProps, 'style'>) {
   const colors = useColors();
-  // The outer row keeps the badge at its content width inside a column.
+  return (
+    <Row gap={4} style={[styles.badge, getBackgroundStyle(tint(colors.fill[tone])), style]}>
+      <Icon name={icon} size={14} color={colors.ink[tone]} />
+      <Text variant="caption" weight="semibold" tone={tone} style={styles.label}>
+        {label}
+      </Text>
+    </Row>
+  );
+}
+
+export function Badge(props: BadgeProps) {
+  // The row keeps the badge at its content width inside a column.
   return (
     <Row>
-      <Row gap={4} style={[styles.badge, getBackgroundStyle(tint(colors.fill[tone]))]}>
-        <Icon name={icon} size={14} color={colors.ink[tone]} />
-        <Text variant="caption" weight="semibold" tone={tone} style={styles.label}>
-          {label}
-        </Text>
-      </Row>
+      <RowBadge {...props} />
     </Row>
   );
 }

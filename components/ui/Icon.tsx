@@ -1,9 +1,10 @@
-import Ionicons from '@expo/vector-icons/Ionicons';
+import type Ionicons from '@expo/vector-icons/Ionicons';
 import type { PropsWithChildren } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { tint, type Tone } from '@/constants/theme';
 import { useColors } from '@/contexts/appearance';
 import { getBackgroundStyle, memoizeStyle } from '@/utils/memoizeStyle';
+import { Glyph } from './Glyph';
 import { Text } from './Text';
 
 export type IconName = keyof typeof Ionicons.glyphMap;
@@ -18,14 +19,7 @@ interface IconProps {
 /** Decorative: the parent control supplies the accessible name. */
 export function Icon({ name, size = 20, tone, color }: IconProps) {
   const colors = useColors();
-  return (
-    <Ionicons
-      aria-hidden
-      name={name}
-      size={size}
-      color={color ?? (tone ? colors.fill[tone] : colors.muted)}
-    />
-  );
+  return <Glyph name={name} size={size} color={color ?? (tone ? colors.fill[tone] : colors.muted)} />;
 }
 
 const getCircleStyle = memoizeStyle((size: number) => ({

@@ -1,13 +1,12 @@
 import { FlashList } from '@shopify/flash-list';
 import type { ReactElement, ReactNode } from 'react';
-import { View } from 'react-native';
+import { Platform, ScrollView, View } from 'react-native';
 import { gutter, radius } from '@/constants/theme';
 import { themedStyles, useWide } from '@/contexts/appearance';
 import type { PagedRead } from '@/hooks/useRead';
 import { useExportSheet, type ExportColumn } from '../exports/exportSources';
 import { getListColumns } from '../exports/kitColumns';
-import { Stack } from './Layout';
-import { usePullToRefresh } from './Screen';
+import { useRefreshControl } from './Screen';
 import { EmptyState, Loaded, LoadingState, type EmptyStateProps } from './States';
 import { getItemKey, ItemRow, TableHeader, type ItemLayout } from './Table';
 
@@ -27,6 +26,12 @@ interface VirtualListProps<Item> extends BaseListProps<Item> {
 // FlashList fills the first screenful two rows at a time by default, with a layout pass after each batch.
 const firstRenderProps = { initialDrawBatchSize: 12 };
 
+// FlashList wraps its default Animated.ScrollView in a second animated component, on every layout pass.
+const scrollViewProps = Platform.OS === 'web' && {
+  renderScrollComponent: ScrollView,
+  scrollEventThrottle: 1,
+};
+
 function VirtualList<Item extends object>({
   read,
   empty,
@@ -36,10 +41,11 @@ function VirtualList<Item extends object>({
   renderItem,
 }: VirtualListProps<Item>) {
   const styles = useStyles();
-  const pullToRefresh = usePullToRefresh();
+  const refreshControl = useRefreshControl();
   return (
     <FlashList
-      {...pullToRefresh}
+      {...scrollViewProps}
+      refreshControl={refreshControl}
       tabIndex={0}
       data={read.data}
       keyExtractor={getItemKey}
@@ -52,18 +58,20 @@ function VirtualList<Item extends object>({
       keyboardShouldPersistTaps="handled"
       // The default keeps the scroll anchor, which hides an item that was just added at the top.
       maintainVisibleContentPosition={{ disabled: true }}
+      ListHeaderComponentStyle={[styles.header, !!header && !tableHeader && styles.headerAboveItems]}
       ListHeaderComponent={
-        <View style={styles.header}>
-          {header ? <Stack style={styles.filters}>{header}</Stack> : null}
-          {tableHeader}
-        </View>
+        <>
+          {header}
+          {tableHeader ? <View style={!!header && styles.tableHeaderBelowFilters}>{tableHeader}</View> : null}
+        </>
       }
+      ListFooterComponentStyle={[styles.footer, !read.data?.length && styles.footerWithoutItems]}
       ListFooterComponent={
-        <Stack gap={gutter} style={[styles.footer, !read.data?.length && styles.footerWithoutItems]}>
+        <>
           <Loaded read={read}>{(items) => items.length === 0 && <EmptyState {...empty} />}</Loaded>
           {read.loadingMore && <LoadingState caption="Loading more…" />}
           {footer}
-        </Stack>
+        </>
       }
     />
   );
@@ -83,10 +91,11 @@ export function List<Item extends object>({
   renderActions,
   actionsWidth,
 }: BaseListProps<Item> & ItemLayout<Item>) {
-  // A rest parameter would be a new object whenever `read` or `header` changes, and every row would render again.
-  const layout = { getRow, columns, exportColumns, onItemPress, isPressable, renderActions, actionsWidth };
   const styles = useStyles();
   const wide = useWide();
+  // Every row renders again when this changes. React Compiler memoizes neither a rest parameter's parts
+  // nor a value that has a hook call between its creation and its first use.
+  const layout = { getRow, columns, exportColumns, onItemPress, isPressable, renderActions, actionsWidth };
   useExportSheet({ columns: getListColumns(layout), items: read.data, loadAll: read.loadAll });
   const itemCount = read.data?.length ?? 0;
   const hasTableHeader = wide && layout.columns !== undefined && itemCount > 0;
@@ -135,11 +144,14 @@ export function CardList<Item extends object>({
   );
 }
 
+const filterGap = 12;
+
 const useStyles = themedStyles((colors) => ({
   inset: { marginHorizontal: gutter },
-  header: { paddingHorizontal: gutter, paddingTop: gutter },
-  filters: { paddingBottom: gutter },
-  footer: { padding: gutter },
+  header: { paddingHorizontal: gutter, paddingTop: gutter, gap: filterGap },
+  headerAboveItems: { paddingBottom: gutter },
+  tableHeaderBelowFilters: { marginTop: gutter - filterGap },
+  footer: { padding: gutter, gap: gutter },
   footerWithoutItems: { paddingTop: 0 },
   card: { paddingHorizontal: gutter, paddingBottom: 12 },
   // The divider is a top border: FlashList ignores a 1 px change in a recycled row's height, and would cover it.

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { gutter } from '@/constants/theme';
 import type { Topic } from '@/constants/topics';
 import { useLargeText } from '@/contexts/appearance';
-import { Badge, type BadgeProps } from './Badge';
+import { Badge, RowBadge, type BadgeProps } from './Badge';
 import { Avatar, Icon, IconCircle } from './Icon';
 import { Row, Stack } from './Layout';
 import { Text } from './Text';
@@ -36,16 +36,14 @@ export function ListRow({
 }: ListRowProps) {
   const stacked = useLargeText() || (!!badge && !value && title.length > maxTitleLengthBesideBadge);
   const summary =
-    value || badge ? (
-      <Stack
-        gap={4}
-        align={stacked ? undefined : 'flex-end'}
-        style={!stacked && (value ? styles.valueSummary : styles.badgeSummary)}
-      >
+    value || (badge && stacked) ? (
+      <Stack gap={4} align={stacked ? undefined : 'flex-end'} style={!stacked && styles.valueSummary}>
         {value ? <Text weight="bold">{value}</Text> : null}
         {badge && <Badge {...badge} />}
       </Stack>
-    ) : null;
+    ) : (
+      badge && <RowBadge {...badge} style={styles.badgeSummary} />
+    );
   const content = (
     <>
       {avatarName ? <Avatar name={avatarName} /> : topic && <IconCircle {...topic} size={40} />}
@@ -94,7 +92,7 @@ const styles = StyleSheet.create({
     paddingVertical: 12,
   },
   besideTrailing: { flex: 1 },
-  badgeSummary: { maxWidth: '45%' },
+  badgeSummary: { flexShrink: 0, maxWidth: '45%' },
   // Wider, because an amount must not wrap.
   valueSummary: { maxWidth: '60%' },
   trailing: { paddingRight: 12 },

@@ -1,5 +1,5 @@
 import { use, useRef, useState, type PropsWithChildren, type ReactNode } from 'react';
-import { KeyboardAvoidingView, RefreshControl, ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, Platform, RefreshControl, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { isFamily } from '@chalkline/domain/access';
 import { gutter, narrowWidth, touchSize } from '@/constants/theme';
@@ -31,13 +31,14 @@ export interface ScreenProps {
   narrow?: boolean;
 }
 
-export function usePullToRefresh() {
+/** For a scroll view's `refreshControl`. A browser has no pull to refresh. */
+export function useRefreshControl() {
   const [refreshing, setRefreshing] = useState(false);
   function onRefresh() {
     setRefreshing(true);
     void reloadReads().finally(() => setRefreshing(false));
   }
-  return { refreshing, onRefresh };
+  return Platform.OS === 'web' ? undefined : <RefreshControl refreshing={refreshing} onRefresh={onRefresh} />;
 }
 
 function Header({
@@ -83,7 +84,7 @@ export function Screen({
   ...header
 }: PropsWithChildren<ScreenProps>) {
   const styles = useStyles();
-  const pullToRefresh = usePullToRefresh();
+  const refreshControl = useRefreshControl();
   const scrollViewRef = useRef<ScrollView>(null);
   const [exportSources, setExportSources] = useState<ExportSource[]>([]);
   const user = use(ProfileContext)?.user;
@@ -102,7 +103,7 @@ export function Screen({
           ref={scrollViewRef}
           tabIndex={0}
           keyboardShouldPersistTaps="handled"
-          refreshControl={<RefreshControl {...pullToRefresh} />}
+          refreshControl={refreshControl}
           contentContainerStyle={[widthStyle, contentStyles.padded]}
         >
           <ScrollViewContext value={scrollViewRef}>{content}</ScrollViewContext>

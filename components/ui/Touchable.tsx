@@ -1,4 +1,4 @@
-import { useState, type KeyboardEvent, type Ref } from 'react';
+import type { KeyboardEvent, Ref } from 'react';
 import {
   Platform,
   Pressable,
@@ -16,6 +16,12 @@ export interface TouchableProps extends Omit<PressableProps, 'style'> {
   style?: StyleProp<ViewStyle>;
 }
 
+interface PressableState {
+  pressed: boolean;
+  /** Set in a browser only. */
+  hovered?: boolean;
+}
+
 const spaceActivatedRoles = new Set(['radio', 'checkbox', 'tab']);
 
 /** react-native-web activates only buttons with Space. */
@@ -26,16 +32,13 @@ function pressOnSpace(event: KeyboardEvent<HTMLElement>) {
 }
 
 export function Touchable({ label, style, ...props }: TouchableProps) {
-  const [hovered, setHovered] = useState(false);
   return (
     <Pressable
       role="button"
       aria-label={label}
-      onHoverIn={() => setHovered(true)}
-      onHoverOut={() => setHovered(false)}
       {...(Platform.OS === 'web' && { onKeyDown: pressOnSpace })}
       {...props}
-      style={({ pressed }) => [
+      style={({ pressed, hovered }: PressableState) => [
         style,
         hovered && styles.hovered,
         pressed && styles.pressed,

@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { RefreshControl, ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { createBook } from '@chalkline/domain/library/books';
 import { BookSheet } from '@/components/library/BookSheet';
 import { BorrowerAccount } from '@/components/library/BorrowerAccount';
@@ -9,7 +9,7 @@ import { ChildSwitcher } from '@/components/students/ChildSwitcher';
 import { useLinkedChild } from '@/components/students/useLinkedChild';
 import { IconButton } from '@/components/ui/Button';
 import { Segments } from '@/components/ui/Choices';
-import { contentStyles, Screen, usePullToRefresh } from '@/components/ui/Screen';
+import { contentStyles, Screen, useRefreshControl } from '@/components/ui/Screen';
 import { gutter } from '@/constants/theme';
 import { useNav } from '@/hooks/useNav';
 import { useOnline } from '@/hooks/useOnline';
@@ -20,7 +20,7 @@ export default function LibraryScreen({ view, studentId }: { view?: string; stud
   const { user, can } = useProfile();
   const nav = useNav();
   const online = useOnline();
-  const pullToRefresh = usePullToRefresh();
+  const refreshControl = useRefreshControl();
   // Read in both views, so that any visit saves the account for offline use.
   const { userId, accountRead } = useOwnAccount();
   const [showAccount, setShowAccount] = useState(view === 'loans' || !online);
@@ -52,7 +52,7 @@ export default function LibraryScreen({ view, studentId }: { view?: string; stud
         <ScrollView
           tabIndex={0}
           keyboardShouldPersistTaps="handled"
-          refreshControl={<RefreshControl {...pullToRefresh} />}
+          refreshControl={refreshControl}
           contentContainerStyle={contentStyles.padded}
         >
           <ChildSwitcher />

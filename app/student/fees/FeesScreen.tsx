@@ -1,3 +1,4 @@
+import { useDeferredValue } from 'react';
 import { getFeeAccount, type FeeAccount } from '@chalkline/domain/fees/accounts';
 import { AccountTotals } from '@/components/fees/AccountTotals';
 import { AmountDueCard } from '@/components/fees/AmountDueCard';
@@ -16,10 +17,14 @@ import { useNav } from '@/hooks/useNav';
 import { useMoney, useProfile } from '@/hooks/useProfile';
 import { useRead } from '@/hooks/useRead';
 
+const firstInvoiceCount = 3;
+
 function AccountDetails({ account }: { account: FeeAccount }) {
   const { student, credit, invoices, receipts, pendingOrders } = account;
   const nav = useNav();
   const formatAmount = useMoney();
+  // What lies below a phone's first screenful mounts after the first paint.
+  const isComplete = useDeferredValue(true, invoices.length < firstInvoiceCount);
   if (invoices.length + receipts.length === 0)
     return <EmptyState topic={topics.fees} message="No invoices yet" />;
   return (
@@ -46,11 +51,11 @@ function AccountDetails({ account }: { account: FeeAccount }) {
           />
         }
       >
-        {invoices.map((invoice) => (
+        {(isComplete ? invoices : invoices.slice(0, firstInvoiceCount)).map((invoice) => (
           <InvoiceCard key={invoice.id} invoice={invoice} />
         ))}
       </Section>
-      <ReceiptsSection receipts={receipts} />
+      {isComplete && <ReceiptsSection receipts={receipts} />}
     </>
   );
 }

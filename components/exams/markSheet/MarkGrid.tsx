@@ -1,6 +1,6 @@
 import { useFormikContext } from 'formik';
 import { memo, useDeferredValue, type ReactNode } from 'react';
-import { ScrollView, useWindowDimensions, View } from 'react-native';
+import { ScrollView, useWindowDimensions, View, type ViewProps } from 'react-native';
 import { acceptsMarks, type ExamComponent } from '@chalkline/domain/exams/exams';
 import type { MarkSheet, RosterStudent } from '@chalkline/domain/exams/marks';
 import { dotted } from '@chalkline/domain/words';
@@ -26,10 +26,16 @@ function useGridMetrics(sheet: MarkSheet) {
   return { rowHeight: Math.round(56 * scale), columnWidth, nameWidth, visibleColumnCount };
 }
 
-function LabelCell({ title, caption, align }: { title: string; caption: string; align?: 'center' }) {
+interface LabelCellProps extends Pick<ViewProps, 'style'> {
+  title: string;
+  caption: string;
+  align?: 'center';
+}
+
+function LabelCell({ title, caption, align, style }: LabelCellProps) {
   const styles = useStyles();
   return (
-    <View style={[styles.label, !align && styles.nameLabel]}>
+    <View style={[styles.label, !align && styles.nameLabel, style]}>
       <Text
         weight="semibold"
         align={align}
@@ -59,9 +65,11 @@ interface NameRowProps extends RowPosition {
 const NameRow = memo(function NameRow({ student, totalText, top, rowHeight }: NameRowProps) {
   const styles = useStyles();
   return (
-    <View style={[styles.row, styles.positioned, { top, height: rowHeight }]}>
-      <LabelCell title={student.name} caption={dotted(totalText, `No. ${student.admissionNo}`)} />
-    </View>
+    <LabelCell
+      title={student.name}
+      caption={dotted(totalText, `No. ${student.admissionNo}`)}
+      style={[styles.divider, styles.positioned, { top, height: rowHeight }]}
+    />
   );
 });
 
@@ -154,9 +162,7 @@ export function MarkGrid({ sheet, cellFocus, summary }: MarkGridProps) {
       </View>
       <View>
         <View style={[styles.row, styles.header, wide && styles.inset, { height: rowHeight }]}>
-          <View style={{ width: nameWidth }}>
-            <LabelCell title="Student" caption={`${students.length} in all`} />
-          </View>
+          <LabelCell title="Student" caption={`${students.length} in all`} style={{ width: nameWidth }} />
           <ScrollView
             ref={headerScrollerRef}
             horizontal
@@ -164,9 +170,13 @@ export function MarkGrid({ sheet, cellFocus, summary }: MarkGridProps) {
             showsHorizontalScrollIndicator={false}
           >
             {mountedComponents.map(({ name, maxMarks }) => (
-              <View key={name} style={{ width: columnWidth }}>
-                <LabelCell title={name} caption={`out of ${maxMarks}`} align="center" />
-              </View>
+              <LabelCell
+                key={name}
+                title={name}
+                caption={`out of ${maxMarks}`}
+                align="center"
+                style={{ width: columnWidth }}
+              />
             ))}
           </ScrollView>
         </View>
@@ -220,7 +230,8 @@ const useStyles = themedStyles((colors) => ({
   cells: { flexGrow: 1 },
   positioned: { position: 'absolute', left: 0, right: 0 },
   row: { flexDirection: 'row', borderBottomWidth: 1, borderColor: colors.border },
-  label: { flex: 1, justifyContent: 'center', paddingRight: 6 },
+  divider: { borderBottomWidth: 1, borderColor: colors.border },
+  label: { justifyContent: 'center', paddingRight: 6 },
   nameLabel: { paddingLeft: gutter },
   title: { lineHeight: 17 },
 }));
