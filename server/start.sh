@@ -16,6 +16,8 @@ fi
 
 # Returns large blocks, such as a password hash's 19 MB, to the system. Otherwise each thread keeps its own.
 export MALLOC_MMAP_THRESHOLD_=1048576
+# Keeps the smaller blocks that each request frees, which would otherwise be returned and requested again.
+export MALLOC_TRIM_THRESHOLD_=1048576
 
 # An import calls the exposed `gc` between its phases.
 exec node --max-semi-space-size=4 --heap-growing-percent=20 --expose-gc "$@"

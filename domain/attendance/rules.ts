@@ -26,7 +26,8 @@ export const getExpectedCount = (counts: AttendanceCounts) => getAttendedCount(c
 export function addPercent<Counts extends AttendanceCounts>(counts: Counts): Counts & AttendanceSummary {
   const expectedCount = getExpectedCount(counts);
   const percent = expectedCount > 0 ? toPercent(getAttendedCount(counts), expectedCount) : null;
-  return { ...counts, percent };
+  // On Node 20, a spread that gains a field gives each row a hidden class of its own.
+  return Object.assign({}, counts, { percent });
 }
 
 export function countStatuses(statuses: (AttendanceStatus | null)[]): AttendanceCounts {

@@ -84,6 +84,15 @@ describe.each(readdirSync(fixturesDirectory).filter((name) => name.endsWith('.ta
       ).toEqual(expected);
     });
 
+    test("each guardian link has its guardian's phone", ({ server: { db } }) => {
+      const links = db.all(
+        'SELECT g.phone, u.phone AS expected FROM guardians g JOIN users u ON u.id = g.userId',
+      );
+
+      expect(links).not.toEqual([]);
+      expect(links.map(({ phone }) => phone)).toEqual(links.map(({ expected }) => expected));
+    });
+
     test('every upload downloads unchanged', async ({ server, directories }) => {
       const downloadedIds = [];
       for (const { email } of [sampleLogins.admin, sampleLogins.college]) {

@@ -1,3 +1,4 @@
+import { getMarkSheet } from '@chalkline/domain/exams/marks';
 import { updateInstitution } from '@chalkline/domain/institutions';
 import { updateGradeScale } from '@chalkline/domain/results/grades';
 import { getReportCard, listReportCards, listResults } from '@chalkline/domain/results/results';
@@ -56,4 +57,15 @@ test("a family cannot read a classmate's results", async ({ school }) => {
 
   expect((await student.parent.send(listResults, { id: classmate.id })).status).toBe(404);
   expect((await student.client.send(getReportCard, { id: classmate.id })).status).toBe(404);
+});
+
+test("a result's marks are those of the mark sheet", async ({ school }) => {
+  const students = await enrolStudents(school, 2);
+  const exam = await addPublishedExam(school, [createMark(students[0], 12.5), createMark(students[1], null)]);
+  const sheet = await school.teacher.call(getMarkSheet, { id: exam.id });
+
+  for (const { id } of students) {
+    const { items } = await school.teacher.call(listResults, { id });
+    expect(items[0].marks).toMatchObject(sheet.marks.filter(({ studentId }) => studentId === id));
+  }
 });

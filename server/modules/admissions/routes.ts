@@ -39,26 +39,28 @@ function indexApplication(ctx: Member, id: string): api.Application {
 }
 
 export const admissionRoutes = [
-  route(api.listApplications, (ctx, query) => ({
-    ...page<api.Application>(ctx.db, query, {
+  route(api.listApplications, (ctx, query) => {
+    const words = query.q ? splitWords(parsePhoneQuery(query.q) ?? query.q) : [];
+    const { items, next } = page<api.Application>(ctx.db, query, {
       select: applicationColumns,
       from: 'applications a',
       where: [
         'institutionId = @scope',
         query.status && 'status = @status',
         // The first word rules out most rows, at less cost than the subquery.
-        query.q && `instr(searchKey, @words ->> 0)`,
+        query.q && 'instr(searchKey, @firstWord)',
         query.q && 'NOT EXISTS (SELECT 1 FROM json_each(@words) WHERE NOT instr(searchKey, value))',
       ],
       orderBy: ['a.id'],
       descending: true,
       params: {
         scope: ctx.institution.id,
-        words: query.q && JSON.stringify(splitWords(parsePhoneQuery(query.q) ?? query.q)),
+        words: JSON.stringify(words),
+        firstWord: words[0],
       },
-    }),
-    counts: countsByStage(ctx),
-  })),
+    });
+    return { items, next, counts: countsByStage(ctx) };
+  }),
 
   route(api.createApplication, (ctx, { documents = [], ...details }) => {
     const id = newId();

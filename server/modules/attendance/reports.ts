@@ -87,7 +87,9 @@ export function buildMonthlyRegister(
       `SELECT r.date FROM attendanceRegisters r WHERE ${inMonthSql} ORDER BY r.date`,
       params,
     ),
-    items: rows.map((row) => addPercent({ ...row, ...countStatuses(Object.values(row.statusesByDate)) })),
+    items: rows.map((row) =>
+      addPercent(Object.assign(row, countStatuses(Object.values(row.statusesByDate)))),
+    ),
     next: null,
   };
 }

@@ -50,16 +50,20 @@ export const authRoutes = [
   asyncRoute(api.verifyCode, async (core, { phone, code }, exchange) => {
     const signIn = await commitInGroup(core.db, () => {
       const contact = tryCode(core, phone, code);
-      return contact && signInAs(core, exchange, contact);
+      return contact && startSession(core, contact, exchange.request.headers['user-agent']);
     });
     // Thrown after the commit, because a wrong try must count.
     if (!signIn) throw unauthorized('That code is wrong or has expired.');
-    return signIn;
+    return handOver(core, exchange, signIn);
   }),
 
-  asyncRoute(api.refresh, async (core, { refreshToken, userId }, exchange) =>
-    handOver(core, exchange, refreshSession(core, refreshToken ?? cookieToken(exchange) ?? '', userId)),
-  ),
+  asyncRoute(api.refresh, async (core, { refreshToken, userId }, exchange) => {
+    const token = refreshToken ?? cookieToken(exchange) ?? '';
+    const signIn = await commitInGroup(core.db, () => refreshSession(core, token, userId));
+    // Thrown after the commit, because the ending of the sign-in must hold.
+    if (!signIn) throw unauthorized();
+    return handOver(core, exchange, signIn);
+  }),
 
   route(api.switchProfile, (ctx, { userId }, exchange) =>
     handOver(ctx, exchange, switchSession(ctx, userId)),

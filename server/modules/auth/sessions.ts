@@ -66,9 +66,9 @@ export function endSession({ db }: Core, sessionId: string): void {
 
 /**
  * Replies get lost, so a token stays good until a minute after a later one is first used. After
- * that it can only be a copy, and it ends the sign-in. Call outside a transaction, so the ending holds.
+ * that it can only be a copy, and it ends the sign-in, which gives undefined. Call inside a transaction.
  */
-export function refreshSession(core: Core, refreshToken: string, userId?: string): SignIn {
+export function refreshSession(core: Core, refreshToken: string, userId?: string): SignIn | undefined {
   const { db } = core;
   const { sid, generation } = core.tokens.verify('refresh', refreshToken);
   const session = db.get<Session & { userId: string | null }>(
@@ -85,13 +85,11 @@ export function refreshSession(core: Core, refreshToken: string, userId?: string
   const lostEveryProfile = session.userId && !profilesOf(core, session.contact).length;
   if (generation < oldestGood || lostEveryProfile) {
     endSession(core, sid);
-    throw unauthorized();
+    return undefined;
   }
-  return db.transaction(() => {
-    db.run('DELETE FROM refreshUses WHERE sessionId = ? AND generation < ?', sid, oldestGood);
-    db.run('INSERT OR IGNORE INTO refreshUses VALUES (?, ?, ?)', sid, generation, instant(core));
-    return issue(core, session, nextGeneration(core, sid), [userId, session.userId]);
-  });
+  db.run('DELETE FROM refreshUses WHERE sessionId = ? AND generation < ?', sid, oldestGood);
+  db.run('INSERT OR IGNORE INTO refreshUses VALUES (?, ?, ?)', sid, generation, instant(core));
+  return issue(core, session, nextGeneration(core, sid), [userId, session.userId]);
 }
 
 function nextGeneration({ db }: Core, sessionId: string): number {

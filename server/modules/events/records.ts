@@ -52,10 +52,8 @@ const addLocalTimes = <Row extends SummaryRow>({ institution }: Member, row: Row
     localEnd: localTime(row.end, institution.timezone),
   });
 
-const toEvent = (ctx: Member, row: EventRow): CalendarEvent => ({
-  ...addLocalTimes(ctx, row),
-  ...describeAudience(ctx, row.audienceEntries),
-});
+const toEvent = (ctx: Member, row: EventRow): CalendarEvent =>
+  Object.assign(addLocalTimes(ctx, row), describeAudience(ctx, row.audienceEntries));
 
 const getScopeParams = ({ user, institution }: Member) => ({ me: user.id, scope: institution.id });
 

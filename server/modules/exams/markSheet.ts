@@ -1,22 +1,34 @@
 import { exam as examSchema, type Exam } from '@chalkline/domain/exams/exams';
-import type { MarkSheet, RosterStudent } from '@chalkline/domain/exams/marks';
+import type { MarkSheet } from '@chalkline/domain/exams/marks';
 import type { Core } from '../../context';
 import { SerializedReply } from '../../http/serializedReply';
+import { listScoreColumns, type StoredSheet } from './marks';
+import { getRoster } from './roster';
 
-/** The arguments of `json_object` for a Mark in `examComponents c`. A null score is an absence. */
-export const buildMarkFieldsSql = (studentIdSql: string, scoreSql: string) =>
-  `'id', concat_ws('.', c.examId, c.position, ${studentIdSql}), 'examId', c.examId, 'studentId', ${studentIdSql},
-   'component', c.name, 'score', ${scoreSql}, 'absent', json(iif(${scoreSql} IS NULL, 'true', 'false'))`;
+export const loadSheet = (ctx: Core, exam: Exam): StoredSheet => ({
+  exam,
+  students: getRoster(ctx, exam),
+  columns: listScoreColumns(ctx, exam.id),
+});
 
-/** The marks are in the order of `students`, and then of the components. */
-export function serializeMarkSheet({ db }: Core, exam: Exam, students: RosterStudent[]) {
-  const marksJson = db.value(
-    `SELECT json_group_array(json_object(${buildMarkFieldsSql('m.studentId', 'm.score')}))
-     FROM json_each(?) roster CROSS JOIN examComponents c ON c.examId = ?
-     CROSS JOIN marks m ON m.examId = c.examId AND m.position = c.position AND m.studentId = roster.value`,
-    JSON.stringify(students.map(({ id }) => id)),
-    exam.id,
-  );
-  const otherFieldsJson = JSON.stringify({ ...examSchema.parse(exam), students }).slice(1, -1);
-  return new SerializedReply<MarkSheet>(`{${otherFieldsJson},"marks":${marksJson}}`);
+/** Writes the marks as text, at a quarter of the cost of an object for each. Ids need no escaping. */
+function serializeMarks({ exam, students, columns }: StoredSheet): string {
+  const quotedNames = columns.map(({ name }) => JSON.stringify(name));
+  const marks: string[] = [];
+  for (const { id: studentId } of students) {
+    columns.forEach(({ position, scores }, index) => {
+      const score = scores.get(studentId);
+      if (score === undefined) return;
+      marks.push(
+        `{"id":"${exam.id}.${position}.${studentId}","examId":"${exam.id}","studentId":"${studentId}",` +
+          `"component":${quotedNames[index]},"score":${score},"absent":${score === null}}`,
+      );
+    });
+  }
+  return `[${marks.join()}]`;
+}
+
+export function serializeMarkSheet(sheet: StoredSheet): SerializedReply<MarkSheet> {
+  const otherFields = JSON.stringify({ ...examSchema.parse(sheet.exam), students: sheet.students });
+  return new SerializedReply(`${otherFields.slice(0, -1)},"marks":${serializeMarks(sheet)}}`);
 }

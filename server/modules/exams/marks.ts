@@ -77,16 +77,17 @@ function writeCells({ db }: Core, examId: string, cells: ReturnType<typeof resol
 
 const toAuditValue = (value: CellValue) => (value === null ? 'absent' : value);
 
-export interface SavedDraft {
+export interface StoredSheet {
   exam: Exam;
   students: RosterStudent[];
   columns: ScoreColumn[];
 }
 
 /** Saves these cells as a draft, or none when one is invalid. `version` is the exam's, as it was read. */
-export function saveDraftMarks(ctx: Scoped, exam: Exam, marks: MarkInput[], version?: number): SavedDraft {
+export function saveDraftMarks(ctx: Scoped, exam: Exam, marks: MarkInput[], version?: number): StoredSheet {
   assertExamStatus(exam, 'scheduled', 'marking');
-  saveChanges(ctx.db, 'exams', exam, { status: 'marking', version });
+  // Setting the status again would rewrite three indexes.
+  saveChanges(ctx.db, 'exams', exam, { status: exam.status === 'marking' ? undefined : 'marking', version });
   const students = getRoster(ctx, exam);
   const columns = listScoreColumns(ctx, exam.id);
   const changedCells = resolveCells(ctx, marks, students, columns).filter(

@@ -4,9 +4,8 @@ import { whole } from '../../http/paging';
 import { ok, route } from '../../http/route';
 import { listVisibleExams } from './listing';
 import { saveDraftMarks } from './marks';
-import { serializeMarkSheet } from './markSheet';
+import { loadSheet, serializeMarkSheet } from './markSheet';
 import { getExamDetail, getExamInScope, getMarkableExam, listSiblingIds } from './records';
-import { getRoster } from './roster';
 import { changeExam, removeExam, scheduleClassExams, scheduleExam } from './scheduling';
 import { openCorrectedSheet, publishResults, sendSheetBack, submitSheet } from './workflow';
 
@@ -31,15 +30,11 @@ export const examsRoutes = [
     return ok;
   }),
 
-  route(markApi.getMarkSheet, (ctx, { id }) => {
-    const exam = getMarkableExam(ctx, id);
-    return serializeMarkSheet(ctx, exam, getRoster(ctx, exam));
-  }),
+  route(markApi.getMarkSheet, (ctx, { id }) => serializeMarkSheet(loadSheet(ctx, getMarkableExam(ctx, id)))),
 
-  route(markApi.saveMarks, (ctx, { id, marks, version }) => {
-    const { exam, students } = saveDraftMarks(ctx, getMarkableExam(ctx, id), marks, version);
-    return serializeMarkSheet(ctx, exam, students);
-  }),
+  route(markApi.saveMarks, (ctx, { id, marks, version }) =>
+    serializeMarkSheet(saveDraftMarks(ctx, getMarkableExam(ctx, id), marks, version)),
+  ),
 
   route(markApi.submitMarks, (ctx, { id, marks, version }) =>
     submitSheet(ctx, getMarkableExam(ctx, id), marks, version),

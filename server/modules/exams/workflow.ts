@@ -9,12 +9,12 @@ import { sendNotice } from '../messages/notices';
 import { takePublicationNo } from '../outcomes/evidence';
 import { refillAfterPublishing } from '../outcomes/refill';
 import { familyUserIds } from '../students/scope';
-import { listScoreColumns, saveDraftMarks, type SavedDraft } from './marks';
+import { listScoreColumns, saveDraftMarks, type StoredSheet } from './marks';
 import { assertExamStatus, auditExam, getExamInScope, getFixedRosterIds, listTeacherIds } from './records';
 import { setRoster } from './roster';
 import { replaceComponents } from './scheduling';
 
-function assertSheetIsComplete({ students, columns }: SavedDraft) {
+function assertSheetIsComplete({ students, columns }: StoredSheet) {
   if (students.length === 0) throw invalid('marks', 'This exam has no students.');
   const [first, ...others] = students.filter(({ id }) =>
     columns.some(({ scores }) => scores.get(id) === undefined),

@@ -4,7 +4,7 @@ import { page } from '../../http/paging';
 import { route } from '../../http/route';
 import { visibleStudent } from '../students/scope';
 import { applyCredit, refundCredit } from './credit';
-import { getOpenInvoices, getOverdueAmount, isSettledSql, selectInvoices } from './invoiceRecords';
+import { getOpenInvoices, getStudentDues, isSettledSql, selectInvoices } from './invoiceRecords';
 import { getStudentBalance } from './ledger';
 import { orderColumns } from './orderRecords';
 import { receiptColumns } from './receiptRecords';
@@ -16,7 +16,7 @@ export const accountRoutes = [
   route(api.getFeeAccount, (ctx, { id }) => ({
     student: visibleStudent(ctx, id),
     ...getStudentBalance(ctx, id),
-    overdue: getOverdueAmount(ctx, id),
+    overdue: getStudentDues(ctx, id).overdue,
     invoices: [
       ...getOpenInvoices(ctx, id),
       ...selectInvoices(

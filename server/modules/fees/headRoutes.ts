@@ -1,5 +1,5 @@
 import * as api from '@chalkline/domain/fees/heads';
-import { page } from '../../http/paging';
+import { page, serializePage } from '../../http/paging';
 import { ok, route } from '../../http/route';
 import { buildUserMatch } from '../users/search';
 import {
@@ -43,7 +43,7 @@ export const headRoutes = [
 
   route(api.listFeeHeadStudents, (ctx, query) => {
     const { year, className, optional } = getFeeHeadInScope(ctx, query.id);
-    return page<api.FeeHeadStudent>(ctx.db, query, {
+    return serializePage(ctx.db, api.listFeeHeadStudents, query, {
       select: `s.id, u.name, s.admissionNo, s.sectionLabel,
         coalesce((SELECT applies FROM feeHeadStudents WHERE feeHeadId = @id AND studentId = s.id), NOT @optional) AS "applies:bool",
         s.id IN (SELECT billedStudentId FROM invoiceItems WHERE feeHeadId = @id AND billedStudentId IS NOT NULL) AS "billed:bool"`,

@@ -3,8 +3,8 @@ import { feeOffice } from '@chalkline/domain/fees/access';
 import type { Home } from '@chalkline/domain/home';
 import type { Student } from '@chalkline/domain/students';
 import { isMember, type Caller } from '../../context';
-import { getOverdueAmount } from './invoiceRecords';
-import { getInstitutionTotals, getStudentBalance } from './ledger';
+import { getStudentDues } from './invoiceRecords';
+import { getInstitutionTotals } from './ledger';
 import { countMismatchedOrders } from './orderRecords';
 import { getCollectedToday } from './takings';
 
@@ -17,10 +17,7 @@ export function getFeesHome(ctx: Caller, student?: Student): Home['fees'] {
       ),
     };
   }
-  if (student) {
-    const { outstanding } = getStudentBalance(ctx, student.id);
-    return { family: { outstanding, overdue: getOverdueAmount(ctx, student.id) } };
-  }
+  if (student) return { family: getStudentDues(ctx, student.id) };
   if (!allows(feeOffice, ctx.user)) return undefined;
   return {
     office: {

@@ -42,11 +42,16 @@ export const getVisibleInvoice = (ctx: Member, id: string): Invoice =>
 export const getOpenInvoices = (ctx: Scoped, studentId: string): Invoice[] =>
   selectInvoices(ctx, `i.studentId = @studentId AND ${isOpenSql} ORDER BY i.dueDate, i.id`, { studentId });
 
-export const getOverdueAmount = (ctx: Scoped, studentId: string): number =>
-  ctx.db.number(`SELECT sum(balance) FROM invoices i WHERE studentId = @studentId AND ${isOverdueSql}`, {
-    studentId,
-    today: today(ctx),
-  });
+/** Reads only the index `openInvoices`. `outstanding` equals that of the student's ledger. */
+export const getStudentDues = (ctx: Scoped, studentId: string) =>
+  found(
+    ctx.db.get<{ outstanding: number; overdue: number }>(
+      `SELECT total(balance) AS outstanding, total(balance) FILTER (WHERE ${isOverdueSql}) AS overdue
+       FROM invoices i WHERE institutionId = @scope AND studentId = @studentId AND ${isOpenSql}`,
+      { scope: ctx.institution.id, studentId, today: today(ctx) },
+    ),
+    'Student',
+  );
 
 export const getInvoiceAuditTarget = ({
   id,

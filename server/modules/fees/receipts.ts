@@ -11,8 +11,8 @@ import { audit } from '../audit/trail';
 import { nextNumber } from '../institutions/counters';
 import { sendNotice } from '../messages/notices';
 import { familyUserIds } from '../students/scope';
-import { adjustInvoice } from './invoiceRecords';
-import { getStudentBalance, postLedgerEntry } from './ledger';
+import { adjustInvoice, getStudentDues } from './invoiceRecords';
+import { postLedgerEntry } from './ledger';
 import { getFirstPaymentId, type PaymentRecord, type PaymentShare } from './paymentRecords';
 import { getPaymentReceipt } from './receiptRecords';
 
@@ -70,7 +70,7 @@ export function issueReceipt(
     receiptNo,
     amount,
     credited,
-    balance: getStudentBalance(ctx, student.id).outstanding,
+    balance: getStudentDues(ctx, student.id).outstanding,
     at: instant(ctx),
     date: today(ctx),
     studentId: student.id,

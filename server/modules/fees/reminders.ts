@@ -5,7 +5,7 @@ import { scopedTo } from '../institutions/records';
 import { sendNotice, type Notice } from '../messages/notices';
 import { familyUserIds } from '../students/scope';
 import { buildDefaulterSource, defaulterSource, getDuesParams, isInClassSql } from './dues';
-import { getOverdueAmount } from './invoiceRecords';
+import { getStudentDues } from './invoiceRecords';
 
 const batchSize = 50;
 
@@ -37,7 +37,7 @@ export function queueReminders(
 function sendReminder(core: Core, { studentId, studentName, institutionId, channels }: QueuedReminder) {
   const ctx = scopedTo(core, institutionId);
   ctx.db.run('UPDATE feeReminders SET queuedChannels = NULL WHERE studentId = ?', studentId);
-  const overdue = getOverdueAmount(ctx, studentId);
+  const { overdue } = getStudentDues(ctx, studentId);
   if (overdue === 0) return;
   const amount = formatMoney(overdue, ctx.institution);
   const whereToPay = ctx.gateway ? 'in the app or at the office' : 'at the office';

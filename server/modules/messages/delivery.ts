@@ -78,10 +78,11 @@ export function listMessageRecipients(ctx: Member, query: Checked<typeof listRec
     { id, key, me: ctx.user.id, userKeys: JSON.stringify(items.map(({ userKey }) => userKey)) },
   );
   return {
-    items: rows.map((row) => ({
-      ...row,
-      localReadAt: row.readAtMs === null ? null : localTime(row.readAtMs, ctx.institution.timezone),
-    })),
+    items: rows.map((row) =>
+      Object.assign(row, {
+        localReadAt: row.readAtMs === null ? null : localTime(row.readAtMs, ctx.institution.timezone),
+      }),
+    ),
     next,
   };
 }

@@ -37,7 +37,8 @@ const conditionsByFilter: Record<InboxFilter, string> = {
 export function listInboxItems(ctx: Member, query: Checked<typeof listInbox>): Page<InboxItem> {
   const rows = page<MessageRow & Pick<InboxItem, 'threadSubject' | 'unreadCount'>>(ctx.db, query, {
     select: `${messageColumns}, ${conversationUnreadCount} AS unreadCount,
-      (SELECT subject FROM messages WHERE key = coalesce(m.rootKey, m.key) AND NOT withdrawn) AS threadSubject`,
+      iif(m.rootKey IS NULL, iif(m.withdrawn, NULL, m.subject),
+        (SELECT subject FROM messages WHERE key = m.rootKey AND NOT withdrawn)) AS threadSubject`,
     from: mailboxTables,
     where: [
       inOwnMailbox,

@@ -49,10 +49,9 @@ export function getSectionOutcomeDetail(ctx: Core, section: Section, outcome: De
     ...outcome,
     target,
     trend: computeTrend(components, studentIds, target),
-    students: students.map((student) => ({
-      ...student,
-      ...computeStudentAttainment(components, student.id, target),
-    })),
+    students: students.map((student) =>
+      Object.assign(student, computeStudentAttainment(components, student.id, target)),
+    ),
   };
 }
 

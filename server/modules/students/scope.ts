@@ -8,7 +8,7 @@ import { taughtSections } from '../sections/scope';
 export const getStudentColumns = (user?: Actor) =>
   `s.id, s.userId, u.name, s.admissionNo, s.sectionId, s.dob, s.version,
   (SELECT label FROM sections WHERE id = s.sectionId) AS sectionLabel,
-  (SELECT p.phone FROM guardians g JOIN users p ON p.id = g.userId
+  (SELECT g.phone FROM guardians g
    WHERE g.studentId = s.id ${user?.role === 'parent' ? 'AND g.userId = @me' : ''} ORDER BY g.id) AS guardianPhone`;
 
 const buildStudentSelect = (user?: Actor) =>
