@@ -5,6 +5,7 @@ import { createInvoice, listInvoices, voidInvoice, waiveInvoice } from '@chalkli
 import { checkPayment, createPayment, listReceipts, reversePayment } from '@chalkline/domain/fees/payments';
 import { getFeeSummary } from '@chalkline/domain/fees/reports';
 import { formatReceiptNo } from '@chalkline/domain/fees/rules';
+import { getHome } from '@chalkline/domain/home';
 import { listWaivers, reverseWaiver } from '@chalkline/domain/fees/waivers';
 import fc from 'fast-check';
 import { expect } from 'vitest';
@@ -165,6 +166,7 @@ async function assertMatchesModel({ admin, student, model }) {
   expect(summary).toMatchObject({ ...expectedTotals, collectedToday: expectedTotals.collected });
   expect(sumField(summary.months, 'amount')).toBe(expectedTotals.collected);
   expect(await student.parent.call(getFeeAccount, { id: student.id })).toMatchObject(expectedTotals);
+  expect((await student.parent.call(getHome, {})).fees.family.outstanding).toBe(expectedTotals.outstanding);
   expect((await student.parent.call(listInvoices, {})).items).toMatchObject(
     model.invoices.filter(({ voided }) => !voided),
   );
