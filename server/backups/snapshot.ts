@@ -1,12 +1,26 @@
 import { closeSync, fdatasyncSync, openSync } from 'node:fs';
 import Database from 'better-sqlite3';
-import { checkpointFully } from '../db/checkpoint';
 
 const flushIntervalBytes = 2 ** 20;
 
 /** The progress callback of a backup cannot be async. */
 const sleepSync = (durationMs: number) =>
   Atomics.wait(new Int32Array(new SharedArrayBuffer(4)), 0, 0, durationMs);
+
+const maxCheckpointCount = 20;
+
+/**
+ * SQLite flushes the database only in a checkpoint that no commit overlaps, and otherwise leaves that to the
+ * next one, which would be the server's. So this repeats until the log has not grown between two of them.
+ */
+function checkpointFully(connection: Database.Database): void {
+  let previousFrameCount: number | undefined;
+  for (let count = 0; count < maxCheckpointCount; count++) {
+    const [result] = connection.pragma('wal_checkpoint(PASSIVE)') as { log: number }[];
+    if (result?.log === previousFrameCount) return;
+    previousFrameCount = result?.log;
+  }
+}
 
 /** Copies the database as it is at one instant, while another connection writes to it. */
 export async function copyDatabase(sourceFile: string, destinationFile: string): Promise<void> {

@@ -1,7 +1,6 @@
 import type { MessagePort } from 'node:worker_threads';
 import type { Core, Member } from '../../context';
 import { dataPaths } from '../../dataDir';
-import { checkpointFully } from '../../db/checkpoint';
 import { Db } from '../../db/db';
 import { StagingDb, type KnownChanges } from '../../db/stagingDb';
 import { forbidden, Refusal } from '../../http/errors';
@@ -141,6 +140,18 @@ async function pauseWhenCurrent(db: StagingDb, port: MessagePort): Promise<Known
   }
 }
 
+/**
+ * SQLite flushes the database only in a checkpoint that no commit overlaps. Writes pause for a large flush,
+ * because a commit would wait behind it on the main thread, and so hold reads too.
+ */
+async function checkpointCommit(db: Db, port: MessagePort, result: ImportResult): Promise<void> {
+  db.connection.pragma('wal_checkpoint(PASSIVE)');
+  if (!isLargeImport(result)) return;
+  await pauseOtherWrites(port);
+  db.connection.pragma('wal_checkpoint(PASSIVE)');
+  resumeOtherWrites(port);
+}
+
 /** Undefined if the plan went stale. */
 async function tryCommit(
   ctx: Member & { db: StagingDb },
@@ -160,7 +171,7 @@ async function tryCommit(
   const isCommitted = db.commitIfCurrent(finishWrites, changes);
   if (isCommitted) publishPreviewRows(getImportPaths(ctx, stored.id).preview);
   resumeOtherWrites(port);
-  checkpointFully(db.connection);
+  await checkpointCommit(db, port, result);
   return isCommitted ? result : undefined;
 }
 
