@@ -9,7 +9,7 @@ import { DetailRow } from '../ui/Details';
 import { copyBadges } from './badges';
 import { LostCopyButton } from './LostCopyButton';
 
-export function CopySheet({ copy, onClose }: { copy: Copy; onClose(): void }) {
+export function CopySheet({ copy, wasLent, onClose }: { copy: Copy; wasLent: boolean; onClose(): void }) {
   const { id, barcode, status, borrowerName, dueAt, version } = copy;
   return (
     <EndpointSheet
@@ -36,7 +36,7 @@ export function CopySheet({ copy, onClose }: { copy: Copy; onClose(): void }) {
         ) : (
           <LostCopyButton label="Mark as lost" copyId={id} onSuccess={onClose} />
         )}
-        {status !== 'onLoan' && (
+        {!wasLent && (
           <DeleteButton
             endpoint={deleteCopy}
             input={{ id }}

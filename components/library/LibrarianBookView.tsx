@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { formatShortDate } from '@chalkline/domain/dates';
-import { deleteBook, listCopies, type Book, type Copy } from '@chalkline/domain/library/books';
+import { deleteBook, listCopies, type BookDetails, type Copy } from '@chalkline/domain/library/books';
 import { listHolds } from '@chalkline/domain/library/holds';
 import { dotted } from '@chalkline/domain/words';
 import { topics } from '@/constants/topics';
@@ -29,12 +29,12 @@ const copyColumns: Column<Copy>[] = [
   createStatusColumn(({ status }) => copyBadges[status]),
 ];
 
-export function LibrarianBookView({ book }: { book: Book }) {
+export function LibrarianBookView({ book }: { book: BookDetails }) {
   const nav = useNav();
   const copiesRead = usePaged(listCopies, { bookId: book.id });
   const holdsRead = useAll(listHolds, { bookId: book.id });
   const holds = holdsRead.data ?? [];
-  const isInUse = holds.length > 0 || book.copies.some(({ status }) => status === 'onLoan');
+  const isDeletable = holds.length === 0 && book.lentCopyIds.length === 0;
   const [openSheet, setOpenSheet] = useState<'edit' | 'addCopies' | 'placeHold'>();
   const [selectedCopy, setSelectedCopy] = useState<Copy>();
   const closeSheet = () => setOpenSheet(undefined);
@@ -48,6 +48,7 @@ export function LibrarianBookView({ book }: { book: Book }) {
             variant="secondary"
             icon="create-outline"
             label="Edit"
+            needsConnection
             onPress={() => setOpenSheet('edit')}
           />
           <Button
@@ -55,9 +56,10 @@ export function LibrarianBookView({ book }: { book: Book }) {
             variant="secondary"
             icon="bookmark-outline"
             label="Place hold"
+            needsConnection
             onPress={() => setOpenSheet('placeHold')}
           />
-          {!isInUse && (
+          {isDeletable && (
             <DeleteButton
               iconOnly
               endpoint={deleteBook}
@@ -98,7 +100,9 @@ export function LibrarianBookView({ book }: { book: Book }) {
   return (
     <Screen
       scrollable={false}
-      footer={<Button icon="add" label="Add copies" onPress={() => setOpenSheet('addCopies')} />}
+      footer={
+        <Button icon="add" label="Add copies" needsConnection onPress={() => setOpenSheet('addCopies')} />
+      }
     >
       <List<Copy>
         read={copiesRead}
@@ -115,7 +119,13 @@ export function LibrarianBookView({ book }: { book: Book }) {
       {openSheet === 'edit' && <BookSheet book={book} onClose={closeSheet} />}
       {openSheet === 'addCopies' && <AddCopiesSheet book={book} onClose={closeSheet} />}
       {openSheet === 'placeHold' && <PlaceHoldSheet bookId={book.id} onClose={closeSheet} />}
-      {selectedCopy && <CopySheet copy={selectedCopy} onClose={() => setSelectedCopy(undefined)} />}
+      {selectedCopy && (
+        <CopySheet
+          copy={selectedCopy}
+          wasLent={book.lentCopyIds.includes(selectedCopy.id)}
+          onClose={() => setSelectedCopy(undefined)}
+        />
+      )}
     </Screen>
   );
 }

@@ -2,6 +2,7 @@ import { createContext, use, useRef, useState, type PropsWithChildren } from 're
 import { ActivityIndicator, StyleSheet } from 'react-native';
 import { onGradient, palettes, radius, tint, touchSize, type Colors } from '@/constants/theme';
 import { useColors, useWide } from '@/contexts/appearance';
+import { useOnline } from '@/hooks/useOnline';
 import { reasonOf, toastFailure } from '@/services/feedback';
 import { getBackgroundStyle } from '@/utils/memoizeStyle';
 import { Icon, type IconName } from './Icon';
@@ -25,6 +26,8 @@ export interface ButtonProps {
   variant?: keyof ReturnType<typeof getVariants>;
   icon?: IconName;
   disabled?: boolean;
+  /** Disables the button while offline. */
+  needsConnection?: boolean;
   loading?: boolean;
   /** Sized to its label instead of the full width. */
   compact?: boolean;
@@ -69,12 +72,14 @@ export function Button({
   variant = 'primary',
   icon,
   disabled,
+  needsConnection,
   loading,
   compact,
   accessibilityLabel,
 }: ButtonProps) {
   const { backgroundColor, color } = getVariants(useColors())[variant];
   const { pending, handlePress } = useAsyncPress(onPress);
+  const online = useOnline();
   const wide = useWide();
   const inButtonRow = use(InButtonRowContext);
   const busy = pending || loading;
@@ -83,7 +88,7 @@ export function Button({
     <Touchable
       label={accessibilityLabel ?? label}
       aria-busy={busy}
-      disabled={disabled}
+      disabled={disabled || (needsConnection && !online)}
       onPress={loading ? undefined : handlePress}
       style={[styles.button, compact ? styles.compact : widthStyle, getBackgroundStyle(backgroundColor)]}
     >
@@ -107,14 +112,16 @@ export function IconButton({
   variant = 'text',
   icon,
   disabled,
+  needsConnection,
   loading,
 }: ButtonProps & { icon: IconName }) {
   const { backgroundColor, color } = getVariants(useColors())[variant];
   const { pending, handlePress } = useAsyncPress(onPress);
+  const online = useOnline();
   return (
     <Touchable
       label={label}
-      disabled={disabled}
+      disabled={disabled || (needsConnection && !online)}
       onPress={handlePress}
       style={[styles.iconButton, getBackgroundStyle(backgroundColor)]}
     >

@@ -53,6 +53,9 @@ const book = z.object({
 });
 export type Book = z.infer<typeof book>;
 
+const bookDetails = book.extend({ lentCopyIds: z.array(z.string()) });
+export type BookDetails = z.infer<typeof bookDetails>;
+
 export const bookFields = z.object({
   title: text(300),
   author: anyText(1000),
@@ -83,9 +86,9 @@ export const createBook = endpoint({
 export const getBook = endpoint({
   method: 'GET',
   path: '/books/:id',
-  summary: 'A book',
+  summary: 'A book. `lentCopyIds` lists the copies that were ever lent, which cannot be deleted',
   access: members,
-  reply: book,
+  reply: bookDetails,
 });
 
 export const updateBook = endpoint({

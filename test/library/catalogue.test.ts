@@ -49,6 +49,13 @@ test('a book or copy that was ever lent cannot be deleted', async ({ school }) =
   expect((await school.admin.send(api.deleteCopy, { id: loan.copyId })).status).toBe(409);
 });
 
+test('a book lists the copies that were ever lent', async ({ school }) => {
+  const { book, loan } = await lendOnlyCopy(school);
+  await school.admin.call(returnLoan, { barcode: 'B1' });
+  await school.admin.call(api.createCopy, { id: book.id, barcode: 'B2' });
+  expect((await school.admin.call(api.getBook, { id: book.id })).lentCopyIds).toEqual([loan.copyId]);
+});
+
 test('deleting a book that was never lent frees its barcodes', async ({ school }) => {
   const { id } = await addBookWithCopies(school, ['B1']);
   await school.admin.call(api.deleteBook, { id });

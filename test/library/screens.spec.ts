@@ -1,3 +1,4 @@
+import { returnLoan } from '@chalkline/domain/library/loans';
 import { days } from '@chalkline/server/time';
 import { expect } from '@playwright/test';
 import { fillFields, getButton, getField, getVisibleText, pressButton, test } from '../support/browserTest';
@@ -79,4 +80,17 @@ test('the catalogue is searched once for a word, not for each letter', async ({ 
   await page.clock.resume();
 
   expect(new URL((await firstSearch).url()).searchParams.get('q')).toBe('dahl');
+});
+
+test('a book that was once lent offers no Delete, nor does its copy', async ({ school, signInAs }) => {
+  const { book } = await lendOnlyCopy(school);
+  await school.admin.call(returnLoan, { barcode: 'B1' });
+  const page = await signInAs(school.admin, `library/books/${book.id}`);
+
+  await getButton(page, /^B1/).waitFor();
+  await expect(getButton(page, /^Delete/)).toHaveCount(0);
+
+  await pressButton(page, /^B1/);
+  await getButton(page, 'Mark as lost').waitFor();
+  await expect(getButton(page, /^Delete/)).toHaveCount(0);
 });

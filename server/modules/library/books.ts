@@ -1,5 +1,11 @@
 import type { Checked } from '@chalkline/domain/endpoint';
-import { listBooks, type Book, type BookFields, type updateBook } from '@chalkline/domain/library/books';
+import {
+  listBooks,
+  type Book,
+  type BookDetails,
+  type BookFields,
+  type updateBook,
+} from '@chalkline/domain/library/books';
 import { getIsbnKey } from '@chalkline/domain/library/isbn';
 import type { Scoped } from '../../context';
 import { newId } from '../../db/db';
@@ -18,6 +24,10 @@ const bookColumns = `${rowColumns},
   (SELECT json_group_array(json_object('id', id, 'barcode', barcode, 'status', status))
    FROM bookCopies WHERE bookId = b.id) AS "copies:json"`;
 
+const detailColumns = `${bookColumns},
+  (SELECT json_group_array(c.id) FROM bookCopies c
+   WHERE c.bookId = b.id AND EXISTS (SELECT 1 FROM loans WHERE copyId = c.id)) AS "lentCopyIds:json"`;
+
 const selectBook = <Row>({ db, institution }: Scoped, columns: string, id: string) =>
   found(
     db.get<Row>(`SELECT ${columns} FROM books b WHERE id = ? AND institutionId = ?`, id, institution.id),
@@ -26,7 +36,7 @@ const selectBook = <Row>({ db, institution }: Scoped, columns: string, id: strin
 
 /** A book of the institution, or 404. */
 export const getBookRow = (ctx: Scoped, id: string) => selectBook<BookRow>(ctx, rowColumns, id);
-export const getBookWithCopies = (ctx: Scoped, id: string) => selectBook<Book>(ctx, bookColumns, id);
+export const getBookWithCopies = (ctx: Scoped, id: string) => selectBook<BookDetails>(ctx, detailColumns, id);
 
 /** The key of the title at `offset` among those that start with `prefix`, if there are that many. */
 function findPrefixedTitleKey(
