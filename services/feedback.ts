@@ -10,6 +10,8 @@ export interface Question {
 
 interface Feedback {
   toast?: { message: string; failed: boolean };
+  /** The height of the focused screen's footer, which a toast must clear. */
+  footerHeight?: number;
   question?: Question & { answer(goAhead: boolean): void };
 }
 
@@ -18,6 +20,12 @@ export const useFeedback = create<Feedback>(() => ({}));
 export const toast = (message: string) => useFeedback.setState({ toast: { message, failed: false } });
 export const toastFailure = (message: string) => useFeedback.setState({ toast: { message, failed: true } });
 export const hideToast = () => useFeedback.setState({ toast: undefined });
+
+/** Returns a function that undoes it. */
+export function reserveFooterHeight(footerHeight: number): () => void {
+  useFeedback.setState({ footerHeight });
+  return () => useFeedback.setState({ footerHeight: undefined });
+}
 
 export const couldNotSave = 'Could not save, try again';
 export const reasonOf = (error: unknown) => (error instanceof Error ? error.message : undefined);

@@ -14,8 +14,10 @@ import { Text } from './Text';
 const toastDurationMs = { success: 3000, failure: 7000 };
 /** Extends the duration for a long message. */
 const readingMsPerCharacter = 90;
-/** Clears the tab bar and a screen's footer. */
-const toastBottomOffset = 136;
+/** The tab bar's height and a gap. */
+const tabBarClearance = 68;
+/** A footer of one row. Assumed on any screen, so that a toast rarely moves when the screen changes. */
+const minFooterHeight = 68;
 
 const useMountedHosts = create<{ hostIds: string[] }>(() => ({ hostIds: [] }));
 
@@ -35,6 +37,7 @@ function Toast({ inSheet }: FeedbackHostProps) {
   const colors = useColors();
   const { top, bottom } = useSafeAreaInsets();
   const toast = useFeedback((state) => state.toast);
+  const footerHeight = useFeedback((state) => Math.max(state.footerHeight ?? 0, minFooterHeight));
   useEffect(() => {
     if (!toast) return undefined;
     AccessibilityInfo.announceForAccessibility(toast.message);
@@ -49,7 +52,10 @@ function Toast({ inSheet }: FeedbackHostProps) {
   return (
     <View
       role="status"
-      style={[styles.toastArea, inSheet ? { top: top + 8 } : { bottom: bottom + toastBottomOffset }]}
+      style={[
+        styles.toastArea,
+        inSheet ? { top: top + 8 } : { bottom: bottom + tabBarClearance + footerHeight },
+      ]}
     >
       {toast && (
         <Row style={[styles.toast, toast.failed && styles.failedToast]}>

@@ -1,4 +1,4 @@
-import { use, useRef, useState, type PropsWithChildren, type ReactNode } from 'react';
+import { use, useEffect, useRef, useState, type PropsWithChildren, type ReactNode } from 'react';
 import { KeyboardAvoidingView, Platform, RefreshControl, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { isFamily } from '@chalkline/domain/access';
@@ -9,6 +9,7 @@ import { ScrollViewContext } from '@/contexts/scrolling';
 import { ProfileContext } from '@/hooks/useProfile';
 import type { Read } from '@/hooks/useRead';
 import { reloadReads } from '@/services/api/queries';
+import { reserveFooterHeight } from '@/services/feedback';
 import { ExportButton } from '../exports/ExportButton';
 import { ExportSourcesContext, type ExportSource } from '../exports/exportSources';
 import { Button, ButtonRow, IconButton } from './Button';
@@ -76,6 +77,18 @@ function Header({
   );
 }
 
+function Footer({ children }: PropsWithChildren) {
+  const styles = useStyles();
+  const { focused } = use(ScreenContext);
+  const [height, setHeight] = useState(0);
+  useEffect(() => (focused ? reserveFooterHeight(height) : undefined), [focused, height]);
+  return (
+    <View style={styles.footer} onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}>
+      {children}
+    </View>
+  );
+}
+
 export function Screen({
   footer,
   scrollable = true,
@@ -112,11 +125,11 @@ export function Screen({
         <View style={[widthStyle, styles.fill]}>{content}</View>
       )}
       {footer ? (
-        <View style={styles.footer}>
+        <Footer>
           <View style={[widthStyle, styles.footerContent]}>
             <ButtonRow>{footer}</ButtonRow>
           </View>
-        </View>
+        </Footer>
       ) : null}
     </KeyboardAvoidingView>
   );
