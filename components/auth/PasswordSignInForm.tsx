@@ -25,6 +25,7 @@ export function PasswordSignInForm() {
       <SheetButton
         variant="text"
         label="Forgot your password?"
+        needsConnection={false}
         renderSheet={(close) => (
           <EndpointSheet
             title="Reset your password"

@@ -40,6 +40,7 @@ function StaffControls({ entry: { id, title, authorId, seenCount }, onShowReader
           variant="secondary"
           icon="create-outline"
           label={`Edit “${title}”`}
+          needsConnection
           onPress={() => nav.go('EditDiaryEntry', { id })}
         />
       )}
@@ -80,7 +81,6 @@ export function DiaryCard({ entry, today, onShowReaders }: EntryProps & { today:
           variant="secondary"
           icon="checkmark"
           label={online ? 'Mark as seen' : 'Connect to mark as seen'}
-          disabled={!online}
           endpoint={markSeen}
           input={{ id: entry.id, studentId: student.id }}
           successMessage="Marked as seen"

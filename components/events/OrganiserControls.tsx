@@ -25,6 +25,7 @@ export function OrganiserControls({ event, ended }: { event: CalendarEvent; ende
           variant="secondary"
           icon="create-outline"
           label="Edit"
+          needsConnection
           onPress={() => nav.go('EditEvent', { id })}
         />
         <ActionButton

@@ -74,12 +74,17 @@ export function GenerationPreview({ year }: { year: number }) {
                   variant={items.length > 1 ? 'secondary' : 'primary'}
                   label="Generate"
                   accessibilityLabel={`Generate for ${preview.className}`}
+                  needsConnection
                   onPress={() => confirmAndGenerate([preview])}
                 />
               )}
             />
             {items.length > 1 && (
-              <Button label="Generate for all classes" onPress={() => confirmAndGenerate(items)} />
+              <Button
+                label="Generate for all classes"
+                needsConnection
+                onPress={() => confirmAndGenerate(items)}
+              />
             )}
           </>
         )

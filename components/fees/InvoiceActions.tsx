@@ -1,10 +1,10 @@
 import { voidInvoice, waiveInvoice, type Invoice } from '@chalkline/domain/fees/invoices';
 import { createPayment } from '@chalkline/domain/fees/payments';
-import { useOnline } from '@/hooks/useOnline';
 import { MoneyField, TextField } from '../form/fields';
 import { EndpointSheet, SheetButton } from '../form/Form';
 import { ReasonButton } from '../form/ReasonButton';
 import { counterDefaults, CounterPaymentFields, toCounterInput } from './CounterPaymentForm';
+import { offlinePaymentMessage } from './PayButton';
 
 /** The office's buttons for an invoice that is not voided. */
 export function InvoiceActions({
@@ -14,7 +14,6 @@ export function InvoiceActions({
   invoice: Invoice;
   canVoid: boolean;
 }) {
-  const online = useOnline();
   return (
     <>
       {canVoid && (
@@ -52,7 +51,7 @@ export function InvoiceActions({
               <EndpointSheet
                 title="Pay this invoice"
                 submitLabel="Take payment"
-                submitDisabled={!online}
+                offlineMessage={offlinePaymentMessage}
                 endpoint={createPayment}
                 initialValues={{ ...counterDefaults, invoiceId: id, amount: balance }}
                 toInput={toCounterInput}

@@ -13,6 +13,7 @@ export function ReceiptButton({ paymentId, ...buttonProps }: { paymentId: string
       label={family ? 'Download receipt' : 'Print receipt'}
       icon={family ? 'download' : 'print'}
       {...buttonProps}
+      needsConnection
       onPress={async () => printReceipt(institution, await request(getReceipt, { id: paymentId }))}
     />
   );

@@ -29,8 +29,9 @@ export function ActionButton<E extends Endpoint>(props: ActionButtonProps<E>) {
     }, toastSaveFailure);
   }
 
-  if (iconOnly && icon) return <IconButton {...buttonProps} icon={icon} onPress={sendRequest} />;
-  return <Button {...buttonProps} icon={icon} onPress={sendRequest} />;
+  if (iconOnly && icon)
+    return <IconButton needsConnection {...buttonProps} icon={icon} onPress={sendRequest} />;
+  return <Button needsConnection {...buttonProps} icon={icon} onPress={sendRequest} />;
 }
 
 /** `recordName` completes "Delete …?": "this entry", "Class 5 A". */

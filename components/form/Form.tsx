@@ -50,6 +50,8 @@ interface SubmitProps {
   destructive?: boolean;
   /** Replaces "Could not save" for a 4xx reply, on a form that saves nothing. */
   refusalMessage?: string;
+  /** Says why the form cannot be submitted while offline. */
+  offlineMessage?: string;
   /** Further buttons, shown before the submit button. */
   extraButtons?: ReactNode;
 }
@@ -61,17 +63,23 @@ export function SubmitControls({
   submitDisabled,
   destructive,
   refusalMessage,
+  offlineMessage = 'This needs a connection',
   extraButtons,
 }: SubmitProps) {
   return (
     <>
       <SubmitError form={form} refusalMessage={refusalMessage} />
+      {form.isBlockedOffline && !form.submitError && (
+        <View style={styles.fullWidth}>
+          <Banner tone="warning" message={offlineMessage} />
+        </View>
+      )}
       {extraButtons}
       <Button
         variant={destructive ? 'danger' : 'primary'}
         label={submitLabel}
         loading={form.submitting}
-        disabled={submitDisabled}
+        disabled={submitDisabled || form.isBlockedOffline}
         onPress={form.submit}
       />
     </>
@@ -126,7 +134,7 @@ export function EndpointSheet<E extends Endpoint, Values extends object>(
   return <FormSheet {...props} form={form} />;
 }
 
-/** A button that mounts the sheet returned by `renderSheet` until that sheet calls `close`. */
+/** A button that mounts the sheet returned by `renderSheet` until that sheet calls `close`. Disabled offline by default. */
 export function SheetButton({
   renderSheet,
   ...buttonProps
@@ -134,7 +142,7 @@ export function SheetButton({
   const [open, setOpen] = useState(false);
   return (
     <>
-      <Button {...buttonProps} onPress={() => setOpen(true)} />
+      <Button needsConnection {...buttonProps} onPress={() => setOpen(true)} />
       {open && renderSheet(() => setOpen(false))}
     </>
   );

@@ -51,7 +51,7 @@ export function PendingInvites({ kind }: { kind: ImportKind }) {
         topic={{ icon: 'mail', tone: 'secondary' }}
         title={people}
         subtitle="Not invited yet"
-        trailing={<Button compact variant="secondary" label="Invite" onPress={inviteAll} />}
+        trailing={<Button compact variant="secondary" label="Invite" needsConnection onPress={inviteAll} />}
       />
     </RowGroup>
   );

@@ -41,7 +41,15 @@ export function ReadingCard({ record, onMatchColumns }: { record: ImportRecord; 
             {`${counted(matches.length, 'column')} read`}
           </Text>
         </Stack>
-        {editable && <Button compact variant="secondary" label="Match columns" onPress={onMatchColumns} />}
+        {editable && (
+          <Button
+            compact
+            variant="secondary"
+            label="Match columns"
+            needsConnection
+            onPress={onMatchColumns}
+          />
+        )}
       </Row>
       {matches.length > 0 && (
         <Text variant="caption" muted>

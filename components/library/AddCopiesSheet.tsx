@@ -66,7 +66,12 @@ export function AddCopiesSheet({ book, onClose }: AddCopiesSheetProps) {
       onClose={onClose}
       footer={
         <>
-          <Button variant="secondary" label="Make barcodes" onPress={() => setGenerating(true)} />
+          <Button
+            variant="secondary"
+            label="Make barcodes"
+            needsConnection
+            onPress={() => setGenerating(true)}
+          />
           <Button label="Done" onPress={onClose} />
         </>
       }

@@ -65,7 +65,6 @@ export function BorrowerBookView({ book }: { book: Book }) {
       key={userId}
       icon="bookmark-outline"
       label="Place hold"
-      disabled={!online}
       endpoint={createHold}
       input={{ bookId: book.id, userId }}
       successMessage="Hold placed"

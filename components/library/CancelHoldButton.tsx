@@ -1,16 +1,13 @@
 import { cancelHold, type Hold } from '@chalkline/domain/library/holds';
-import { useOnline } from '@/hooks/useOnline';
 import { ActionButton } from '../form/ActionButton';
 
 export function CancelHoldButton({ hold, iconOnly }: { hold: Hold; iconOnly?: boolean }) {
-  const online = useOnline();
   return (
     <ActionButton
       variant={iconOnly ? 'text' : 'danger'}
       iconOnly={iconOnly}
       icon="close-circle-outline"
       label={iconOnly ? `Cancel ${hold.borrowerName}'s hold on ${hold.title}` : 'Cancel hold'}
-      disabled={!online}
       endpoint={cancelHold}
       input={{ id: hold.id }}
       confirmation={{

@@ -1,4 +1,5 @@
 import { getMe, updateMe } from '@chalkline/domain/users';
+import { useOnline } from '@/hooks/useOnline';
 import { useProfile } from '@/hooks/useProfile';
 import { useRead } from '@/hooks/useRead';
 import { useWrite } from '@/hooks/useWrite';
@@ -17,6 +18,7 @@ const channels = [
 
 export function NotificationSettings() {
   const { services } = useProfile();
+  const online = useOnline();
   const read = useRead(getMe, {});
   const saveSettings = useWrite(updateMe);
   const permissionDenied = usePushState((state) => state.permissionDenied);
@@ -38,7 +40,7 @@ export function NotificationSettings() {
                 key={channel}
                 label={label}
                 hint={getHint(channel)}
-                disabled={!services[channel]}
+                disabled={!services[channel] || !online}
                 value={services[channel] && notifications[channel]}
                 onChange={(enabled) =>
                   saveSettings({ notifications: { [channel]: enabled } }).then(

@@ -70,6 +70,7 @@ export function DayView({ slots, owner, day, onDayChange, onEdit }: TimetableVie
                   <IconButton
                     icon="create-outline"
                     label={`Edit period ${slot.period}`}
+                    needsConnection
                     onPress={() => onEdit(slot)}
                   />
                 )

@@ -33,6 +33,7 @@ export function CopyButton({ endpoint, year, label, recordName, disabled }: Copy
         icon="copy-outline"
         label={label}
         disabled={disabled}
+        needsConnection
         onPress={copyRecords}
       />
       {problems.length > 0 && (

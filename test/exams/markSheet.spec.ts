@@ -36,15 +36,29 @@ test('offline, submitting is blocked and unsaved marks are kept', async ({ schoo
   const page = await signInAs(school.teacher, `exams/${id}/marks`);
   await fillFields(page, { 'Sam Student, Written': '40' });
 
-  await page.context().setOffline(true);
+  await page.route('**/exams/*/marks', (route) => route.abort());
   await pressButton(page, 'Save draft');
   await expect(getVisibleText(page, 'Could not save, try again')).toBeVisible();
+  await page.context().setOffline(true);
   await pressButton(page, 'Back');
   await pressButton(page, 'Cancel');
 
   await expect(getField(page, 'Sam Student, Written')).toHaveValue('40');
-  await expect(getVisibleText(page, 'Submitting needs a connection')).toBeVisible();
+  await expect(getVisibleText(page, 'Saving marks needs a connection')).toBeVisible();
+  await expect(getButton(page, 'Save draft')).toBeDisabled();
   await expect(getButton(page, 'Submit')).toBeDisabled();
+});
+
+test("a toast stays above the sheet's controls", async ({ school, signInAs }) => {
+  await school.enrolStudent();
+  const { id } = await addExam(school);
+  const page = await signInAs(school.teacher, `exams/${id}/marks`);
+
+  await pressButton(page, 'Absent');
+
+  const toastBox = await page.getByRole('status').filter({ hasText: 'Choose a cell first' }).boundingBox();
+  const buttonBox = await getButton(page, 'Absent').boundingBox();
+  expect(toastBox.y + toastBox.height).toBeLessThan(buttonBox.y);
 });
 
 test("a colleague's different mark is shown instead of being overwritten", async ({ school, signInAs }) => {

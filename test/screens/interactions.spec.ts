@@ -7,6 +7,7 @@ import { addBookWithCopies } from '../library/fixtures';
 import {
   fillFields,
   getActiveView,
+  getButton,
   getField,
   getVisibleText,
   openTab,
@@ -101,6 +102,30 @@ test('offline, a week that was never loaded says that it is not available', asyn
   await pressButton(page, 'Previous week');
 
   await expect(getVisibleText(page, 'Not available offline')).toBeVisible();
+});
+
+test('offline, the buttons that change a record are disabled', async ({ school, signInAs }) => {
+  const entry = { sectionId: school.section.id, date: '2026-07-01', title: 'Fractions', body: '' };
+  await school.teacher.call(createDiaryEntry, entry);
+  const page = await signInAs(school.teacher, 'diary');
+  await expect(getButton(page, 'Edit “Fractions”')).toBeEnabled();
+
+  await page.context().setOffline(true);
+
+  await expect(getButton(page, 'Edit “Fractions”')).toBeDisabled();
+  await expect(getButton(page, 'Delete “Fractions”')).toBeDisabled();
+});
+
+test('a form cannot be sent until the connection returns', async ({ school, signInAs }) => {
+  const page = await signInAs(school.teacher, 'messages/new');
+  await getButton(page, 'Send').waitFor();
+
+  await page.context().setOffline(true);
+  await expect(getVisibleText(page, 'This needs a connection')).toBeVisible();
+  await expect(getButton(page, 'Send')).toBeDisabled();
+
+  await page.context().setOffline(false);
+  await expect(getButton(page, 'Send')).toBeEnabled();
 });
 
 test('a screen opens with its selected chip in view', async ({ school, signInAs }) => {

@@ -30,6 +30,7 @@ function StaffActions({ exam }: { exam: ExamDetail }) {
           variant="secondary"
           icon="create-outline"
           label="Edit"
+          needsConnection
           onPress={() => nav.go('EditExam', { id })}
         />
       )}

@@ -9,22 +9,16 @@ import { ReasonButton } from '@/components/form/ReasonButton';
 import { Button, ButtonRow } from '@/components/ui/Button';
 import { LoadedScreen, Screen } from '@/components/ui/Screen';
 import { useNav } from '@/hooks/useNav';
-import { useOnline } from '@/hooks/useOnline';
 import { useClock, useProfile } from '@/hooks/useProfile';
 import { useRead } from '@/hooks/useRead';
 
 function FamilyActions({ payment: { id, studentId, checkoutUrl } }: { payment: Payment }) {
   const navigation = useNavigation();
   const nav = useNav();
-  const online = useOnline();
   return (
     <ButtonRow>
       {checkoutUrl ? (
-        <Button
-          label="Continue to payment"
-          disabled={!online}
-          onPress={() => nav.replace('Checkout', { id })}
-        />
+        <Button label="Continue to payment" needsConnection onPress={() => nav.replace('Checkout', { id })} />
       ) : null}
       <Button
         variant="secondary"

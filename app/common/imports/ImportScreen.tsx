@@ -90,6 +90,7 @@ function ImportActions({ record }: { record: ImportRecord }) {
         <Button
           label={changedRowCount > 0 ? `Import ${counted(changedRowCount, 'row')}` : 'Nothing to import'}
           disabled={changedRowCount === 0}
+          needsConnection
           onPress={() => commit({ id }).catch(toastSaveFailure)}
         />
       )}

@@ -89,6 +89,7 @@ function StaffModule({ trainingModule }: { trainingModule: TrainingModule }) {
               variant="secondary"
               icon="create-outline"
               label="Edit"
+              needsConnection
               onPress={() => nav.go('EditModule', { id })}
             />
             <DeleteButton
