@@ -15,27 +15,38 @@ export function insertCohortStudent({ db }: Core, sectionId: string, studentId: 
   db.insert('cohortStudents', { sectionId, studentId });
 }
 
-/**
- * Brings a section's cohort up to date with its members, and returns the changes. A year keeps
- * its last figures, so nobody is removed from a closed year, for a promotion, or when the whole class leaves.
- */
-export function syncCohort({ db }: Core, { id, year, studentCount, institutionId }: Section): CohortChange[] {
-  const memberIdsSql = 'SELECT id FROM students WHERE sectionId = @id';
-  const cohortIdsSql = 'SELECT studentId FROM cohortStudents WHERE sectionId = @id';
-  // With ORDER BY, SQLite merges the two index ranges, which is cheaper than a lookup for each student.
-  const additions = db.all<CohortChange>(
-    `INSERT INTO cohortStudents SELECT @id, id FROM (${memberIdsSql} EXCEPT ${cohortIdsSql} ORDER BY 1 LIMIT -1)
-     RETURNING studentId, 1 AS direction`,
+const memberIdsSql = 'SELECT id FROM students WHERE sectionId = @id';
+const cohortIdsSql = 'SELECT studentId FROM cohortStudents WHERE sectionId = @id';
+
+// With ORDER BY, SQLite merges the two index ranges, which is cheaper than a lookup for each student.
+const addMembersSql = `INSERT INTO cohortStudents
+  SELECT @id, id FROM (${memberIdsSql} EXCEPT ${cohortIdsSql} ORDER BY 1 LIMIT -1)`;
+
+// A year keeps its last figures, so nobody is removed from a closed year, for a promotion, or when the whole class leaves.
+const removeFormerMembersSql = `DELETE FROM cohortStudents
+  WHERE sectionId = @id AND @year >= (SELECT currentYear FROM institutions WHERE id = @institutionId)
+    AND studentId IN (${cohortIdsSql} EXCEPT ${memberIdsSql} ORDER BY 1 LIMIT -1)
+    AND EXISTS (SELECT 1 FROM students s LEFT JOIN sections destination ON destination.id = s.sectionId
+                WHERE s.id = studentId AND iif(s.sectionId IS NULL, @studentCount > 0, destination.year <= @year))`;
+
+/** Whether the section has figures, or a member whose results could give it some. */
+const mayHaveFigures = ({ db }: Core, { id }: Section) =>
+  db.has(
+    `SELECT 1 FROM classAttainment WHERE sectionId = @id UNION ALL
+     SELECT 1 FROM students s CROSS JOIN studentResults r ON r.studentId = s.id WHERE s.sectionId = @id`,
     { id },
   );
-  const removals = db.all<CohortChange>(
-    `DELETE FROM cohortStudents
-     WHERE sectionId = @id AND @year >= (SELECT currentYear FROM institutions WHERE id = @institutionId)
-       AND studentId IN (${cohortIdsSql} EXCEPT ${memberIdsSql} ORDER BY 1 LIMIT -1)
-       AND EXISTS (SELECT 1 FROM students s LEFT JOIN sections destination ON destination.id = s.sectionId
-                   WHERE s.id = studentId AND iif(s.sectionId IS NULL, @studentCount > 0, destination.year <= @year))
-     RETURNING studentId, -1 AS direction`,
-    { id, year, studentCount, institutionId },
-  );
-  return [...additions, ...removals];
+
+/** Brings a section's cohort up to date with its members, and returns the changes that may alter its figures. */
+export function syncCohort(core: Core, section: Section): CohortChange[] {
+  const { db } = core;
+  if (!mayHaveFigures(core, section)) {
+    db.run(addMembersSql, section);
+    db.run(removeFormerMembersSql, section);
+    return [];
+  }
+  return [
+    ...db.all<CohortChange>(`${addMembersSql} RETURNING studentId, 1 AS direction`, section),
+    ...db.all<CohortChange>(`${removeFormerMembersSql} RETURNING studentId, -1 AS direction`, section),
+  ];
 }
