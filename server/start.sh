@@ -4,13 +4,20 @@
 
 # A bundle needs 40 MB less than the TypeScript loader, which is kept for a full or read-only disk.
 # It is renamed into place, because another server may be starting from the same directory.
+write_bundle() {
+  node_modules/.bin/esbuild "$1" --bundle --platform=node --format=esm --log-level=silent \
+    --packages=external --alias:@chalkline/domain=./domain --outfile="$2.$$" && mv "$2.$$" "$2" && return
+  rm -f "$2.$$"
+  return 1
+}
+
 entry=${1:-server/main.ts}
 bundle=${entry%.ts}.bundle.mjs
-if node_modules/.bin/esbuild "$entry" --bundle --platform=node --format=esm --log-level=silent \
-  --packages=external --alias:@chalkline/domain=./domain --outfile="$bundle.$$" && mv "$bundle.$$" "$bundle"; then
+if write_bundle server/modules/imports/worker.ts server/worker.bundle.mjs &&
+  write_bundle server/backups/rotation.ts server/rotation.bundle.mjs &&
+  write_bundle "$entry" "$bundle"; then
   set -- "$bundle"
 else
-  rm -f "$bundle.$$"
   set -- --import tsx "$entry"
 fi
 
