@@ -9,7 +9,7 @@ import { hasRole } from '../users/search';
 
 const selectSalaryLines = (kind: 'allowance' | 'deduction') =>
   `(SELECT json_group_array(json_object('name', l.name, 'amount', l.amount))
-    FROM (SELECT * FROM salaryLines WHERE userId = u.id AND kind = '${kind}' ORDER BY position) l)`;
+    FROM (SELECT name, amount FROM salaryLines WHERE userId = u.id AND kind = '${kind}' ORDER BY position) l)`;
 
 /** Selects a StaffSalary from `users u` and `salaryStructures s`. */
 export const salaryColumns = `u.id AS userId, u.name, u.staffNo, u.designation, u.active AS "active:bool",
