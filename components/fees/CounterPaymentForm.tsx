@@ -1,9 +1,11 @@
 import { useEffect } from 'react';
 import type { FeeAccount } from '@chalkline/domain/fees/accounts';
 import { createPayment, type Payment, type PaymentMethod } from '@chalkline/domain/fees/payments';
+import { useOnline } from '@/hooks/useOnline';
 import { MoneyField, SegmentsField, TextField, useFormField } from '../form/fields';
 import { Form, SubmitControls } from '../form/Form';
 import { useForm } from '../form/useForm';
+import { Banner } from '../ui/Banner';
 import { Card } from '../ui/Card';
 import { getMethodOptions } from './labels';
 import { offlinePaymentMessage } from './PayButton';
@@ -19,9 +21,11 @@ export const toCounterInput = <Values extends typeof counterDefaults>(values: Va
 });
 
 export function CounterPaymentFields({ autoFocus, hint }: { autoFocus?: boolean; hint?: string }) {
+  const online = useOnline();
   const { value: method } = useFormField<PaymentMethod>('method');
   return (
     <>
+      {!online && <Banner tone="warning" message={offlinePaymentMessage} />}
       <MoneyField name="amount" label="Amount" autoFocus={autoFocus} selectTextOnFocus hint={hint} />
       <SegmentsField name="method" label="Method" options={methodOptions} />
       {method === 'cheque' && (
@@ -38,6 +42,7 @@ interface CounterPaymentFormProps {
 }
 
 export function CounterPaymentForm({ account, autoFocus, onPaid }: CounterPaymentFormProps) {
+  const online = useOnline();
   const form = useForm({
     endpoint: createPayment,
     initialValues: { ...counterDefaults, studentId: account.student.id, amount: account.outstanding },
@@ -55,10 +60,10 @@ export function CounterPaymentForm({ account, autoFocus, onPaid }: CounterPaymen
 
   return (
     <Card>
-      <Form form={form}>
+      <Form form={form} submitDisabled={!online}>
         <CounterPaymentFields autoFocus={autoFocus} hint="The oldest invoice is settled first." />
       </Form>
-      <SubmitControls form={form} submitLabel="Take payment" offlineMessage={offlinePaymentMessage} />
+      <SubmitControls form={form} submitLabel="Take payment" submitDisabled={!online} />
     </Card>
   );
 }

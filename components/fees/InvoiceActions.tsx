@@ -1,10 +1,10 @@
 import { voidInvoice, waiveInvoice, type Invoice } from '@chalkline/domain/fees/invoices';
 import { createPayment } from '@chalkline/domain/fees/payments';
+import { useOnline } from '@/hooks/useOnline';
 import { MoneyField, TextField } from '../form/fields';
 import { EndpointSheet, SheetButton } from '../form/Form';
 import { ReasonButton } from '../form/ReasonButton';
 import { counterDefaults, CounterPaymentFields, toCounterInput } from './CounterPaymentForm';
-import { offlinePaymentMessage } from './PayButton';
 
 /** The office's buttons for an invoice that is not voided. */
 export function InvoiceActions({
@@ -14,6 +14,7 @@ export function InvoiceActions({
   invoice: Invoice;
   canVoid: boolean;
 }) {
+  const online = useOnline();
   return (
     <>
       {canVoid && (
@@ -51,7 +52,7 @@ export function InvoiceActions({
               <EndpointSheet
                 title="Pay this invoice"
                 submitLabel="Take payment"
-                offlineMessage={offlinePaymentMessage}
+                submitDisabled={!online}
                 endpoint={createPayment}
                 initialValues={{ ...counterDefaults, invoiceId: id, amount: balance }}
                 toInput={toCounterInput}

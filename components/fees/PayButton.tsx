@@ -58,10 +58,9 @@ function PaySheet({ account, invoice, onClose }: PaySheetProps) {
       form={form}
       submitLabel="Continue to payment"
       submitDisabled={!!disabledReason}
-      offlineMessage={offlinePaymentMessage}
       onClose={onClose}
     >
-      {disabledReason && !form.isBlockedOffline ? <Banner tone="warning" message={disabledReason} /> : null}
+      {disabledReason ? <Banner tone="warning" message={disabledReason} /> : null}
       {pendingOrders.length > 0 && (
         <Banner
           tone="warning"

@@ -50,8 +50,6 @@ interface SubmitProps {
   destructive?: boolean;
   /** Replaces "Could not save" for a 4xx reply, on a form that saves nothing. */
   refusalMessage?: string;
-  /** Says why the form cannot be submitted while offline. */
-  offlineMessage?: string;
   /** Further buttons, shown before the submit button. */
   extraButtons?: ReactNode;
 }
@@ -63,23 +61,17 @@ export function SubmitControls({
   submitDisabled,
   destructive,
   refusalMessage,
-  offlineMessage = 'This needs a connection',
   extraButtons,
 }: SubmitProps) {
   return (
     <>
       <SubmitError form={form} refusalMessage={refusalMessage} />
-      {form.isBlockedOffline && !form.submitError && (
-        <View style={styles.fullWidth}>
-          <Banner tone="warning" message={offlineMessage} />
-        </View>
-      )}
       {extraButtons}
       <Button
         variant={destructive ? 'danger' : 'primary'}
         label={submitLabel}
         loading={form.submitting}
-        disabled={submitDisabled || form.isBlockedOffline}
+        disabled={submitDisabled}
         onPress={form.submit}
       />
     </>

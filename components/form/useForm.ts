@@ -2,7 +2,6 @@ import { setIn, useFormik, type FormikErrors, type FormikHelpers } from 'formik'
 import { useState } from 'react';
 import type { Endpoint, Input, Reply } from '@chalkline/domain/endpoint';
 import { fieldErrors } from '@chalkline/domain/fields';
-import { useOnline } from '@/hooks/useOnline';
 import { useChange } from '@/hooks/useWrite';
 import { uploadAndRequest } from '@/services/api/client';
 import { ApiError } from '@/services/api/http';
@@ -18,8 +17,6 @@ export interface FormOptions<E extends Endpoint, Values, Result> {
   toInput?(values: Values): object;
   /** Replaces the default, which uploads picked files and calls the endpoint. */
   send?(input: Input<E>, idempotencyKey: string): Promise<Result>;
-  /** For a `send` that queues its input, so that the form can be submitted offline. */
-  worksOffline?: boolean;
   successMessage?: string;
   onSuccess?(result: Result): unknown;
 }
@@ -29,7 +26,6 @@ export interface FormController {
   formik: unknown;
   submit(): void;
   submitting: boolean;
-  isBlockedOffline: boolean;
   hasUnsavedChanges: boolean;
   submitError: unknown;
   hasFieldErrors: boolean;
@@ -56,8 +52,6 @@ export function useForm<E extends Endpoint, Values extends object, Result = Repl
   const send =
     options.send ?? ((input, key) => uploadAndRequest(endpoint, input, { key }) as Promise<Result>);
   const runChange = useChange();
-  // A signed-out form always tries, and shows the failure.
-  const isBlockedOffline = !useOnline() && !options.worksOffline && endpoint.access !== 'public';
   const [submitError, setSubmitError] = useState<unknown>();
   const [submitAttempted, setSubmitAttempted] = useState(false);
 
@@ -89,7 +83,7 @@ export function useForm<E extends Endpoint, Values extends object, Result = Repl
   });
 
   function submit() {
-    if (formik.isSubmitting || isBlockedOffline) return;
+    if (formik.isSubmitting) return;
     setSubmitAttempted(true);
     setSubmitError(undefined);
     void formik.submitForm();
@@ -100,7 +94,6 @@ export function useForm<E extends Endpoint, Values extends object, Result = Repl
     values: formik.values,
     submit,
     submitting: formik.isSubmitting,
-    isBlockedOffline,
     // False while submitting, so that `onSuccess` can leave the screen without a confirmation.
     hasUnsavedChanges: formik.dirty && !formik.isSubmitting,
     submitError,

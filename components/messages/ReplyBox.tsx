@@ -42,7 +42,7 @@ export function ReplyBox({ messageId, onSent }: ReplyBoxProps) {
           variant="primary"
           icon="send"
           label="Send reply"
-          disabled={!hasText || form.isBlockedOffline}
+          disabled={!hasText}
           loading={form.submitting}
           onPress={form.submit}
         />

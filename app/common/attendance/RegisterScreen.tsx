@@ -52,7 +52,6 @@ function RegisterForm({ register }: { register: Register }) {
       }),
     }),
     send: (input) => sendOrQueueDraft({ key: draftKey, kind: 'attendance', userId: user.id, input }),
-    worksOffline: true,
     onSuccess(outcome) {
       toast(outcome === 'sent' ? 'Attendance saved' : 'Saved. It will be sent when you are back online.');
       nav.back();

@@ -32,7 +32,6 @@ export default function NewDiaryEntryScreen({
     },
     // An edited draft keeps its key, so it cannot be posted twice if it was sent in the meantime.
     send: (input, key) => sendOrQueueDraft({ key: draftKey ?? key, kind: 'diary', userId: user.id, input }),
-    worksOffline: true,
     onSuccess(outcome) {
       toast(outcome === 'sent' ? 'Entry posted' : 'Saved. It will be sent when you are back online.');
       nav.back();

@@ -39,8 +39,8 @@ export function EntryControls(props: EntryControlsProps) {
   const keyboardVisible = useKeyboardVisible();
   const saveButtons = (
     <ButtonRow>
-      <Button variant="secondary" label="Save draft" needsConnection onPress={onSaveDraft} />
-      <Button label="Submit" needsConnection onPress={onSubmit} />
+      <Button variant="secondary" label="Save draft" onPress={onSaveDraft} />
+      <Button label="Submit" disabled={!online} onPress={onSubmit} />
     </ButtonRow>
   );
   return (
@@ -53,7 +53,7 @@ export function EntryControls(props: EntryControlsProps) {
           action={<IconButton icon="close" label="Dismiss" onPress={onDismissError} />}
         />
       )}
-      {!online && !keyboardVisible && <Banner tone="warning" message="Saving marks needs a connection" />}
+      {!online && !keyboardVisible && <Banner tone="warning" message="Submitting needs a connection" />}
       <SheetStatus sheet={sheet}>
         <Button compact variant="secondary" label="Absent" onPress={onMarkAbsent} />
         {wide ? (
