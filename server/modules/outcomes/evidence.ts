@@ -87,7 +87,7 @@ export function listWeightedComponents({ db }: Core, filter: ComponentFilter): W
   return components.filter(({ scores }) => scores.length > 0).map(toScoreMap);
 }
 
-export const pickStudentScores = (components: WeightedComponent[], studentId: string) =>
+const pickStudentScores = (components: WeightedComponent[], studentId: string) =>
   components.map(({ outcomeId, courseId, year, maxMarks, weight, scores }): OutcomeScore => ({
     outcomeId,
     courseId,

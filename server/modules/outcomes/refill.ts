@@ -5,8 +5,13 @@ import type { Section } from '@chalkline/domain/sections';
 import type { Scoped } from '../../context';
 import { sectionInScope } from '../sections/scope';
 import { listCohortIds } from './cohorts';
-import { listExaminedCourseIds, listWeightedComponents, pickStudentScores } from './evidence';
+import { listExaminedCourseIds, listStudentScores, type OutcomeScore } from './evidence';
 import { storeStudentBelowTarget, storeTallies, tallyStudent, type OutcomeTally } from './tallies';
+
+interface CohortStudent {
+  studentId: string;
+  scoresByCourse: Map<string, OutcomeScore[]>;
+}
 
 /** An outcome that the section already has a figure for keeps that figure's target. */
 const listEmptyTallies = ({ db }: Scoped, sectionId: string, courseIds: string[]) =>
@@ -25,17 +30,16 @@ function fillCourse(
   section: Section,
   courseId: string,
   tallies: OutcomeTally[],
-  studentIds: string[],
+  cohort: CohortStudent[],
 ): void {
-  const components = listWeightedComponents(ctx, { studentIds, courseId, maxYear: section.year });
-  const students = studentIds.map((studentId) => ({
+  const students = cohort.map(({ studentId, scoresByCourse }) => ({
     studentId,
-    outcomes: tallyStudent(section, tallies, pickStudentScores(components, studentId), 1),
+    outcomes: tallyStudent(section, tallies, scoresByCourse.get(courseId) ?? [], 1),
   }));
   const assessedTallies = tallies.filter(({ assessedInYear }) => assessedInYear > 0);
   if (assessedTallies.length === 0) return;
 
-  storeTallies(ctx, section, courseId, assessedTallies, studentIds.length);
+  storeTallies(ctx, section, courseId, assessedTallies, cohort.length);
   const assessedOutcomeIds = new Set(assessedTallies.map(({ outcomeId }) => outcomeId));
   for (const { studentId, outcomes } of students) {
     storeStudentBelowTarget(ctx, {
@@ -57,7 +61,12 @@ export function refillSection(ctx: Scoped, section: Section, courseId?: string):
     section.id,
     courseId,
   );
-  for (const [id, tallies] of talliesByCourse) fillCourse(ctx, section, id, tallies, studentIds);
+  if (talliesByCourse.size === 0) return;
+  const cohort = studentIds.map((studentId) => {
+    const scores = listStudentScores(ctx, studentId, courseId).filter(({ year }) => year <= section.year);
+    return { studentId, scoresByCourse: groupBy(scores, (score) => score.courseId) };
+  });
+  for (const [id, tallies] of talliesByCourse) fillCourse(ctx, section, id, tallies, cohort);
 }
 
 /** Refills each section that now counts one of `studentIds`, who may have moved since the exam. */
