@@ -27,4 +27,4 @@ export MALLOC_MMAP_THRESHOLD_=1048576
 export MALLOC_TRIM_THRESHOLD_=1048576
 
 # An import calls the exposed `gc` between its phases.
-exec node --max-semi-space-size=4 --heap-growing-percent=20 --expose-gc "$@"
+exec node --max-semi-space-size=8 --heap-growing-percent=20 --expose-gc "$@"
