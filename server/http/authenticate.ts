@@ -8,10 +8,8 @@ interface Row extends Pick<Actor, 'role' | 'duties'>, Omit<Scope, 'id'> {
   id: string | null;
 }
 
-/** Reads the sign-in from the database on every request, so ending it takes effect at once. */
-export function authenticate(core: Core, access: Access, authorization = ''): SignedIn {
-  const { sid, sub } = core.tokens.verify('access', authorization.replace(/^Bearer /i, ''));
-  const row = core.db.get<Row>(
+function readSignIn({ db }: Core, access: Access, sid: string, sub: string | undefined) {
+  const row = db.get<Row>(
     `SELECT s.contact, u.name AS userName, u.role, u.duties AS "duties:json",
             i.id, i.name, i.currency, i.timezone, i.country, i.currentYear
      FROM sessions s
@@ -30,5 +28,17 @@ export function authenticate(core: Core, access: Access, authorization = ''): Si
     if (!allows(access, user)) throw forbidden();
   }
   const institution = id ? { id, name, currency, timezone, country, currentYear } : null;
-  return { session: { id: sid, contact }, user, institution, ...core };
+  return { session: { id: sid, contact }, user, institution };
+}
+
+/** Reads the sign-in from the database on every request, so ending it takes effect at once. */
+export function authenticate(core: Core, access: Access, authorization = ''): SignedIn {
+  const { sid, sub } = core.tokens.verify('access', authorization.replace(/^Bearer /i, ''));
+  const { session, user, institution } = readSignIn(core, access, sid, sub);
+  return { session, user, institution, ...core };
+}
+
+/** Checks access again and updates `ctx`, for a request that has waited while other writes ran. */
+export function reauthenticate(ctx: SignedIn, access: Access): void {
+  Object.assign(ctx, readSignIn(ctx, access, ctx.session.id, ctx.user?.id));
 }

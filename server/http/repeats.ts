@@ -3,7 +3,17 @@ import type { FastifyRequest } from 'fastify';
 import type { Core, SignedIn } from '../context';
 import { commitInGroup } from '../db/groupCommit';
 import { days, instant } from '../time';
+import { reauthenticate } from './authenticate';
 import { conflict, invalid } from './errors';
+
+/** A write that is ahead in the queue may end the sign-in, remove a duty or begin another year. */
+function commitAsCaller<Result>(ctx: Core | SignedIn, request: FastifyRequest, work: () => Result) {
+  const { endpoint } = request.routeOptions.config;
+  return commitInGroup(ctx.db, () => {
+    if (endpoint && 'session' in ctx) reauthenticate(ctx, endpoint.access);
+    return work();
+  });
+}
 
 /**
  * Runs a request's change in one transaction. With an `Idempotency-Key`, the reply is stored in
@@ -19,7 +29,7 @@ export async function commitOnce<Result>(
   const key = request.headers['idempotency-key'];
   const userId = 'user' in ctx ? ctx.user?.id : undefined;
   if (!key || !userId || request.method !== 'POST' || request.routeOptions.url?.startsWith('/auth/')) {
-    return commitInGroup(db, change);
+    return commitAsCaller(ctx, request, change);
   }
   if (key.length > 200) throw invalid('Idempotency-Key', 'Use at most 200 characters');
 
@@ -27,7 +37,7 @@ export async function commitOnce<Result>(
     .update(request.url)
     .update(upload ?? JSON.stringify(request.body ?? {}))
     .digest('base64url');
-  return commitInGroup(db, () => {
+  return commitAsCaller(ctx, request, () => {
     const first = db.get<{ fingerprint: string; reply: Result }>(
       'SELECT fingerprint, reply AS "reply:json" FROM repeatKeys WHERE userId = ? AND key = ?',
       userId,

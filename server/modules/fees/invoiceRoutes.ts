@@ -79,13 +79,12 @@ export const invoiceRoutes = [
     return whole(previews.filter(({ invoiceCount }) => invoiceCount > 0));
   }),
 
-  asyncRoute(
-    api.generateInvoices,
-    async (ctx, { className, year = ctx.institution.currentYear }, { request }) => {
-      const { id } = await commitOnce(ctx, request, () => startInvoiceRun(ctx, { className, year }));
-      return completeInvoiceRun(ctx, id);
-    },
-  ),
+  asyncRoute(api.generateInvoices, async (ctx, { className, year }, { request }) => {
+    const { id } = await commitOnce(ctx, request, () =>
+      startInvoiceRun(ctx, { className, year: year ?? ctx.institution.currentYear }),
+    );
+    return completeInvoiceRun(ctx, id);
+  }),
 
   route(api.listInvoiceRuns, ({ db, institution }, query) =>
     page<api.InvoiceRun>(db, query, {
