@@ -2,7 +2,7 @@ import { createHmac, timingSafeEqual } from 'node:crypto';
 import { request } from 'undici';
 import { z } from 'zod';
 import type { Settings } from '../settings';
-import { defaultHeaders } from './defaultHeaders';
+import { defaultHeaders, uncompressedReplyHeader } from './defaultHeaders';
 
 interface CheckoutRequest {
   orderId: string;
@@ -73,6 +73,7 @@ export function httpGateway(settings: Settings): PaymentGateway | undefined {
       method: body ? 'POST' : 'GET',
       headers: {
         ...defaultHeaders,
+        ...uncompressedReplyHeader,
         'api-key': GATEWAY_API_KEY,
         ...(body && { 'content-type': 'application/json' }),
       },

@@ -1,6 +1,6 @@
 import { Headers, request } from 'undici';
 import type { Settings } from '../settings';
-import { defaultHeaders } from './defaultHeaders';
+import { defaultHeaders, uncompressedReplyHeader } from './defaultHeaders';
 import { SendFailure, type Sms, type SmsSender } from './senders';
 
 type Values = Record<string, string>;
@@ -36,7 +36,12 @@ export function httpSmsSender(settings: Settings): SmsSender | undefined {
     const body = bodyOf(settings, values);
     const response = await request(fill(SMS_URL, values, encodeURIComponent), {
       method: body ? 'POST' : 'GET',
-      headers: { ...defaultHeaders, ...(body && { 'content-type': body.type }), ...configuredHeaders },
+      headers: {
+        ...defaultHeaders,
+        ...(body && { 'content-type': body.type }),
+        ...configuredHeaders,
+        ...uncompressedReplyHeader,
+      },
       body: body?.text,
       signal: AbortSignal.timeout(15_000),
     });
