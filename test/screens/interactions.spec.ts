@@ -5,6 +5,7 @@ import { expect } from '@playwright/test';
 import { scanCodes } from '../library/deskActions';
 import { addBookWithCopies } from '../library/fixtures';
 import {
+  deskViewport,
   fillFields,
   getActiveView,
   getButton,
@@ -143,6 +144,24 @@ test('a covered screen and an inactive tab cannot take the focus', async ({ scho
 
     await expect(control).not.toBeFocused();
   }
+});
+
+test('a list on an inactive tab keeps its rows in view when the window widens', async ({
+  school,
+  signInAs,
+}) => {
+  for (let number = 10; number < 50; number++) await school.enrolStudent({ name: `Pupil ${number}` });
+  const page = await signInAs(school.admin, 'students');
+  await getVisibleText(page, 'Pupil 10').hover();
+  await page.mouse.wheel(0, 700);
+  await expect(getVisibleText(page, 'Pupil 25')).toBeInViewport();
+  await openTab(page, 'Profile');
+
+  await page.setViewportSize(deskViewport);
+  await page.getByRole('button', { name: 'Admissions' }).waitFor();
+  await openTab(page, 'Home');
+
+  await expect(getVisibleText(page, 'Pupil 25')).toBeInViewport();
 });
 
 test('a revisited screen reloads its cached data', async ({ school, signInAs }) => {
