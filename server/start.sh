@@ -25,6 +25,8 @@ fi
 export MALLOC_MMAP_THRESHOLD_=1048576
 # Keeps the smaller blocks that each request frees, which would otherwise be returned and requested again.
 export MALLOC_TRIM_THRESHOLD_=1048576
+# Lets an import's thread reuse the memory that the main thread's page cache gives up for it.
+export MALLOC_ARENA_MAX=1
 
 # An import calls the exposed `gc` between its phases.
 exec node --max-semi-space-size=8 --heap-growing-percent=20 --expose-gc "$@"

@@ -20,11 +20,16 @@ const watchedTables = [
   'invoices',
 ];
 
+const reducedCacheKilobytes = 8000;
+
 /** Serves a worker's messages on the main thread, until the returned function is called. */
 export function serveWorker(db: Db, port: MessagePort, onProgress: (percent: number) => void): () => void {
   let resumeWrites: (() => void) | undefined;
   let watcher: ChangeWatcher | undefined;
   const checkpointPageCount = Number(db.connection.pragma('wal_autocheckpoint', { simple: true }));
+  // The worker needs the memory, and its commit would empty this cache anyway.
+  const cacheSize = Number(db.connection.pragma('cache_size', { simple: true }));
+  db.connection.pragma(`cache_size = -${reducedCacheKilobytes}`);
   port.on('message', (message: WorkerMessage) => {
     if (message === 'lock') {
       // The worker checkpoints its own commit, which would block this thread for too long.
@@ -43,6 +48,7 @@ export function serveWorker(db: Db, port: MessagePort, onProgress: (percent: num
     port.removeAllListeners('message').close();
     resumeWrites?.();
     watcher?.stop();
+    db.connection.pragma(`cache_size = ${cacheSize}`);
     db.connection.pragma(`wal_autocheckpoint = ${checkpointPageCount}`);
   };
 }
