@@ -23,8 +23,8 @@ const listRecordedKeys = ({ before, after }: RecordedChange) =>
 
 const isChanged = ({ before, after }: FieldChange) => before !== after;
 
-/** For one of `rosterActions`. The result depends on the entry alone, so it may be stored. */
-export const listRosterChanges = (entry: RecordedChange): FieldChange[] =>
+/** For one of `rosterActions`. */
+const listRosterChanges = (entry: RecordedChange): FieldChange[] =>
   listRecordedKeys(entry)
     .map((label) => ({
       label,

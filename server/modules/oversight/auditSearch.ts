@@ -1,14 +1,16 @@
 import type { AuditTopic } from '@chalkline/domain/oversight/audit';
-import type { Core } from '../../context';
+import type { Core, Scoped } from '../../context';
 import { yieldBetweenWrites } from '../../db/batches';
 import { indexedWords, matchEveryWord } from '../../db/search';
+import { scopedTo } from '../institutions/records';
 import { describeAction } from './auditActions';
-import { listRosterChanges, rosterActions, summarizeChanges, type RecordedChange } from './auditChanges';
+import { listChanges, rosterActions, summarizeChanges, type RecordedChange } from './auditChanges';
 
 const batchSize = 100;
 
 /** Returns how many rows it indexed. The trail is append-only, so the highest indexed id is the cursor. */
-function indexNextBatch({ db }: Core): number {
+function indexNextBatch(core: Core): number {
+  const { db } = core;
   const rows = db.all<RecordedChange & { id: number; institutionId: string; text: string }>(
     `SELECT a.id, a.institutionId, a.action, a.before AS "before:json", a.after AS "after:json",
        concat_ws(' ', a.subject, a.reason, u.name) AS text
@@ -17,12 +19,15 @@ function indexNextBatch({ db }: Core): number {
     db.number('SELECT rowid FROM auditSearch ORDER BY rowid DESC LIMIT 1'),
   );
   if (rows.length === 0) return 0;
+  const contextsByInstitution = new Map<string, Scoped>();
   db.transaction(() => {
     for (const row of rows) {
       const { id, institutionId, action, text } = row;
-      const rosterChanges = rosterActions.has(action) ? listRosterChanges(row) : [];
-      if (rosterChanges.length > 0)
-        db.insert('auditSummaries', { id, summary: summarizeChanges(rosterChanges) });
+      const ctx = contextsByInstitution.get(institutionId) ?? scopedTo(core, institutionId);
+      contextsByInstitution.set(institutionId, ctx);
+      const changes = listChanges(ctx, row);
+      db.run('INSERT INTO auditSummaries VALUES (?, ?)', id, summarizeChanges(changes));
+      const rosterChanges = rosterActions.has(action) ? changes : [];
       // A mark sheet repeats each student's name for each component.
       const studentWords = new Set(
         rosterChanges
