@@ -122,6 +122,18 @@ test("a student who is marked and then moves on the exam's date keeps the mark",
   expect((await school.teacher.call(getMarkSheet, { id })).marks).toMatchObject([{ score: 40 }]);
 });
 
+test("a marked student who moves out and back on the exam's date is listed once", async ({ school }) => {
+  const otherSection = await school.addSection('Class 5', 'B');
+  const student = await school.enrolStudent();
+  const { id } = await addExam(school, { date: '2026-07-01' });
+  await school.teacher.call(saveMarks, { id, marks: [createMark(student, 40)] });
+
+  for (const section of [otherSection, school.section])
+    await school.admin.call(moveStudent, { id: student.id, sectionId: section.id });
+
+  expect((await school.teacher.call(getMarkSheet, { id })).students).toMatchObject([{ id: student.id }]);
+});
+
 test('submitting fixes the roster', async ({ school }) => {
   const student = await school.enrolStudent();
   const { id } = await addExam(school);

@@ -1,4 +1,4 @@
-import { exam as examSchema, type Exam } from '@chalkline/domain/exams/exams';
+import type { Exam } from '@chalkline/domain/exams/exams';
 import type { MarkSheet } from '@chalkline/domain/exams/marks';
 import type { Core } from '../../context';
 import { SerializedReply } from '../../http/serializedReply';
@@ -29,6 +29,6 @@ function serializeMarks({ exam, students, columns }: StoredSheet): string {
 }
 
 export function serializeMarkSheet(sheet: StoredSheet): SerializedReply<MarkSheet> {
-  const otherFields = JSON.stringify({ ...examSchema.parse(sheet.exam), students: sheet.students });
+  const otherFields = JSON.stringify({ students: sheet.students, ...sheet.exam });
   return new SerializedReply(`${otherFields.slice(0, -1)},"marks":${serializeMarks(sheet)}}`);
 }

@@ -14,14 +14,16 @@ export function getRoster(ctx: Core, exam: Exam): RosterStudent[] {
   );
   if (fixedRoster.length > 0) return fixedRoster;
   // A student who was marked and then moved or left on the exam's date keeps their marks.
-  return ctx.db.all<RosterStudent>(
-    `SELECT DISTINCT s.id, u.name, s.admissionNo
+  const members = ctx.db.all<RosterStudent>(
+    `SELECT s.id, u.name, s.admissionNo
      FROM memberships m JOIN students s ON s.id = m.studentId JOIN users u ON u.id = s.userId
      WHERE m.sectionId = @sectionId AND (${memberOn('@date')}
        OR m.endsOn = @date AND s.id IN (SELECT studentId FROM marks WHERE examId = @id))
      ORDER BY u.name, s.id`,
     { id: exam.id, sectionId: exam.sectionId, date: exam.date },
   );
+  // Such a student has two rows if they came back that day. DISTINCT would cost a temporary index.
+  return members.filter(({ id }, index) => id !== members[index - 1]?.id);
 }
 
 /** With null, the roster follows the section's membership again. */
