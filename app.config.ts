@@ -20,7 +20,7 @@ export function chalklineConfig(root: string): ExpoConfig {
     name: 'Chalkline',
     slug: 'chalkline',
     scheme: 'chalkline',
-    version: '1.1.0',
+    version: '1.2.0',
     platforms: ['android', 'ios', 'web'],
     icon: image('icon'),
     userInterfaceStyle: 'automatic',
