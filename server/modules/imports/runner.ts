@@ -89,6 +89,7 @@ async function runImport(core: Core, id: string): Promise<void> {
       );
     },
   );
+  await core.db.externalWrite;
   // A successful commit has stored its result already, in its own transaction.
   if (findImport(core, id)?.status === stored.status) core.db.update('imports', id, result);
   if (result.status !== 'done' || !isLargeImport(result)) return;
