@@ -60,7 +60,13 @@ try {
       await page.goto(`${server.url}/app/${screenPath}`);
       for (const label of labels) {
         await waitUntilLoaded(page);
-        await page.getByRole('main').or(page.getByRole('dialog')).last().getByLabel(label).first().click();
+        await page
+          .getByRole('main')
+          .or(page.locator('[aria-modal]'))
+          .last()
+          .getByLabel(label)
+          .first()
+          .click();
       }
       await waitUntilLoaded(page);
       const file = resolvePath(

@@ -1,5 +1,5 @@
 import { expect } from '@playwright/test';
-import { fillFields, getVisibleText, pressButton, test } from '../support/browserTest';
+import { fillFields, getActiveView, getVisibleText, pressButton, test } from '../support/browserTest';
 
 test('3 unpaid days in a 30-day month give an approved payslip with a net of 30,000', async ({
   school,
@@ -30,6 +30,7 @@ test('3 unpaid days in a 30-day month give an approved payslip with a net of 30,
   await pressButton(adminPage, 'Save');
   await pressButton(adminPage, 'Back');
   await expect(getVisibleText(adminPage, '3 days unpaid, typed')).toBeVisible();
+  await expect(getActiveView(adminPage)).toContainText('₹30,000Net pay');
   await pressButton(adminPage, 'Approve');
   await pressButton(adminPage, 'Approve and lock');
   await expect(getVisibleText(adminPage, 'Approved')).toBeVisible();

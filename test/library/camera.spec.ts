@@ -47,6 +47,7 @@ test('the camera reads a printed label once, however long it stays in view', asy
 
   await page.goto(new URL('/app/library/desk', page.url()).href);
   await scanCodes(page, admissionNo);
+  await expect(getVisibleText(page, 'Issuing to Sam Student')).toBeVisible();
   await pressButton(page, 'Scan with the camera');
 
   await expect(getVisibleText(page, 'Issued: Matilda')).toBeVisible();

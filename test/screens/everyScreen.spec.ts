@@ -50,8 +50,9 @@ for (const { login, layout, contextOptions } of sweeps) {
         .getByText(/^(Could not load|Something went wrong|Not (found|allowed)$)/)
         .filter({ visible: true });
       expect.soft(await errorState.count(), `${name}: error state`).toBe(0);
-      expect.soft(await findOverflowingText(page), `${name}: overflow`).toEqual([]);
-      expect.soft(await findButtonsOverTitle(page), `${name}: header`).toEqual([]);
+      // A measured layout settles one render after the data arrives.
+      await expect.soft.poll(() => findOverflowingText(page), `${name}: overflow`).toEqual([]);
+      await expect.soft.poll(() => findButtonsOverTitle(page), `${name}: header`).toEqual([]);
       expect.soft(await findAxeViolations(page), `${name}: axe`).toEqual([]);
     }
   });

@@ -80,9 +80,9 @@ export const test = baseTest.extend<Fixtures>({
   },
 });
 
-/** The topmost dialog, or else the focused screen. */
+/** The topmost dialog, or else the focused screen. A dialog has `aria-modal` at once, and its role a render later. */
 export const getActiveView = (page: Page): Locator =>
-  page.getByRole('main').or(page.getByRole('dialog')).last();
+  page.getByRole('main').or(page.locator('[aria-modal]')).last();
 
 export const getButton = (page: Page, name: string | RegExp) =>
   getActiveView(page).getByRole('button', { name, exact: true }).first();
@@ -94,7 +94,9 @@ export const getVisibleText = (page: Page, text: string | RegExp) =>
 
 export const getPrintedDocument = (page: Page) => page.frameLocator('#printed-document').locator('body');
 
-export const pressButton = (page: Page, name: string | RegExp) => getButton(page, name).click();
+/** Waits while the button is busy: it ignores a press then, and may be about to open a dialog with a button of the same name. */
+export const pressButton = (page: Page, name: string | RegExp) =>
+  getButton(page, name).and(page.locator(':not([aria-busy="true"])')).click();
 export const openTab = (page: Page, name: string) => page.getByRole('tab', { name }).click();
 
 /** Fills inputs, and selects picker options by their text, keyed by field label. */
