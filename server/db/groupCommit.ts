@@ -1,19 +1,12 @@
 import { yieldBetweenWrites } from './batches';
 import type { Db } from './db';
-
-interface QueuedWrite {
-  /** Returns a function that resolves the caller's promise with the result. */
-  run(): () => void;
-  reject(error: unknown): void;
-}
+import { createGroupQueue, type QueuedTask } from './groupQueue';
 
 /** Past this, the remaining writes wait for the next group, so that reads are served in between. */
 const groupTimeLimitMs = 15;
 
-const queuesByDb = new WeakMap<Db, QueuedWrite[]>();
-
 /** A write that throws is rolled back alone, unless SQLite has rolled back the whole transaction. */
-function runInSavepoint(db: Db, write: QueuedWrite): () => void {
+function runInSavepoint(db: Db, write: QueuedTask): () => void {
   try {
     return db.transaction(write.run);
   } catch (error) {
@@ -23,7 +16,7 @@ function runInSavepoint(db: Db, write: QueuedWrite): () => void {
 }
 
 /** Takes writes from the front of `queue`, and settles none until all of them are durable. */
-function commitGroup(db: Db, queue: QueuedWrite[]): void {
+function commitGroup(db: Db, queue: QueuedTask[]): void {
   const deadlineMs = performance.now() + groupTimeLimitMs;
   const group = queue.splice(0, 1);
   try {
@@ -44,34 +37,8 @@ function commitGroup(db: Db, queue: QueuedWrite[]): void {
   }
 }
 
-async function drainQueue(db: Db, queue: QueuedWrite[]): Promise<void> {
-  while (queue.length > 0) {
-    await yieldBetweenWrites(db);
-    commitGroup(db, queue);
-  }
-  queuesByDb.delete(db);
-}
-
 /**
  * Runs `work` atomically, and resolves once it is durable. Writes that arrive together share one commit,
  * which is most of a small write's cost. A group runs without yielding, so no reader sees it uncommitted.
  */
-export function commitInGroup<Result>(db: Db, work: () => Result): Promise<Result> {
-  return new Promise((resolve, reject) => {
-    const write: QueuedWrite = {
-      run() {
-        const result = work();
-        return () => resolve(result);
-      },
-      reject,
-    };
-    const activeQueue = queuesByDb.get(db);
-    if (activeQueue) {
-      activeQueue.push(write);
-      return;
-    }
-    const queue = [write];
-    queuesByDb.set(db, queue);
-    void drainQueue(db, queue);
-  });
-}
+export const commitInGroup = createGroupQueue({ waitForTurn: yieldBetweenWrites, runGroup: commitGroup });

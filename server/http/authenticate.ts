@@ -38,7 +38,10 @@ export function authenticate(core: Core, access: Access, authorization = ''): Si
   return { session, user, institution, ...core };
 }
 
-/** Checks access again and updates `ctx`, for a request that has waited while other writes ran. */
-export function reauthenticate(ctx: SignedIn, access: Access): void {
-  Object.assign(ctx, readSignIn(ctx, access, ctx.session.id, ctx.user?.id));
+/**
+ * Checks access again and updates `ctx`, for a request that has waited in a queue.
+ * A write may meanwhile have ended the sign-in, removed a duty or begun another year.
+ */
+export function reauthenticate(ctx: Core | SignedIn, access?: Access): void {
+  if (access && 'session' in ctx) Object.assign(ctx, readSignIn(ctx, access, ctx.session.id, ctx.user?.id));
 }

@@ -6,11 +6,10 @@ import { days, instant } from '../time';
 import { reauthenticate } from './authenticate';
 import { conflict, invalid } from './errors';
 
-/** A write that is ahead in the queue may end the sign-in, remove a duty or begin another year. */
 function commitAsCaller<Result>(ctx: Core | SignedIn, request: FastifyRequest, work: () => Result) {
   const { endpoint } = request.routeOptions.config;
   return commitInGroup(ctx.db, () => {
-    if (endpoint && 'session' in ctx) reauthenticate(ctx, endpoint.access);
+    reauthenticate(ctx, endpoint?.access);
     return work();
   });
 }

@@ -1,6 +1,8 @@
 import type { Checked, Endpoint, Reply } from '@chalkline/domain/endpoint';
 import type { FastifyReply, FastifyRequest } from 'fastify';
 import type { Caller, Core, Member, SignedIn } from '../context';
+import { readInGroup } from '../db/groupRead';
+import { reauthenticate } from './authenticate';
 import { commitOnce } from './repeats';
 import type { SerializedReply } from './serializedReply';
 
@@ -45,7 +47,11 @@ export function route<E extends Endpoint>(endpoint: E, handler: Handler<E, Handl
     endpoint,
     handle(ctx, input, exchange) {
       const work = () => handle(ctx, input, exchange);
-      return endpoint.method === 'GET' ? ctx.db.readSnapshot(work) : commitOnce(ctx, exchange.request, work);
+      if (endpoint.method !== 'GET') return commitOnce(ctx, exchange.request, work);
+      return readInGroup(ctx.db, () => {
+        reauthenticate(ctx, endpoint.access);
+        return work();
+      });
     },
   };
 }
