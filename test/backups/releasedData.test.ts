@@ -82,13 +82,16 @@ describe.each(readdirSync(fixturesDirectory).filter((name) => name.endsWith('.ta
       ).toEqual(expected);
     });
 
-    test("each guardian link has its guardian's phone", ({ server: { db } }) => {
-      const links = db.all(
-        'SELECT g.phone, u.phone AS expected FROM guardians g JOIN users u ON u.id = g.userId',
+    test("each student has their first guardian's phone", ({ server: { db } }) => {
+      const expected = db.all(
+        `SELECT g.studentId AS id, u.phone AS guardianPhone FROM guardians g JOIN users u ON u.id = g.userId
+         WHERE g.id IN (SELECT min(id) FROM guardians GROUP BY studentId) AND u.phone IS NOT NULL ORDER BY 1`,
       );
 
-      expect(links).not.toEqual([]);
-      expect(links.map(({ phone }) => phone)).toEqual(links.map(({ expected }) => expected));
+      expect(expected).not.toEqual([]);
+      expect(
+        db.all('SELECT id, guardianPhone FROM students WHERE guardianPhone IS NOT NULL ORDER BY 1'),
+      ).toEqual(expected);
     });
 
     test('every upload downloads unchanged', async ({ server, directories }) => {

@@ -26,7 +26,7 @@ const readDerivedData = (db: Db) => ({
   counts: db.all('SELECT id, studentCount FROM sections ORDER BY id'),
   memberships: db.all('SELECT studentId, sectionId FROM memberships WHERE endsOn IS NULL ORDER BY studentId'),
   cohorts: db.all('SELECT studentId, sectionId FROM cohortStudents ORDER BY studentId'),
-  guardianPhones: db.column('SELECT phone FROM guardians ORDER BY id'),
+  guardianPhones: db.column('SELECT guardianPhone FROM students ORDER BY id'),
   searchWords: db.all('SELECT doc, term FROM temp.userWords GROUP BY doc, term'),
 });
 
@@ -40,9 +40,7 @@ function recomputeDerivedData(db: Db) {
     ),
     memberships: placements,
     cohorts: placements,
-    guardianPhones: db.column(
-      'SELECT u.phone FROM guardians g JOIN users u ON u.id = g.userId ORDER BY g.id',
-    ),
+    guardianPhones: db.column('SELECT phone FROM firstGuardianPhones ORDER BY studentId'),
   };
 }
 

@@ -32,7 +32,7 @@ export function insertGuardianLink(
   student: Child,
   parent: Pick<User, 'id' | 'name' | 'phone'>,
 ): void {
-  ctx.db.insert('guardians', { studentId: student.id, userId: parent.id, phone: parent.phone });
+  ctx.db.insert('guardians', { studentId: student.id, userId: parent.id });
   const after = { guardian: parent.name, phone: parent.phone };
   audit(ctx, { action: 'account.guardianLinked', recordId: student.id, subject: student.name, after });
 }

@@ -8,8 +8,7 @@ import { taughtSections } from '../sections/scope';
 export const getStudentColumns = (user?: Actor) =>
   `s.id, s.userId, u.name, s.admissionNo, s.sectionId, s.dob, s.version,
   (SELECT label FROM sections WHERE id = s.sectionId) AS sectionLabel,
-  (SELECT g.phone FROM guardians g
-   WHERE g.studentId = s.id ${user?.role === 'parent' ? 'AND g.userId = @me' : ''} ORDER BY g.id) AS guardianPhone`;
+  ${user?.role === 'parent' ? '(SELECT phone FROM users WHERE id = @me)' : 's.guardianPhone'} AS guardianPhone`;
 
 const buildStudentSelect = (user?: Actor) =>
   `SELECT ${getStudentColumns(user)} FROM students s JOIN users u ON u.id = s.userId`;
