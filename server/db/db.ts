@@ -2,6 +2,7 @@ import { randomInt } from 'node:crypto';
 import { foldText } from '@chalkline/domain/foldText';
 import Database from 'better-sqlite3';
 import { monotonicFactory } from 'ulid';
+import { localTime } from '../time';
 
 // `randomInt` draws on a buffer, where the default generator calls the system for each character.
 const nextUlid = monotonicFactory(() => randomInt(256) / 256);
@@ -68,6 +69,7 @@ export class Db {
       this.connection.pragma(pragma);
     }
     this.connection.function('foldText', { deterministic: true }, foldText);
+    this.connection.function('localTime', localTime);
     this.atomically = this.connection.transaction((work) => work());
   }
 

@@ -20,6 +20,8 @@ interface Listing {
   descending?: boolean;
   /** Adds to the query's own fields, which are bound by name too. */
   params?: object;
+  /** The items' columns, if they are costly. They are read after sorting, from the page's rows under `alias`. */
+  details?: { alias: string; select: string; join?: string };
 }
 
 const cursorValues = z.array(z.union([z.string(), z.number()]));
@@ -35,18 +37,28 @@ function readCursor(after: string, length: number) {
   }
 }
 
-/** Selects one row more than `limit`, which shows whether there is a further page. */
-function buildPageQuery(query: PageQuery, listing: Listing) {
-  const { select, from, orderBy, descending } = listing;
-  const { limit = 50, after } = query;
+function buildPageSql(listing: Listing, hasCursor: boolean): string {
+  const { select, from, orderBy, descending, details } = listing;
   const keys = orderBy.join();
   const past = `(${keys}) ${descending ? '<' : '>'} (${orderBy.map((_, index) => `@after${index}`).join()})`;
-  const where = [...listing.where, after && past].filter(Boolean).map((condition) => `(${condition})`);
+  const where = [...listing.where, hasCursor && past].filter(Boolean).map((condition) => `(${condition})`);
   // Without the CAST, SQLite prepares the statement again for each bound LIMIT.
-  const sql = `SELECT ${select}, json_array(${keys}) AS cursor FROM ${from} WHERE ${where.join(' AND ') || 'true'}
+  const clauses = `FROM ${from} WHERE ${where.join(' AND ') || 'true'}
      ORDER BY ${orderBy.map((key) => (descending ? `${key} DESC` : key)).join()} LIMIT CAST(@limit AS INTEGER)`;
-  const cursorParams = after ? readCursor(after, orderBy.length) : {};
-  return { sql, params: { ...query, ...listing.params, ...cursorParams, limit: limit + 1 }, limit };
+  if (!details) return `SELECT ${select}, json_array(${keys}) AS cursor ${clauses}`;
+
+  const keyColumns = orderBy.map((key, index) => `${key} AS key${index}`).join();
+  // The OFFSET keeps SQLite from merging the two queries.
+  return `SELECT ${details.select}, json_array(${orderBy.map((_, index) => `key${index}`).join()}) AS cursor
+     FROM (SELECT ${select}, ${keyColumns} ${clauses} OFFSET 0) ${details.alias} ${details.join ?? ''}`;
+}
+
+/** Selects one row more than `limit`, which shows whether there is a further page. */
+function buildPageQuery(query: PageQuery, listing: Listing) {
+  const { limit = 50, after } = query;
+  const cursorParams = after ? readCursor(after, listing.orderBy.length) : {};
+  const params = Object.assign({}, query, listing.params, cursorParams, { limit: limit + 1 });
+  return { sql: buildPageSql(listing, Boolean(after)), params, limit };
 }
 
 /** One page by keyset, so the last page costs what the first does. */
@@ -56,6 +68,10 @@ export function page<Item>(db: Db, query: PageQuery, listing: Listing): Page<Ite
   const last = rows.length > limit ? rows[limit - 1] : undefined;
   return { items: rows.slice(0, limit), next: last ? encodeCursor(last.cursor) : null };
 }
+
+/** `itemsJson` is the items' JSON, joined with commas. */
+export const buildSerializedPage = <Item>(itemsJson: string, next: string | null) =>
+  new SerializedReply<Page<Item>>(`{"items":[${itemsJson}],"next":${JSON.stringify(next)}}`);
 
 /** A `page` whose JSON SQLite writes, at about half the cost. For rows that need no work in JavaScript. */
 export function serializePage<ItemSchema extends z.ZodObject>(
@@ -76,8 +92,7 @@ export function serializePage<ItemSchema extends z.ZodObject>(
   const cursors = cursorLines.split('\n');
   const lastCursor = cursors.length > limit ? cursors[limit - 1] : undefined;
   const itemsJson = lastCursor ? itemLines.slice(0, itemLines.lastIndexOf(',\n')) : itemLines;
-  const nextJson = JSON.stringify(lastCursor ? encodeCursor(lastCursor) : null);
-  return new SerializedReply(`{"items":[${itemsJson}],"next":${nextJson}}`);
+  return buildSerializedPage(itemsJson, lastCursor ? encodeCursor(lastCursor) : null);
 }
 
 /** A list that is short by nature, in the shape of a page. */

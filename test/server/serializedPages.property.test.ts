@@ -47,3 +47,23 @@ test('a serialized page equals the same page passed through its schema', () => {
     }),
   );
 });
+
+test('reading the details after sorting gives the same pages', () => {
+  const db = new Db(':memory:');
+  db.run(`CREATE TABLE items (name TEXT COLLATE NOCASE, score REAL, flag INTEGER, tags TEXT, secret)`);
+  const details = { alias: 'listed', select: listing.select, join: 'CROSS JOIN items ON rowid = itemRowid' };
+
+  fc.assert(
+    fc.property(fc.array(item), fc.integer({ min: 1, max: 5 }), fc.boolean(), (items, limit, descending) => {
+      db.run('DELETE FROM items');
+      for (const row of items) db.insert('items', row);
+      const detailedListing = { ...listing, descending, select: 'rowid AS itemRowid', details };
+      let after;
+      do {
+        const expected = page(db, { limit, after }, { ...listing, descending });
+        expect(page(db, { limit, after }, detailedListing)).toEqual(expected);
+        after = expected.next;
+      } while (after);
+    }),
+  );
+});

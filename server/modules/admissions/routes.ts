@@ -21,12 +21,17 @@ import {
   undecided,
 } from './pipeline';
 
-function countsByStage({ db, institution }: Member) {
+/** Counting each range of the index costs less than GROUP BY, which compares every row. */
+function countByStage({ db, institution }: Member) {
   const stages = db.all<{ status: api.ApplicationStatus; count: number }>(
-    'SELECT status, count(*) AS count FROM applications WHERE institutionId = ? GROUP BY status',
+    `SELECT value AS status, (SELECT count(*) FROM applications WHERE institutionId = ? AND status = value) AS count
+     FROM json_each(?)`,
     institution.id,
+    JSON.stringify(api.applicationStatus.options),
   );
-  return Object.fromEntries(stages.map(({ status, count }) => [status, count]));
+  return Object.fromEntries(
+    stages.filter(({ count }) => count > 0).map(({ status, count }) => [status, count]),
+  );
 }
 
 /** Updates the search key of an application that was just saved, and returns the application. */
@@ -47,8 +52,8 @@ export const admissionRoutes = [
       where: [
         'institutionId = @scope',
         query.status && 'status = @status',
-        // The first word rules out most rows, at less cost than the subquery.
-        query.q && 'instr(searchKey, @firstWord)',
+        // The first word rules out most rows, at less cost than the subquery. A word holds no wildcard.
+        query.q && "searchKey GLOB ('*' || @firstWord || '*')",
         query.q && 'NOT EXISTS (SELECT 1 FROM json_each(@words) WHERE NOT instr(searchKey, value))',
       ],
       orderBy: ['a.id'],
@@ -59,7 +64,7 @@ export const admissionRoutes = [
         firstWord: words[0],
       },
     });
-    return { items, next, counts: countsByStage(ctx) };
+    return { items, next, counts: countByStage(ctx) };
   }),
 
   route(api.createApplication, (ctx, { documents = [], ...details }) => {

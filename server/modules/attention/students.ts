@@ -7,27 +7,29 @@ import type {
 import type { Checked, Page } from '@chalkline/domain/endpoint';
 import type { Member } from '../../context';
 import { found } from '../../http/errors';
-import { page } from '../../http/paging';
+import { buildSerializedPage, page } from '../../http/paging';
+import type { SerializedReply } from '../../http/serializedReply';
 import { today } from '../../time';
 import { buildSectionScope, lowAttendanceSql } from '../attendance/reports';
 import type { StudentBelowTarget } from '../outcomes/sectionAttainment';
 import { buildAssignedCondition } from '../training/records';
 
-/** For `sections c` and `students s`: the FROM and WHERE clauses of the rows behind each reason. */
+/** For `students s`, needing `@year` and `@today`: the rows behind each reason, the commonest first. */
 const sourcesByReason: Record<AttentionReason, string> = {
-  attendance: `attendanceTotals t WHERE t.year = c.year AND t.studentId = s.id AND ${lowAttendanceSql}`,
-  outcomes: 'studentsBelowTarget b WHERE b.sectionId = c.id AND b.studentId = s.id',
+  outcomes: 'studentsBelowTarget b WHERE b.sectionId = s.sectionId AND b.studentId = s.id',
+  attendance: `attendanceTotals t WHERE t.year = @year AND t.studentId = s.id AND ${lowAttendanceSql}`,
   // With ORDER BY, SQLite merges two index ranges, which is cheaper than a lookup for each module.
-  modules: `(SELECT id FROM modules m WHERE m.sectionId = c.id AND m.dueDate < @today AND ${buildAssignedCondition('s.id')}
+  modules: `(SELECT id FROM modules m WHERE m.sectionId = s.sectionId AND m.dueDate < @today AND ${buildAssignedCondition('s.id')}
     EXCEPT SELECT moduleId FROM moduleCompletions WHERE studentId = s.id ORDER BY 1 LIMIT -1) overdue
     CROSS JOIN modules m ON m.id = overdue.id`,
 };
 
 // The lists are sorted in JavaScript, because SQLite would open two sorters for each student.
-const columns = `s.id, u.name, s.admissionNo, c.id AS sectionId, c.label AS sectionLabel,
+const detailColumns = `s.id, s.name, s.sectionId, s.sectionLabel,
+  (SELECT admissionNo FROM students WHERE rowid = s.studentRowid) AS admissionNo,
   (SELECT json_object('present', t.present, 'absent', t.absent, 'late', t.late, 'excused', t.excused)
    FROM ${sourcesByReason.attendance}) AS "lowAttendance:json",
-  (SELECT concat('[', group_concat(trim(b.outcomes, '[]')), ']') FROM ${sourcesByReason.outcomes}) AS "outcomes:json",
+  (SELECT coalesce(replace(group_concat(b.outcomes, ''), '][', ','), '[]') FROM ${sourcesByReason.outcomes}) AS "outcomes:json",
   (SELECT json_group_array(json_object('title', m.title, 'dueDate', m.dueDate))
    FROM ${sourcesByReason.modules}) AS "overdueModules:json"`;
 
@@ -37,53 +39,49 @@ interface FlaggedRow extends Omit<FlaggedStudent, 'lowAttendance' | 'outcomesBel
   outcomes: StudentBelowTarget['outcomes'];
 }
 
-type OutcomeDetails = Omit<FlaggedStudent['outcomesBelowTarget'][number], 'percent'> & { id: string };
-
-/** Every outcome that the sections of `rows` have a figure for. A page's students share most of them. */
-function loadOutcomesById({ db }: Member, rows: FlaggedRow[]): Map<string, OutcomeDetails> {
-  const outcomes = db.all<OutcomeDetails>(
-    `SELECT o.id, o.code, o.target, c.title AS courseTitle FROM outcomes o CROSS JOIN courses c ON c.id = o.courseId
-     WHERE o.id IN (SELECT outcomeId FROM sectionOutcomes WHERE sectionId IN (SELECT value FROM json_each(?)))`,
-    JSON.stringify([...new Set(rows.map(({ sectionId }) => sectionId))]),
+/** The JSON of each outcome's item, up to the value of `percent`. A page's students share most of their outcomes. */
+function loadOutcomePrefixes({ db }: Member, rows: FlaggedRow[]): Map<string, string> {
+  const outcomeIds = new Set<string>();
+  for (const row of rows) for (const { outcomeId } of row.outcomes) outcomeIds.add(outcomeId);
+  const outcomes = db.all<{ id: string; json: string }>(
+    `SELECT o.id, json_object('courseTitle', c.title, 'code', o.code, 'target', o.target) AS json
+     FROM json_each(?) entry CROSS JOIN outcomes o ON o.id = entry.value CROSS JOIN courses c ON c.id = o.courseId`,
+    JSON.stringify([...outcomeIds]),
   );
-  return new Map(outcomes.map((outcome) => [outcome.id, outcome]));
+  return new Map(outcomes.map(({ id, json }) => [id, `${json.slice(0, -1)},"percent":`]));
 }
 
-function toFlaggedStudent(row: FlaggedRow, outcomesById: Map<string, OutcomeDetails>): FlaggedStudent {
+function serializeStudent(row: FlaggedRow, outcomePrefixes: Map<string, string>): string {
   const { id, name, admissionNo, sectionId, sectionLabel } = row;
-  const overdueModules = row.overdueModules.sort((left, right) => right.dueDate.localeCompare(left.dueDate));
-  const outcomesBelowTarget = row.outcomes
-    .sort((left, right) => left.percent - right.percent || (left.outcomeId < right.outcomeId ? -1 : 1))
-    .map(({ outcomeId, percent }) => {
-      const { courseTitle, code, target } = found(outcomesById.get(outcomeId), 'Outcome');
-      return { courseTitle, code, percent, target };
-    });
-  const lowAttendance = row.lowAttendance && addPercent(row.lowAttendance);
-  return {
+  const otherFields = JSON.stringify({
     id,
     name,
     admissionNo,
     sectionId,
     sectionLabel,
-    lowAttendance,
-    outcomesBelowTarget,
-    overdueModules,
-  };
+    lowAttendance: row.lowAttendance && addPercent(row.lowAttendance),
+    overdueModules: row.overdueModules.sort((left, right) => right.dueDate.localeCompare(left.dueDate)),
+  } satisfies Omit<FlaggedStudent, 'outcomesBelowTarget'>);
+  const outcomes = row.outcomes
+    .sort((left, right) => left.percent - right.percent || (left.outcomeId < right.outcomeId ? -1 : 1))
+    .map(({ outcomeId, percent }) => `${found(outcomePrefixes.get(outcomeId), 'Outcome')}${percent}}`);
+  return `${otherFields.slice(0, -1)},"outcomesBelowTarget":[${outcomes.join()}]}`;
 }
 
 export function listStudentsNeedingAttention(
   ctx: Member,
   query: Checked<typeof listFlaggedStudents>,
-): Page<FlaggedStudent> {
+): SerializedReply<Page<FlaggedStudent>> {
   const { condition, params } = buildSectionScope(ctx, query.sectionId);
   const sources = query.reason ? [sourcesByReason[query.reason]] : Object.values(sourcesByReason);
   const { items, next } = page<FlaggedRow>(ctx.db, query, {
-    select: columns,
+    select: 's.rowid AS studentRowid, s.id, u.name, c.id AS sectionId, c.label AS sectionLabel',
     from: 'sections c CROSS JOIN students s ON s.sectionId = c.id CROSS JOIN users u ON u.id = s.userId',
     where: [condition, sources.map((source) => `EXISTS (SELECT 1 FROM ${source})`).join(' OR ')],
     orderBy: ['c.sortKey', 'c.id', 'u.name', 's.id'],
     params: { ...params, today: today(ctx) },
+    details: { alias: 's', select: detailColumns },
   });
-  const outcomesById = loadOutcomesById(ctx, items);
-  return { items: items.map((row) => toFlaggedStudent(row, outcomesById)), next };
+  const outcomePrefixes = loadOutcomePrefixes(ctx, items);
+  return buildSerializedPage(items.map((row) => serializeStudent(row, outcomePrefixes)).join(), next);
 }

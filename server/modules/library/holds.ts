@@ -1,61 +1,60 @@
 import type { Checked } from '@chalkline/domain/endpoint';
-import type { Hold, listHolds } from '@chalkline/domain/library/holds';
+import { listHolds, type Hold } from '@chalkline/domain/library/holds';
 import { maxOpenHolds } from '@chalkline/domain/library/rules';
 import type { Member, Scoped } from '../../context';
 import { newId } from '../../db/db';
 import { conflict, found } from '../../http/errors';
-import { page } from '../../http/paging';
-import { localTime, today } from '../../time';
+import { serializePage } from '../../http/paging';
+import { today } from '../../time';
 import { getBookRow } from './books';
 import { assertBorrowerVisible, borrowerDetail, buildListScope, getEligibleBorrower } from './borrowers';
 import { advanceQueue, findOpenHoldId, releaseHold } from './holdQueue';
 
-type HoldRow = Omit<Hold, 'expiresAtLocal'>;
-
 export const isOpenHold = `h.status IN ('waiting', 'ready')`;
 
-const holdTables = 'holds h CROSS JOIN books b ON b.id = h.bookId CROSS JOIN users u ON u.id = h.userId';
+const holdJoins = 'CROSS JOIN books b ON b.id = h.bookId CROSS JOIN users u ON u.id = h.userId';
+const holdTables = `holds h ${holdJoins}`;
+/** Needs `@timezone`. */
 const holdColumns = `h.id, h.bookId, b.title, h.userId, u.name AS borrowerName, ${borrowerDetail} AS borrowerDetail,
   h.status, h.placedOn, h.expiresAt,
+  iif(h.expiresAt IS NULL, NULL, localTime(h.expiresAt, @timezone)) AS expiresAtLocal,
   (SELECT barcode FROM bookCopies INDEXED BY copiesByBook WHERE bookId = h.bookId AND id = h.copyId) AS barcode,
   iif(h.status = 'waiting',
     (SELECT count(*) FROM holds WHERE bookId = h.bookId AND status = 'waiting' AND id <= h.id), NULL) AS position`;
 
-const toHold = ({ institution }: Scoped, row: HoldRow): Hold =>
-  Object.assign(row, {
-    expiresAtLocal: row.expiresAt && localTime(row.expiresAt, institution.timezone),
-  });
-
 export function getVisibleHold(ctx: Member, id: string): Hold {
-  const row = found(
-    ctx.db.get<HoldRow>(`SELECT ${holdColumns} FROM ${holdTables} WHERE h.id = ?`, id),
+  const { timezone } = ctx.institution;
+  const hold = found(
+    ctx.db.get<Hold>(`SELECT ${holdColumns} FROM ${holdTables} WHERE h.id = @id`, { id, timezone }),
     'Hold',
   );
-  assertBorrowerVisible(ctx, row.userId, 'Hold');
-  return toHold(ctx, row);
+  assertBorrowerVisible(ctx, hold.userId, 'Hold');
+  return hold;
 }
 
 export function listVisibleHolds(ctx: Member, query: Checked<typeof listHolds>) {
   const { where, params } = buildListScope(ctx, 'h', query);
   const statusCondition = query.ready ? `h.status = 'ready'` : `h.status = 'waiting'`;
-  const { items, next } = page<HoldRow>(ctx.db, query, {
-    select: holdColumns,
-    from: holdTables,
+  return serializePage(ctx.db, listHolds, query, {
+    select: 'h.rowid AS holdRowid',
+    from: 'holds h',
     where: [...where, query.ready === undefined ? isOpenHold : statusCondition],
     orderBy: ['h.id'],
-    params,
+    params: { ...params, timezone: ctx.institution.timezone },
+    details: {
+      alias: 'listed',
+      select: holdColumns,
+      join: `CROSS JOIN holds h ON h.rowid = listed.holdRowid ${holdJoins}`,
+    },
   });
-  return { items: items.map((row) => toHold(ctx, row)), next };
 }
 
 /** Ready holds first. Checks no scope. */
 export const listOpenHolds = (ctx: Scoped, userId: string) =>
-  ctx.db
-    .all<HoldRow>(
-      `SELECT ${holdColumns} FROM ${holdTables} WHERE h.userId = ? AND ${isOpenHold} ORDER BY h.status, h.id`,
-      userId,
-    )
-    .map((row) => toHold(ctx, row));
+  ctx.db.all<Hold>(
+    `SELECT ${holdColumns} FROM ${holdTables} WHERE h.userId = @userId AND ${isOpenHold} ORDER BY h.status, h.id`,
+    { userId, timezone: ctx.institution.timezone },
+  );
 
 /** Returns the id of the new hold. */
 export function placeHold(ctx: Scoped, bookId: string, userId: string): string {

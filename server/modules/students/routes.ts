@@ -14,6 +14,9 @@ import { placeStudents } from './membership';
 import { assertValidBirthDate, getStudentRecord } from './records';
 import { getStudentColumns, maySeeStudent, visibleStudent } from './scope';
 
+const userWithAdmissionNoSql =
+  'SELECT userId FROM students WHERE institutionId = @scope AND admissionNo = @q';
+
 export const studentRoutes = [
   route(api.listStudents, (ctx, query) => {
     const { sectionId, guardianId, q } = query;
@@ -21,9 +24,10 @@ export const studentRoutes = [
     if (guardianId) userInScope(ctx, guardianId);
     const scope = ctx.institution.id;
     const wholeInstitution = ctx.user.role === 'admin' && !sectionId && !guardianId;
+    const studentJoin = `${q ? 'CROSS JOIN' : 'JOIN'} students s ON s.userId = u.id`;
     return serializePage(ctx.db, api.listStudents, query, {
-      select: getStudentColumns(ctx.user),
-      from: `${usersMatching(q)} ${q ? 'CROSS JOIN' : 'JOIN'} students s ON s.userId = u.id`,
+      select: 'u.id, u.name',
+      from: `${usersMatching(q)} ${wholeInstitution ? '' : studentJoin}`,
       where: [
         // The plus keeps SQLite from walking the institution to find a handful of students.
         wholeInstitution ? `u.institutionId = @scope AND u.role = 'student'` : '+s.institutionId = @scope',
@@ -32,8 +36,13 @@ export const studentRoutes = [
         guardianId && 's.id IN (SELECT studentId FROM guardians WHERE userId = @guardianId)',
       ],
       // The student whose admission number was typed comes first.
-      orderBy: [...(q ? ['s.admissionNo <> @q'] : []), 'u.name', 'u.id'],
+      orderBy: [...(q ? [`u.id IS NOT (${userWithAdmissionNoSql})`] : []), 'u.name', 'u.id'],
       params: { scope, me: ctx.user.id, match: buildUserMatch(scope, q) },
+      details: {
+        alias: 'u',
+        select: getStudentColumns(ctx.user),
+        join: 'CROSS JOIN students s ON s.userId = u.id',
+      },
     });
   }),
 
