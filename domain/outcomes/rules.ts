@@ -5,6 +5,8 @@ import { weightDigitCount } from '../exams/exams';
 /** A class is flagged when fewer than this percentage of its students reach the target. */
 export const flagThresholdPercent = 60;
 
+const weightScale = 10 ** weightDigitCount;
+
 export interface WeightedScore {
   /** Null for an absence. */
   score: number | null;
@@ -28,7 +30,7 @@ export class AttainmentSum {
     for (const { score, maxMarks, weight } of scores) {
       if (score === null) continue;
       const scaledMax = BigInt(toHundredths(maxMarks));
-      const scaledWeight = Math.round(weight * 10 ** weightDigitCount);
+      const scaledWeight = Math.round(weight * weightScale);
       if (this.commonMax % scaledMax !== 0n) {
         this.numerator *= scaledMax;
         this.commonMax *= scaledMax;

@@ -26,9 +26,6 @@ export interface WeightedComponent {
   scores: Map<string, number | null>;
 }
 
-/** One student's mark in a published component, as it counts toward one outcome. */
-export type OutcomeScore = WeightedScore & Pick<WeightedComponent, 'outcomeId' | 'courseId' | 'year'>;
-
 interface ComponentFilter {
   studentIds: string[];
   courseId?: string;
@@ -51,20 +48,6 @@ export const listExaminedCourseIds = ({ db }: Core, studentIds: string[], year: 
     { ids: JSON.stringify(studentIds), year },
   );
 
-/** Joins the weights `w` and their components `c` to `exams e`. */
-const weightJoinsSql = `CROSS JOIN outcomeWeights w ON w.examId = e.id
-  CROSS JOIN examComponents c ON c.examId = e.id AND c.position = w.position`;
-
-/** A student's published marks, from any section, in no order. */
-export const listStudentScores = ({ db }: Core, studentId: string, courseId?: string) =>
-  db.all<OutcomeScore>(
-    `SELECT w.outcomeId, e.courseId, s.year, c.maxMarks, w.weight, r.scores ->> w.position AS score
-     FROM studentResults r CROSS JOIN exams e ON e.id = r.examId CROSS JOIN sections s ON s.id = e.sectionId
-     ${weightJoinsSql} WHERE r.studentId = ? AND e.courseId = coalesce(?, e.courseId)`,
-    studentId,
-    courseId,
-  );
-
 /** The published components in which any of these students has a mark, from any section, by exam date. */
 export function listWeightedComponents({ db }: Core, filter: ComponentFilter): WeightedComponent[] {
   const { studentIds, courseId, outcomeId, maxYear } = filter;
@@ -79,7 +62,8 @@ export function listWeightedComponents({ db }: Core, filter: ComponentFilter): W
      FROM sections s
      CROSS JOIN exams e INDEXED BY examsByClass ON e.sectionId = s.id AND s.id IN (${attendedSectionsSql})
        AND e.status = 'published' AND e.effective ${courseId ? 'AND e.courseId = @courseId' : ''}
-     ${weightJoinsSql}
+     CROSS JOIN outcomeWeights w ON w.examId = e.id
+     CROSS JOIN examComponents c ON c.examId = e.id AND c.position = w.position
      WHERE s.year <= coalesce(@maxYear, s.year) AND w.outcomeId = coalesce(@outcomeId, w.outcomeId)
      ORDER BY e.date, e.publicationNo, c.position`,
     { ids: JSON.stringify(studentIds), firstId: studentIds[0], courseId, outcomeId, maxYear },
@@ -88,10 +72,7 @@ export function listWeightedComponents({ db }: Core, filter: ComponentFilter): W
 }
 
 const pickStudentScores = (components: WeightedComponent[], studentId: string) =>
-  components.map(({ outcomeId, courseId, year, maxMarks, weight, scores }): OutcomeScore => ({
-    outcomeId,
-    courseId,
-    year,
+  components.map(({ maxMarks, weight, scores }): WeightedScore => ({
     maxMarks,
     weight,
     score: scores.get(studentId) ?? null,

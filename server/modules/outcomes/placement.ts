@@ -3,8 +3,8 @@ import type { Section } from '@chalkline/domain/sections';
 import type { Scoped } from '../../context';
 import { sectionInScope } from '../sections/scope';
 import { syncCohort, type CohortChange } from './cohorts';
-import { listStudentScores, type OutcomeScore } from './evidence';
 import { refillSection } from './refill';
+import { listStudentScores, type OutcomeScore } from './studentScores';
 import {
   isScoredInYear,
   listStoredTallies,

@@ -5,7 +5,8 @@ import type { Section } from '@chalkline/domain/sections';
 import type { Scoped } from '../../context';
 import { sectionInScope } from '../sections/scope';
 import { listCohortIds } from './cohorts';
-import { listExaminedCourseIds, listStudentScores, type OutcomeScore } from './evidence';
+import { listExaminedCourseIds } from './evidence';
+import { loadScoresByStudent, type OutcomeScore } from './studentScores';
 import { storeStudentBelowTarget, storeTallies, tallyStudent, type OutcomeTally } from './tallies';
 
 interface CohortStudent {
@@ -62,8 +63,8 @@ export function refillSection(ctx: Scoped, section: Section, courseId?: string):
     courseId,
   );
   if (talliesByCourse.size === 0) return;
-  const cohort = studentIds.map((studentId) => {
-    const scores = listStudentScores(ctx, studentId, courseId).filter(({ year }) => year <= section.year);
+  const cohort = [...loadScoresByStudent(ctx, studentIds, courseId)].map(([studentId, allScores]) => {
+    const scores = allScores.filter(({ year }) => year <= section.year);
     return { studentId, scoresByCourse: groupBy(scores, (score) => score.courseId) };
   });
   for (const [id, tallies] of talliesByCourse) fillCourse(ctx, section, id, tallies, cohort);

@@ -3,13 +3,9 @@ import type { DescribedOutcome, StudentAttainment } from '@chalkline/domain/outc
 import { computeAttainment } from '@chalkline/domain/outcomes/rules';
 import type { Student } from '@chalkline/domain/students';
 import type { Core, Scoped } from '../../context';
-import {
-  computeStudentAttainment,
-  computeTrend,
-  listStudentScores,
-  listWeightedComponents,
-} from './evidence';
+import { computeStudentAttainment, computeTrend, listWeightedComponents } from './evidence';
 import { describedOutcomeColumns } from './records';
+import { listStudentScores } from './studentScores';
 
 /** SQL for the ids of the courses that `@sectionId` is taught or examined in. */
 export const sectionCoursesSql = `SELECT courseId FROM teaching WHERE sectionId = @sectionId

@@ -3,8 +3,8 @@ import { toHundredths } from '@chalkline/domain/exams/decimals';
 import { averageHundredths, computeAttainment, isFlagged } from '@chalkline/domain/outcomes/rules';
 import type { Section } from '@chalkline/domain/sections';
 import type { Core } from '../../context';
-import type { OutcomeScore } from './evidence';
 import type { StudentBelowTarget } from './sectionAttainment';
+import type { OutcomeScore } from './studentScores';
 
 /** A section's sums for one outcome, from which its stored figures follow. */
 export interface OutcomeTally {
