@@ -207,3 +207,19 @@ test('sending a sheet back needs a note', async ({ school }) => {
   await school.teacher.call(submitMarks, { id, marks: [createMark(await school.enrolStudent(), 10)] });
   expect((await school.admin.send(sendExamBack, { id, note: ' ' })).status).toBe(422);
 });
+
+test.for([
+  { sql: 'UPDATE marks SET score = 51', expected: /exceed its maximum/ },
+  {
+    sql: 'INSERT OR REPLACE INTO marks SELECT examId, studentId, position, 51 FROM marks',
+    expected: /exceed/,
+  },
+  { sql: 'UPDATE marks SET position = position', expected: /cannot be changed/ },
+])('the database refuses $sql on a draft', async ({ sql, expected }, { server, school }) => {
+  const [student] = await enrolStudents(school, 1);
+  const { id } = await addExam(school);
+  await school.teacher.call(saveMarks, { id, marks: [createMark(student, 12)] });
+
+  expect(() => server.db.run(sql)).toThrow(expected);
+  expect(server.db.column('SELECT score FROM marks')).toEqual([12]);
+});

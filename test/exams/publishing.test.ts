@@ -72,6 +72,7 @@ test('the database refuses to change a published sheet', async ({ server, school
   for (const sql of [
     'UPDATE marks SET score = 11',
     'INSERT OR REPLACE INTO marks SELECT examId, studentId, position, 11 FROM marks',
+    'INSERT INTO marks SELECT * FROM marks WHERE true ON CONFLICT DO UPDATE SET score = 11',
     'DELETE FROM marks',
     'UPDATE outcomeWeights SET weight = 2',
     'UPDATE examComponents SET maxMarks = 20',

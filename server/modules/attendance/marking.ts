@@ -4,6 +4,7 @@ import { formatDate } from '@chalkline/domain/dates';
 import type { Checked } from '@chalkline/domain/endpoint';
 import type { Section } from '@chalkline/domain/sections';
 import type { Member } from '../../context';
+import { stringifyEntries } from '../../db/stringifyEntries';
 import { conflict, found, invalid } from '../../http/errors';
 import { today } from '../../time';
 import { audit } from '../audit/trail';
@@ -50,7 +51,7 @@ function storeEntries({ db, user }: Member, section: Section, date: string, entr
     registerId,
     date,
     year: section.year,
-    entries: JSON.stringify(Object.fromEntries(entries.map(({ studentId, status }) => [studentId, status]))),
+    entries: stringifyEntries(entries.map(({ studentId, status }) => [studentId, status])),
   };
   // Covers each section that a student has been in, so the day of a move is counted once.
   const previousRegisterIds = db.column<number>(

@@ -1,14 +1,17 @@
 import type { Core } from '../../context';
 import { instant } from '../../time';
 
+/** An object, or the JSON of one. */
+export type AuditSnapshot = object | string;
+
 interface Change {
   /** Record and verb, such as `invoice.waived`. */
   action: string;
   recordId: string;
   /** The record as a person would name it when searching the trail. */
   subject: string;
-  before?: object;
-  after?: object;
+  before?: AuditSnapshot;
+  after?: AuditSnapshot;
   reason?: string | null;
 }
 

@@ -3,6 +3,7 @@ import type { Exam } from '@chalkline/domain/exams/exams';
 import { validateMark, type MarkInput, type RosterStudent } from '@chalkline/domain/exams/marks';
 import type { Core, Scoped } from '../../context';
 import { saveChanges } from '../../db/records';
+import { stringifyEntries, type JsonEntry } from '../../db/stringifyEntries';
 import { invalid } from '../../http/errors';
 import { getStudentInScope } from '../students/scope';
 import { assertExamStatus, auditExam } from './records';
@@ -32,21 +33,22 @@ export const listScoreColumns = ({ db }: Core, examId: string): ScoreColumn[] =>
 
 /** Validates every mark, and resolves it to its student and column. */
 function resolveCells(ctx: Scoped, marks: MarkInput[], students: RosterStudent[], columns: ScoreColumn[]) {
-  const studentsById = new Map(students.map((student) => [student.id, student]));
-  const cellKeys = new Set<string>();
+  const rowsByStudentId = new Map(
+    students.map((student) => [student.id, { student, givenColumns: [] as ScoreColumn[] }]),
+  );
   return marks.map((mark, index) => {
-    const student = studentsById.get(mark.studentId);
-    if (!student) {
+    const row = rowsByStudentId.get(mark.studentId);
+    if (!row) {
       getStudentInScope(ctx, mark.studentId);
       throw invalid(`marks.${index}.studentId`, 'This student is not on the mark sheet');
     }
     const column = columns.find(({ name }) => name === mark.component);
     if (!column) throw invalid(`marks.${index}.component`, `This exam has no component "${mark.component}"`);
 
-    const cellKey = `${column.position}.${student.id}`;
-    const error = cellKeys.has(cellKey) ? 'Given twice' : validateMark(mark, column.maxMarks);
+    const { student, givenColumns } = row;
+    const error = givenColumns.includes(column) ? 'Given twice' : validateMark(mark, column.maxMarks);
     if (error) throw invalid(`marks.${index}.score`, `${student.name}, ${column.name}: ${error}`);
-    cellKeys.add(cellKey);
+    givenColumns.push(column);
     const value: CellValue = mark.absent ? null : (mark.score ?? undefined);
     return { student, column, value };
   });
@@ -67,10 +69,11 @@ function writeCells({ db }: Core, examId: string, cells: ReturnType<typeof resol
         );
     }
     db.run(
-      'INSERT OR REPLACE INTO marks SELECT ?, value ->> 0, ?, value ->> 1 FROM jsonb_each(?)',
+      `INSERT INTO marks SELECT ?, key, ?, value FROM json_each(?) WHERE true
+       ON CONFLICT DO UPDATE SET score = excluded.score`,
       examId,
       position,
-      JSON.stringify(scores),
+      stringifyEntries(scores),
     );
   }
 }
@@ -94,15 +97,16 @@ export function saveDraftMarks(ctx: Scoped, exam: Exam, marks: MarkInput[], vers
     ({ student, column, value }) => column.scores.get(student.id) !== value,
   );
 
-  const before: Record<string, unknown> = {};
-  const after: Record<string, unknown> = {};
+  const before: JsonEntry[] = [];
+  const after: JsonEntry[] = [];
   for (const { student, column, value } of changedCells) {
     const cellLabel = `${student.name} (${student.admissionNo}), ${column.name}`;
-    before[cellLabel] = toAuditValue(column.scores.get(student.id));
-    after[cellLabel] = toAuditValue(value);
+    before.push([cellLabel, toAuditValue(column.scores.get(student.id))]);
+    after.push([cellLabel, toAuditValue(value)]);
     column.scores.set(student.id, value);
   }
   writeCells(ctx, exam.id, changedCells);
-  if (changedCells.length > 0) auditExam(ctx, 'marks.saved', exam, { before, after });
+  if (changedCells.length > 0)
+    auditExam(ctx, 'marks.saved', exam, { before: stringifyEntries(before), after: stringifyEntries(after) });
   return { exam: { ...exam, status: 'marking', version: exam.version + 1 }, students, columns };
 }

@@ -3,7 +3,7 @@ import { acceptsMarks, type Exam, type ExamDetail, type ExamStatus } from '@chal
 import { dotted } from '@chalkline/domain/words';
 import type { Core, Member, Scoped } from '../../context';
 import { conflict, found } from '../../http/errors';
-import { audit } from '../audit/trail';
+import { audit, type AuditSnapshot } from '../audit/trail';
 import { inOwnSections, writableSection } from '../sections/scope';
 
 /** For `exams e`. */
@@ -111,7 +111,7 @@ export function auditExam(
   ctx: Scoped,
   action: string,
   exam: Exam,
-  change: { before?: object; after?: object; reason?: string | null },
+  change: { before?: AuditSnapshot; after?: AuditSnapshot; reason?: string | null },
 ): void {
   const subject = dotted(exam.name, exam.courseTitle, exam.sectionLabel);
   audit(ctx, { action, recordId: exam.id, subject, ...change });

@@ -1,5 +1,6 @@
 import { groupBy } from '@chalkline/domain/collections';
 import type { Scoped } from '../../context';
+import { stringifyEntries } from '../../db/stringifyEntries';
 import { refillAfterPlacement } from '../outcomes/placement';
 
 /** A SQL condition: `memberships m` covers the date that the expression gives. */
@@ -33,9 +34,7 @@ export function storePlacements(ctx: Scoped, placements: Placement[]): string[] 
   for (const [date, group] of groupBy(placements, ({ from }) => from)) {
     const params = {
       date,
-      sectionIds: JSON.stringify(
-        Object.fromEntries(group.map((entry) => [entry.studentId, entry.sectionId])),
-      ),
+      sectionIds: stringifyEntries(group.map((entry) => [entry.studentId, entry.sectionId])),
     };
     db.run(
       `UPDATE memberships SET endsOn = max(@date, coalesce(startsOn, @date)) FROM json_each(@sectionIds) entry
