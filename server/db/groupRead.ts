@@ -15,6 +15,7 @@ function runRead(read: QueuedTask): void {
 
 function readGroup(db: Db, queue: QueuedTask[]): void {
   const deadlineMs = performance.now() + groupTimeLimitMs;
+  const queuedCount = queue.length;
   try {
     db.readSnapshot(() => {
       for (let read = queue.shift(); read; read = queue.shift()) {
@@ -24,7 +25,8 @@ function readGroup(db: Db, queue: QueuedTask[]): void {
       }
     });
   } catch (error) {
-    for (const read of queue.splice(0)) read.reject(error);
+    // If any read ran, only the snapshot's commit failed, and the other reads get a new snapshot.
+    if (queue.length === queuedCount) for (const read of queue.splice(0)) read.reject(error);
   }
 }
 

@@ -33,6 +33,28 @@ test('a read that throws fails alone', async ({ db }) => {
   expect(results.map(({ status }) => status)).toEqual(['fulfilled', 'rejected', 'fulfilled']);
 });
 
+test('a read whose error ends the snapshot fails alone', async ({ db }) => {
+  const failedRead = readInGroup(db, () => {
+    // SQLite may roll back by itself when it fails to read the disk or runs out of memory.
+    db.run('ROLLBACK');
+    throw new Error('disk I/O error');
+  });
+
+  const results = await Promise.allSettled([failedRead, readInGroup(db, () => readNote(db))]);
+
+  expect(results).toMatchObject([{ reason: { message: 'disk I/O error' } }, { value: 'old' }]);
+});
+
+test('reads that wait while their connection closes are rejected', async ({ db }) => {
+  const reader = new Db(db.connection.name);
+  const reads = [1, 2].map(() => readInGroup(reader, () => readNote(reader)));
+  reader.close();
+
+  const results = await Promise.allSettled(reads);
+
+  expect(results.map(({ status }) => status)).toEqual(['rejected', 'rejected']);
+});
+
 test('a read sees a commit that was made after its group began to queue', async ({ db }) => {
   const earlierRead = readInGroup(db, () => readNote(db));
   changeNoteElsewhere(db);
