@@ -14,10 +14,11 @@ import { buildSectionScope, lowAttendanceSql } from '../attendance/reports';
 import type { StudentBelowTarget } from '../outcomes/sectionAttainment';
 import { buildAssignedCondition } from '../training/records';
 
-/** For `students s`, needing `@year` and `@today`: the rows behind each reason, the commonest first. */
+/** For `students s`, needing `@scope`, `@year` and `@today`: the rows behind each reason, the commonest first. */
 const sourcesByReason: Record<AttentionReason, string> = {
   outcomes: 'studentsBelowTarget b WHERE b.sectionId = s.sectionId AND b.studentId = s.id',
-  attendance: `attendanceTotals t WHERE t.year = @year AND t.studentId = s.id AND ${lowAttendanceSql}`,
+  attendance: `attendanceTotals t INDEXED BY lowAttendance
+    WHERE t.institutionId = @scope AND t.year = @year AND t.studentId = s.id AND ${lowAttendanceSql}`,
   // With ORDER BY, SQLite merges two index ranges, which is cheaper than a lookup for each module.
   modules: `(SELECT id FROM modules m WHERE m.sectionId = s.sectionId AND m.dueDate < @today AND ${buildAssignedCondition('s.id')}
     EXCEPT SELECT moduleId FROM moduleCompletions WHERE studentId = s.id ORDER BY 1 LIMIT -1) overdue
