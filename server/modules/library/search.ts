@@ -2,6 +2,7 @@ import type { BookFields } from '@chalkline/domain/library/books';
 import { compactIsbn, toIsbn10, toIsbn13 } from '@chalkline/domain/library/isbn';
 import type { Scoped } from '../../context';
 import { indexedWords, matchEveryWord, splitWords } from '../../db/search';
+import { stringifyEntries, type JsonEntry } from '../../db/stringifyEntries';
 
 /** The words of each space-separated term: "J.K. Rowling" gives [[j, k], [rowling]]. */
 const splitTerms = (text: string) =>
@@ -28,11 +29,14 @@ function listSearchWords({ title, author, isbn }: BookFields): string {
 
 /** One statement for all of `books`, because FTS5 writes a new segment for each statement. */
 export function indexBooks({ db, institution }: Scoped, books: (BookFields & { id: string })[]): void {
-  const wordsById = books.map((book) => [book.id, indexedWords(institution.id, listSearchWords(book))]);
+  const wordsById = books.map((book): JsonEntry => [
+    book.id,
+    indexedWords(institution.id, listSearchWords(book)),
+  ]);
   db.run(
     `INSERT OR REPLACE INTO bookSearch (rowid, words)
      SELECT b.searchId, entry.value FROM json_each(?) entry CROSS JOIN books b ON b.id = entry.key ORDER BY 1`,
-    JSON.stringify(Object.fromEntries(wordsById)),
+    stringifyEntries(wordsById),
   );
 }
 

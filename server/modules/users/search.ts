@@ -2,6 +2,7 @@ import type { Role } from '@chalkline/domain/access';
 import type { User } from '@chalkline/domain/users';
 import type { Db } from '../../db/db';
 import { indexedWords, matchEveryWord } from '../../db/search';
+import { stringifyEntries, type JsonEntry } from '../../db/stringifyEntries';
 
 /** The `users u` of a FROM clause; when searching, only those that match `@match`. */
 export const usersMatching = (typed?: string) =>
@@ -32,14 +33,14 @@ export interface SearchablePerson {
 
 /** Replaces the search words of these Users. One call for many is much cheaper than a call for each. */
 export function indexPeople(db: Db, people: (SearchablePerson & { institutionId: string })[]): void {
-  const wordsById = people.map(({ id, institutionId, name, number, phones }) => {
+  const wordsById = people.map(({ id, institutionId, name, number, phones }): JsonEntry => {
     const phoneSpellings = phones.flatMap((phone) => (phone ? listPhoneSpellings(phone) : []));
     return [id, indexedWords(institutionId, [name, number, ...phoneSpellings].join(' '))];
   });
   db.run(
     `INSERT OR REPLACE INTO userSearch (rowid, words)
      SELECT u.searchId, entry.value FROM json_each(?) entry CROSS JOIN users u ON u.id = entry.key ORDER BY 1`,
-    JSON.stringify(Object.fromEntries(wordsById)),
+    stringifyEntries(wordsById),
   );
 }
 
