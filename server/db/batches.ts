@@ -1,5 +1,5 @@
-import { setImmediate as yieldToEventLoop } from 'node:timers/promises';
 import type { Db } from './db';
+import { yieldToReads } from './groupRead';
 
 export const splitIntoBatches = <Item>(items: Item[], batchSize: number): Item[][] =>
   Array.from({ length: Math.ceil(items.length / batchSize) }, (_, index) =>
@@ -19,6 +19,6 @@ export function insertRows(db: Db, table: string, rows: Record<string, string | 
 
 /** Lets other requests run, and resolves when `db` may be written again. */
 export async function yieldBetweenWrites(db: Db): Promise<void> {
-  await yieldToEventLoop();
+  await yieldToReads();
   await db.externalWrite;
 }

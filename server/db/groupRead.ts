@@ -30,6 +30,12 @@ function readGroup(db: Db, queue: QueuedTask[]): void {
   }
 }
 
+/** For work that runs in steps. It takes two turns, because reads that arrive in the first run at its end. */
+export async function yieldToReads(): Promise<void> {
+  await yieldToEventLoop();
+  await yieldToEventLoop();
+}
+
 /**
  * Runs `work` on one view of the data, which is no older than the call. Reads that arrive together run one
  * after another and are then answered together, which costs a busy server a fifth less than alternating.

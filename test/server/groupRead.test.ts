@@ -1,4 +1,5 @@
 import { listCourses } from '@chalkline/domain/courses';
+import { yieldBetweenWrites } from '@chalkline/server/db/batches';
 import { Db } from '@chalkline/server/db/db';
 import { readInGroup } from '@chalkline/server/db/groupRead';
 import { expect, onTestFinished, vi } from 'vitest';
@@ -84,6 +85,17 @@ test('a slow read is answered before the next one runs', async ({ db }) => {
   ]);
 
   expect(events).toEqual(['first answered', 'second ran']);
+});
+
+test("a read runs before a job's next batch", async ({ db }) => {
+  const events: string[] = [];
+
+  await Promise.all([
+    yieldBetweenWrites(db).then(() => events.push('batch')),
+    readInGroup(db, () => events.push('read')),
+  ]);
+
+  expect(events).toEqual(['read', 'batch']);
 });
 
 test('a read is refused if its sign-in ends while it waits', async ({ server, school: { admin } }) => {

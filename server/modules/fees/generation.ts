@@ -1,9 +1,9 @@
-import { setImmediate } from 'node:timers/promises';
 import { sumField } from '@chalkline/domain/collections';
 import type { InvoiceRun, RunSummary } from '@chalkline/domain/fees/invoices';
 import type { Scoped } from '../../context';
 import { yieldBetweenWrites } from '../../db/batches';
 import { newId } from '../../db/db';
+import { yieldToReads } from '../../db/groupRead';
 import { found } from '../../http/errors';
 import { today } from '../../time';
 import { audit } from '../audit/trail';
@@ -34,7 +34,7 @@ export async function previewInvoiceRun(
   for (const members of getMemberBatches(ctx, classYear)) {
     const { totals, headNames } = planInvoices(ctx, classYear, members);
     batches.push({ ...totals, headNames });
-    await setImmediate();
+    await yieldToReads();
   }
   return {
     ...classYear,
