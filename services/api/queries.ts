@@ -1,4 +1,4 @@
-import { QueryClient } from '@tanstack/react-query';
+import { QueryClient, type Query, type QueryKey } from '@tanstack/react-query';
 
 export const queryClient = new QueryClient({
   defaultOptions: {
@@ -12,5 +12,14 @@ export const queryClient = new QueryClient({
   },
 });
 
-/** Reloads what is on screen now, and everything else when it is next shown. */
-export const reloadReads = () => queryClient.invalidateQueries();
+/** False for a picture, whose key is no API path, and for a form's snapshot. */
+const isLiveRead = (query: Query) => String(query.queryKey[0]).startsWith('/') && !query.isStatic();
+
+/** Reloads the matching reads that are on screen now, and the others when they are next shown. */
+export async function reloadQueries(queryKey?: QueryKey): Promise<void> {
+  // A reply that is on its way may be older than the change, and invalidating alone would often keep it.
+  await queryClient.cancelQueries({ queryKey, predicate: isLiveRead });
+  await queryClient.invalidateQueries({ queryKey });
+}
+
+export const reloadReads = () => reloadQueries();

@@ -1,9 +1,8 @@
 import { getHome } from '@chalkline/domain/home';
 import { getConversation, getInboxStatus, listInbox } from '@chalkline/domain/messages/messages';
-import { queryClient } from '../api/queries';
+import { reloadQueries } from '../api/queries';
 
-const reloadEndpoint = ({ path }: { path: string }) =>
-  void queryClient.invalidateQueries({ queryKey: [path] });
+const reloadEndpoint = ({ path }: { path: string }) => void reloadQueries([path]);
 
 export const reloadInboxStatus = () => reloadEndpoint(getInboxStatus);
 

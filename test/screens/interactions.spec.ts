@@ -191,3 +191,26 @@ test('the side bar scrolls to the item of a linked screen', async ({ school, sig
 
   await expect(page.getByRole('navigation').getByRole('button', { name: 'Settings' })).toBeInViewport();
 });
+
+test('a read that was answered before a save is repeated', async ({ school, signInAs }) => {
+  const { admissionNo } = await school.enrolStudent();
+  await addBookWithCopies(school, ['B1']);
+  const page = await signInAs(school.admin, 'library/desk');
+  let deliverReply: () => Promise<void>;
+  await page.route(
+    '**/library/accounts/*',
+    async (route) => {
+      const response = await route.fetch();
+      deliverReply = () => route.fulfill({ response });
+    },
+    { times: 1 },
+  );
+  await scanCodes(page, admissionNo);
+  await expect.poll(() => deliverReply).toBeDefined();
+
+  await scanCodes(page, 'B1');
+  await expect(getVisibleText(page, 'Issued: Matilda')).toBeVisible();
+  await deliverReply();
+
+  await expect(getVisibleText(page, 'On loan (1)')).toBeVisible();
+});
