@@ -84,16 +84,21 @@ test('an edit made while the queued register is being sent is not lost', async (
   await pressButton(page, 'Save');
   await pressButton(page, /Waiting to send/);
   const heldRoutes: Route[] = [];
-  await page.route(`**/attendance/${today}`, (route) =>
-    route.request().method() === 'PUT' ? heldRoutes.push(route) : route.continue(),
-  );
+  let isOffline = false;
+  await page.route(`**/attendance/${today}`, (route) => {
+    // An intercepted request does not fail by itself while the browser is offline.
+    if (isOffline) return route.abort();
+    return route.request().method() === 'PUT' ? heldRoutes.push(route) : route.continue();
+  });
   await page.context().setOffline(false);
   await expect.poll(() => heldRoutes.length).toBe(1);
 
+  isOffline = true;
   await page.context().setOffline(true);
   await markAbsent(page, 'Student 02');
   await pressButton(page, 'Save');
   await expect(getButton(page, /Waiting to send/)).toBeVisible();
+  isOffline = false;
   await page.context().setOffline(false);
   await heldRoutes[0].continue();
 

@@ -72,12 +72,13 @@ test('a USB scan reaches the desk after a button took the focus', async ({ schoo
 test('the catalogue is searched once for a word, not for each letter', async ({ school, signInAs }) => {
   const page = await signInAs(school.teacher, 'library');
   await getVisibleText(page, 'No books in the catalogue yet').waitFor();
-  await page.clock.install();
-  await page.clock.pauseAt(Date.now() + 60_000);
+  await getField(page, 'Search by title, author or ISBN').focus();
   const firstSearch = page.waitForRequest(/\/books\?.*q=\w/);
 
-  await getField(page, 'Search by title, author or ISBN').pressSequentially('dahl');
-  await page.clock.resume();
+  // Typed within one task, so that a slow machine cannot put a pause between the letters.
+  await page.evaluate(() =>
+    [...'dahl'].forEach((letter) => document.execCommand('insertText', false, letter)),
+  );
 
   expect(new URL((await firstSearch).url()).searchParams.get('q')).toBe('dahl');
 });

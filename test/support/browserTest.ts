@@ -10,6 +10,7 @@ import {
   type Request,
 } from '@playwright/test';
 import type { UserClient } from '../../dev/apiClient';
+import { addRandomDelays } from './randomDelays';
 import { createSchool, setTestPassword, testPassword, type School } from './school';
 import { createTestServer, type TestServer, type TestServerOptions } from './testServer';
 
@@ -62,6 +63,8 @@ export const test = baseTest.extend<Fixtures>({
           errors.push(`External request: ${request.url()}`);
         if (requireVersion && isMissingVersion(request)) errors.push(`PUT without version: ${request.url()}`);
       });
+      if (process.env.TEST_DELAY_MS)
+        await context.addInitScript(addRandomDelays, Number(process.env.TEST_DELAY_MS));
       const page = await context.newPage();
       await page.goto(url);
       return page;
